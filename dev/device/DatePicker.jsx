@@ -1,0 +1,4 @@
+// STARTER(kit)
+export default function DatePicker() {
+  return null;
+}

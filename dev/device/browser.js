@@ -1,0 +1,4 @@
+// STARTER(lead)
+export default function create() {
+  return {};
+}

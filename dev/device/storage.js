@@ -1,0 +1,4 @@
+// STARTER(session)
+export default function create() {
+  return {};
+}

@@ -1,0 +1,2 @@
+// STARTER(session)
+export default {};

@@ -1,0 +1,2 @@
+// STARTER(native)
+export default {};

@@ -1,0 +1,4 @@
+// STARTER(calendar)
+export default function VisitCard() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER(billing)
+export default function ClientBillingTab() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER(billing)
+export default function VisitInvoiceAction() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER(lead)
+export default function ClientPickerSheet() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER(notes)
+export default function VisitNoteAction() {
+  return null;
+}

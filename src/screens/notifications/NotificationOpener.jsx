@@ -1,0 +1,4 @@
+// STARTER(notify)
+export default function NotificationOpener() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER(recorder)
+export default function VisitScribeAction() {
+  return null;
+}

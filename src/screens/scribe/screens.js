@@ -1,0 +1,2 @@
+// STARTER(recorder)
+export default {};

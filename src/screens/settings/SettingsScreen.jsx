@@ -1,0 +1,4 @@
+// STARTER(kit)
+export default function SettingsScreen() {
+  return null;
+}

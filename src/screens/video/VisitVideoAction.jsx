@@ -1,0 +1,4 @@
+// STARTER(video)
+export default function VisitVideoAction() {
+  return null;
+}

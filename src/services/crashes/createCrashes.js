@@ -1,0 +1,4 @@
+// STARTER(native)
+export default function createCrashes() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// STARTER(messages)
+export default function createDownloads() {
+  return {};
+}

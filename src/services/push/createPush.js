@@ -1,0 +1,4 @@
+// STARTER(notify)
+export default function createPush() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// STARTER(recorder)
+export default function createRecording() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// STARTER(messages)
+export default function createUploads() {
+  return {};
+}
