@@ -1,0 +1,3 @@
+export default function pathOf(fileUri) {
+  return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
+}

@@ -1,0 +1,34 @@
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { VisionCamera } from 'react-native-vision-camera';
+import pathOf from './pathOf';
+
+// A quality below 1 in the compatible mode turns HEIC into JPEG and drops GPS.
+const OPTIONS = {
+  mediaType: 'photo',
+  quality: 0.8,
+  maxWidth: 4096,
+  maxHeight: 4096,
+  assetRepresentationMode: 'compatible',
+};
+
+function filesOf({ assets = [], errorCode }) {
+  if (errorCode) {
+    throw new Error(`The photo picker failed: ${errorCode}`);
+  }
+  return assets.map(asset => ({ path: pathOf(asset.uri) }));
+}
+
+// The picker never asks: denied, it fails on Android and shows black on iOS.
+export function askForCamera() {
+  return VisionCamera.requestCameraPermission();
+}
+
+export async function takePhoto() {
+  return filesOf(
+    await launchCamera({ ...OPTIONS, presentationStyle: 'fullScreen' }),
+  );
+}
+
+export async function pickPhotos(selectionLimit) {
+  return filesOf(await launchImageLibrary({ ...OPTIONS, selectionLimit }));
+}
