@@ -1,0 +1,129 @@
+import { Parser } from 'htmlparser2';
+
+const BOLD_TAGS = ['b', 'strong'];
+const ITALIC_TAGS = ['i', 'em'];
+const LIST_TAGS = ['ul', 'ol'];
+const CODE_TAGS = ['script', 'style'];
+const BLOCK_TAG = /^(p|div|li|ul|ol|h[1-6]|blockquote|pre|td|th|dt|dd|hr)$/;
+
+// A parser would take "L<R on testing" for a tag and swallow those words.
+const BRACKET_OF_NO_TAG =
+  /<(?!\/?[a-z][\w:-]*(\s+(checked|[\w:-]+=("[^"<]*"|'[^'<]*'|[^\s"'<>]+)))*\s*\/?>|!--[^<]*-->)/gi;
+
+// PostgreSQL cannot store a NUL or half of an emoji.
+const UNPRINTABLE = /(?!\s)[\p{Cc}\p{Cs}]/gu;
+
+function addText(line, text, { bold, italic }) {
+  const last = line.runs.at(-1);
+  const words = !last || last.text.endsWith(' ') ? text.trimStart() : text;
+  if (last?.bold === bold && last.italic === italic) {
+    last.text += words;
+  } else if (words) {
+    line.runs.push({ text: words, bold, italic });
+  }
+}
+
+function trimLine({ list, runs }) {
+  const trimmed = runs.map((run, index) =>
+    index === runs.length - 1 ? { ...run, text: run.text.trimEnd() } : run,
+  );
+  return { list, runs: trimmed.filter(run => run.text) };
+}
+
+const hasText = line => line.runs.length > 0;
+
+/**
+ * Reads any HTML as lines of `{list, runs: [{text, bold, italic}]}`, where
+ * `list` is 'ul', 'ol' or null. Other markup is dropped and its words are kept.
+ */
+export function linesOf(html) {
+  const lines = [];
+  const openTags = [];
+  const inside = tags => openTags.findLast(tag => tags.includes(tag));
+  let line = { list: null, runs: [] };
+
+  function endLine() {
+    lines.push(trimLine(line));
+    line = { list: null, runs: [] };
+  }
+
+  const parser = new Parser({
+    onopentag(tag) {
+      openTags.push(tag);
+      if (tag === 'br' || (BLOCK_TAG.test(tag) && hasText(line))) {
+        endLine();
+      }
+    },
+    onclosetag(tag) {
+      openTags.pop();
+      if (BLOCK_TAG.test(tag) && hasText(line)) {
+        endLine();
+      }
+    },
+    ontext(text) {
+      if (inside(CODE_TAGS)) {
+        return;
+      }
+      addText(line, text.replace(UNPRINTABLE, '').replace(/\s+/g, ' '), {
+        bold: Boolean(inside(BOLD_TAGS)),
+        italic: Boolean(inside(ITALIC_TAGS)),
+      });
+      if (hasText(line)) {
+        line.list = inside(LIST_TAGS) ?? null;
+      }
+    },
+  });
+  parser.end(html.replace(BRACKET_OF_NO_TAG, '&lt;'));
+  endLine();
+
+  return lines.slice(
+    lines.findIndex(hasText),
+    lines.findLastIndex(hasText) + 1,
+  );
+}
+
+// The iOS editor decodes these three entities and no others.
+function escape(text) {
+  return text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;');
+}
+
+function htmlOfRun({ text, bold, italic }) {
+  const html = italic ? `<i>${escape(text)}</i>` : escape(text);
+  return bold ? `<b>${html}</b>` : html;
+}
+
+function htmlOfLine({ list, runs }, index, lines) {
+  const html = runs.map(htmlOfRun).join('');
+  if (!list) {
+    return html ? `<p>${html}</p>` : '<br>';
+  }
+  const opening = lines[index - 1]?.list === list ? '' : `<${list}>`;
+  const closing = lines[index + 1]?.list === list ? '' : `</${list}>`;
+  return `${opening}<li>${html}</li>${closing}`;
+}
+
+const htmlOfLines = lines => lines.map(htmlOfLine).join('');
+
+const textOfLine = line => line.runs.map(run => run.text).join('');
+
+/**
+ * Rewrites HTML as paragraphs, lists, bold and italic alone. Texts that read
+ * the same come out the same, whichever editor wrote them.
+ */
+export const cleanHtml = html => htmlOfLines(linesOf(html));
+
+export const plainTextOf = html => linesOf(html).map(textOfLine).join('\n');
+
+export const htmlOfText = text =>
+  cleanHtml(escape(text).replaceAll('\n', '<br>'));
+
+/** The first text, followed by the lines of the second that it lacks. */
+export function combineHtml(first, second) {
+  const lines = linesOf(first);
+  const known = new Set(lines.map(textOfLine));
+  const added = linesOf(second).filter(line => !known.has(textOfLine(line)));
+  return cleanHtml(htmlOfLines([...lines, ...added]));
+}
