@@ -1,4 +1,44 @@
-// STARTER(kit)
-export default function AppFrame({ children }) {
-  return children;
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import useServices from '../../hooks/useServices';
+import { colors } from '../../theme';
+import ErrorBoundary from './ErrorBoundary';
+import SheetHost from './sheets/SheetHost';
+import Toasts from './Toasts';
+
+/**
+ * From back to front: the app, its sheets, its toasts, then `overlay`. While
+ * `covered`, screen readers reach the overlay alone.
+ */
+export default function AppFrame({ overlay, covered = false, children }) {
+  const { crashes } = useServices();
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <StatusBar barStyle="dark-content" />
+          {/* Never flattened, or a toast's elevation would lift it over the overlay. */}
+          <View collapsable={false} aria-hidden={covered} style={styles.app}>
+            <ErrorBoundary
+              onError={error => crashes.report('render_failed', error)}
+            >
+              <SheetHost>{children}</SheetHost>
+            </ErrorBoundary>
+            <Toasts />
+          </View>
+          {overlay}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.page },
+  app: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+
+export default function Column({ gap = 'md', grow, style, ...props }) {
+  return (
+    <View
+      style={[{ gap: space[gap] }, grow && styles.grow, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+});

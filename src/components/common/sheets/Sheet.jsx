@@ -1,0 +1,55 @@
+import { Portal } from '@gorhom/portal';
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useSyncExternalStore,
+} from 'react';
+import { Keyboard } from 'react-native';
+import useBackHandler from '../../../hooks/useBackHandler';
+import SheetPanel from './SheetPanel';
+
+/** Like useIsFocused, but also for a sheet that belongs to no screen. */
+function useIsScreenInFront(navigation) {
+  const subscribe = useCallback(
+    onChange => {
+      const stops = ['focus', 'blur'].map(event =>
+        navigation?.addListener(event, onChange),
+      );
+      return () => stops.forEach(stop => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+export default function Sheet({ visible, onClose, ...props }) {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const isOpen = useIsScreenInFront(navigation) && Boolean(visible);
+
+  useBackHandler(isOpen, onClose);
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
+  if (!isOpen) {
+    return null;
+  }
+  // The portal draws outside the navigator, so the screen's context goes along.
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <SheetPanel onClose={onClose} {...props} />
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+}
