@@ -1,4 +1,14 @@
-// STARTER(session)
-export default function create() {
-  return {};
+export default function createLinks() {
+  const opened = [];
+
+  async function open(url) {
+    opened.push(url);
+  }
+
+  return {
+    open,
+    openAppSettings: () => open('app-settings'),
+    openSecuritySettings: () => open('security-settings'),
+    opened,
+  };
 }

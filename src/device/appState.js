@@ -1,2 +1,10 @@
-// STARTER(session)
-export default {};
+import { AppState } from 'react-native';
+
+export default {
+  current: () => AppState.currentState,
+
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+};

@@ -1,2 +1,8 @@
-// STARTER(session)
-export default {};
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export default {
+  get: key => AsyncStorage.getItem(key),
+  set: (key, value) => AsyncStorage.setItem(key, value),
+  remove: key => AsyncStorage.removeItem(key),
+  keys: () => AsyncStorage.getAllKeys(),
+};

@@ -1,0 +1,5 @@
+import useServices from './useServices';
+
+export default function useDevice() {
+  return useServices().device;
+}

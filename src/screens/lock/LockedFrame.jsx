@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+import AppFrame from '../../components/common/AppFrame';
+import useBackHandler from '../../hooks/useBackHandler';
+import useServices from '../../hooks/useServices';
+import useServiceState from '../../hooks/useServiceState';
+import useSession from '../../hooks/useSession';
+import LaunchScreen from './LaunchScreen';
+import LockScreen from './LockScreen';
+import NoScreenLockScreen from './NoScreenLockScreen';
+
+function barrierFor({ hasScreenLock, locked }, user) {
+  if (hasScreenLock === null) {
+    return <LaunchScreen />;
+  }
+  if (!hasScreenLock) {
+    return <NoScreenLockScreen />;
+  }
+  return user && locked ? <LockScreen /> : null;
+}
+
+/** The app's frame with the lock over it. Nothing under the lock is unmounted. */
+export default function LockedFrame({ children }) {
+  const lock = useServiceState(useServices().lock);
+  const { user, member } = useSession();
+  const barrier = barrierFor(lock, user);
+  const isBarred = barrier !== null;
+  // Drawn on leaving, so that no record shows in the instant before the lock.
+  const cover = user && lock.away ? <LaunchScreen /> : null;
+
+  useBackHandler(isBarred, BackHandler.exitApp);
+
+  useEffect(() => {
+    if (isBarred) {
+      Keyboard.dismiss();
+    }
+  }, [isBarred]);
+
+  return (
+    <AppFrame key={member?.id} overlay={barrier ?? cover} covered={isBarred}>
+      {children}
+    </AppFrame>
+  );
+}

@@ -1,0 +1,129 @@
+import { toIndexEntry } from '@chicory/domain/clientIndex';
+import { addDays } from '@chicory/domain/dates';
+import { createPracticeTime } from '@chicory/domain/practiceTime';
+import createQueue from '../../../utils/createQueue';
+import createState from '../../../utils/createState';
+import { Failure } from '../failures';
+import fetchAllPages from '../fetchAllPages';
+import { LISTS } from './listRule';
+
+const DAYS_BACK = 30;
+const DAYS_AHEAD = 90;
+const CLIENTS_A_PAGE = 1000;
+const VISITS_A_PAGE = 500;
+const SYNC_EVERY_MS = 15 * 60 * 1000;
+const FRESH_FOR_MS = 60 * 1000;
+
+const COLLECTIONS = { appointment: '/appointments', client: '/clients' };
+
+/** Fills the cache, whether or not the screens that read it are ever opened. */
+export default function createSync(services) {
+  const { device, http, connection, session, cache, crashes } = services;
+  const state = createState({ syncedAt: null });
+  const inTurn = createQueue();
+  let waiting = null;
+
+  /** The next sync makes up for a failed call, so only a bug is reported. */
+  function giveUp(error) {
+    if (!(error instanceof Failure)) {
+      crashes.report('sync_failed', error);
+    }
+  }
+
+  async function fetchAll(url, practiceId, params) {
+    return (await fetchAllPages(http, { url, practiceId, params })).items;
+  }
+
+  async function syncClients(shelf, { id: practiceId }) {
+    const { stamp } = (await http.get('/clients/stamp', { practiceId })).data;
+    if (stamp === (await shelf.read('clients'))?.stamp) {
+      return;
+    }
+    const lists = await Promise.all(
+      [false, true].map(archived =>
+        fetchAll('/clients', practiceId, { archived, limit: CLIENTS_A_PAGE }),
+      ),
+    );
+    const entries = lists.flat().map(toIndexEntry);
+    await shelf.update('clients', () => ({ stamp, entries }));
+  }
+
+  async function syncCalendar(shelf, { id: practiceId, offsets }) {
+    const today = createPracticeTime(offsets).dateOf(new Date());
+    const from = addDays(today, -DAYS_BACK);
+    const to = addDays(today, DAYS_AHEAD);
+    const params = { from, to, limit: VISITS_A_PAGE };
+    const visits = await fetchAll('/appointments', practiceId, params);
+    await shelf.update('calendar', () => ({ from, to, visits }));
+  }
+
+  async function showLastSync() {
+    const { member } = session.state.get();
+    const syncedAt = member && (await cache.shelfOf(member).read('syncedAt'));
+    state.set({ syncedAt: syncedAt ?? null });
+  }
+
+  async function syncAll() {
+    await session.reloadProfile();
+    const { member, practice } = session.state.get();
+    if (!member) {
+      return;
+    }
+    const shelf = cache.shelfOf(member);
+    await Promise.all([
+      syncClients(shelf, practice),
+      syncCalendar(shelf, practice),
+      ...Object.values(LISTS).map(cache.fetch),
+    ]);
+    await shelf.update('syncedAt', () => new Date().toISOString());
+    await showLastSync();
+  }
+
+  /** One sync runs at a time, and all who ask meanwhile share the next. */
+  function run() {
+    waiting ??= inTurn(async () => {
+      waiting = null;
+      if (session.state.get().user && connection.state.get().online) {
+        await syncAll().catch(giveUp);
+      }
+    });
+    return waiting;
+  }
+
+  function runUnlessFresh() {
+    const ageMs = Math.abs(Date.now() - new Date(state.get().syncedAt));
+    if (device.appState.current() === 'active' && ageMs >= FRESH_FOR_MS) {
+      run();
+    }
+  }
+
+  return {
+    state,
+    run,
+
+    /** Keeps up with one change that the socket announced. */
+    followChange({ kind, id }) {
+      if (kind === 'member') {
+        run();
+      } else if (LISTS[kind]) {
+        cache.fetch(LISTS[kind]).catch(giveUp);
+      } else if (COLLECTIONS[kind] && id) {
+        cache.fetch({ url: `${COLLECTIONS[kind]}/${id}` }).catch(giveUp);
+      }
+    },
+
+    start() {
+      const timer = setInterval(runUnlessFresh, SYNC_EVERY_MS);
+      const stops = [
+        () => clearInterval(timer),
+        connection.onReconnect(run),
+        device.appState.subscribe(runUnlessFresh),
+        session.whileSignedIn(() => {
+          showLastSync();
+          run();
+        }),
+      ];
+      return () => stops.forEach(stop => stop());
+    },
+  };
+}

@@ -1,0 +1,31 @@
+/** The small lists that are kept whole, by the kind of record in them. */
+export const LISTS = {
+  availability: { url: '/availability' },
+  holiday: { url: '/holidays', allPages: true },
+  location: { url: '/locations', allPages: true },
+  member: { url: '/members', allPages: true },
+  noteTemplate: { url: '/note-templates', allPages: true },
+  service: { url: '/services', allPages: true },
+  task: { url: '/tasks', allPages: true },
+  taxRate: { url: '/tax-rates', allPages: true },
+};
+
+const URLS = Object.values(LISTS).map(list => list.url);
+
+const keyOf = ({ url, params: { limit, ...filters } }) =>
+  url + JSON.stringify(filters);
+
+export default {
+  url: new RegExp(`^(${URLS.join('|')})$`),
+
+  answer: async lookup => (await lookup.shelf.read('lists'))?.[keyOf(lookup)],
+
+  async remember(lookup, list) {
+    if (!list.nextCursor) {
+      await lookup.shelf.update('lists', lists => ({
+        ...lists,
+        [keyOf(lookup)]: list,
+      }));
+    }
+  },
+};

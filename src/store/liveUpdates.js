@@ -1,0 +1,4 @@
+// STARTER(lead)
+export default function startLiveUpdates() {
+  return () => {};
+}
