@@ -6,7 +6,10 @@ const LOCK_AFTER_MS = 5 * 60 * 1000;
 const MAX_FAILURES = 5;
 const FAILURES_KEY = 'unlock-failures';
 
-const readClocks = () => ({ wall: Date.now(), steady: globalThis.performance.now() });
+const readClocks = () => ({
+  wall: Date.now(),
+  steady: globalThis.performance.now(),
+});
 
 /** The steady clock halts in sleep, and the wall clock can be set back. */
 function wasAwayTooLong(left) {
