@@ -1,4 +1,11 @@
-// STARTER(native)
-export default function create() {
-  return {};
+export default function createScreenGuard() {
+  let isProtected = false;
+
+  return {
+    async protect() {
+      isProtected = true;
+    },
+
+    isProtected: () => isProtected,
+  };
 }
