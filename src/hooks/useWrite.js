@@ -1,5 +1,4 @@
 import { useCallback, useRef, useState } from 'react';
-import { messageOf } from '../services/core/failures';
 import toast from '../utils/toast';
 import useConfirm from './useConfirm';
 import useServices from './useServices';
@@ -37,9 +36,8 @@ export default function useWrite() {
         if (!error.kind) {
           crashes.report('write_failed', error);
         }
-        // The store has already said "Updated elsewhere".
-        if (error.kind !== 'stale' && !handles?.(error)) {
-          toast.error(messageOf(error));
+        if (!handles?.(error)) {
+          toast.failure(error);
         }
         return { ok: false, error };
       } finally {

@@ -1,4 +1,4 @@
-import { loginSchema } from '@chicory/domain/schemas/auth';
+import { credentials } from '@chicory/domain/schemas/auth';
 import {
   Button,
   Form,
@@ -22,7 +22,7 @@ export default function SignInScreen() {
   const { session } = useServices();
   const { signOutCause } = useSession();
   const form = useAppForm({
-    schema: loginSchema,
+    schema: credentials,
     defaultValues: { email: '', password: '' },
     onSubmit: session.signIn,
   });

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import AppFrame from '../../components/common/AppFrame';
 import useBackHandler from '../../hooks/useBackHandler';
 import useServices from '../../hooks/useServices';
@@ -27,6 +27,7 @@ export default function LockedFrame({ children }) {
   const isBarred = barrier !== null;
   // Drawn on leaving, so that no record shows in the instant before the lock.
   const cover = user && lock.away ? <LaunchScreen /> : null;
+  const overlay = barrier ?? cover;
 
   useBackHandler(isBarred, BackHandler.exitApp);
 
@@ -36,8 +37,15 @@ export default function LockedFrame({ children }) {
     }
   }, [isBarred]);
 
+  // The key leaves no screen or sheet of one member behind for the next.
   return (
-    <AppFrame key={member?.id} overlay={barrier ?? cover} covered={isBarred}>
+    <AppFrame
+      key={member?.id}
+      overlay={
+        overlay && <View style={StyleSheet.absoluteFill}>{overlay}</View>
+      }
+      covered={isBarred}
+    >
       {children}
     </AppFrame>
   );

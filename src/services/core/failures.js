@@ -57,11 +57,6 @@ export function isTemporary(failure) {
   return TEMPORARY.includes(failure.kind);
 }
 
-/** The words to show for any error. A bug's own text is never shown. */
-export function messageOf(error) {
-  return error.kind ? error.message : 'Something went wrong. Try again.';
-}
-
 /** Ends background work that will be tried again. A bug still surfaces. */
 export function tolerateFailure(error) {
   if (!(error instanceof Failure)) {
