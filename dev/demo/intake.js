@@ -1,0 +1,2 @@
+// STARTER(lead)
+export default async function seed() {}

@@ -1,0 +1,2 @@
+// STARTER(calendar)
+export default async function seed() {}

@@ -1,0 +1,3 @@
+// STARTER(scribe)
+export function createSampleTranscriber() {}
+export function createSampleDrafter() {}

@@ -1,0 +1,4 @@
+// STARTER(notify)
+export async function startGateway() {
+  return { url: 'http://gateway.invalid', received: [], close() {} };
+}

@@ -1,0 +1,38 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+// Plain dates ('YYYY-MM-DD') and clock times ('HH:mm'). Neither has a zone, so
+// the arithmetic runs in UTC, where every day is 24 hours long.
+
+export const MINUTE_MS = 60 * 1000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export function addDays(date, days) {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function daysBetween(from, to) {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(date) {
+  return new Date(date).getUTCDay();
+}
+
+export function formatDate(date, pattern = 'MMM D, YYYY') {
+  return dayjs.utc(date).format(pattern);
+}
+
+export function toMinutes(time) {
+  const [hours, minutes] = time.split(':').map(Number);
+  return hours * 60 + minutes;
+}
+
+export function fromMinutes(minutes) {
+  return [Math.floor(minutes / 60), minutes % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+}

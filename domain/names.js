@@ -1,0 +1,3 @@
+export function fullName({ firstName, lastName }) {
+  return `${firstName} ${lastName}`;
+}

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { email } from './common.js';
+
+const MAX_PASSWORD_LENGTH = 200;
+
+const password = z
+  .string('Enter your password')
+  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
+
+export const newPassword = password.min(8, 'Use at least 8 characters');
+
+export const credentials = z.object({
+  email,
+  password: password.min(1, 'Enter your password'),
+});

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { digitsOf } from '../search.js';
+import {
+  blankable,
+  email,
+  id,
+  pageQuery,
+  plainDate,
+  requiredText,
+  text,
+  version,
+} from './common.js';
+
+const phone = text(40).refine(
+  value => digitsOf(value).length >= 7,
+  'Enter a phone number of at least 7 digits',
+);
+
+export const clientFields = z.object({
+  firstName: requiredText(100, 'Enter a first name'),
+  lastName: requiredText(100, 'Enter a last name'),
+  dob: blankable(plainDate).optional(),
+  email: blankable(email).optional(),
+  phone: blankable(phone).optional(),
+  address: blankable(text(500)).optional(),
+  emergencyContact: blankable(text(500)).optional(),
+  primaryPractitionerId: blankable(id).optional(),
+});
+
+export const newClient = clientFields.extend({ id });
+
+export const clientChanges = clientFields
+  .extend({ archived: z.boolean() })
+  .partial()
+  .extend({ version });
+
+export const clientQuery = pageQuery.extend({
+  q: text(200).default(''),
+  archived: z.stringbool().default(false),
+});
+
+export const namesakeQuery = clientFields
+  .pick({ firstName: true, lastName: true })
+  .extend({ dob: plainDate });

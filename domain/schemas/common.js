@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+const DEFAULT_PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = 1000;
+
+export const id = z.uuid('Choose one').toLowerCase();
+export const version = z.int32().min(1);
+export const idParams = z.object({ id });
+
+/** Trimmed text that PostgreSQL can store. It may be empty. */
+export function text(maxLength) {
+  return z
+    .string('Enter some text')
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine(
+      value => !value.includes('\0'),
+      'Remove the hidden control character',
+    );
+}
+
+export function requiredText(maxLength, message) {
+  return text(maxLength).min(1, message);
+}
+
+/** Lets a field be left blank in a form, which stores null. */
+export function blankable(schema) {
+  return z.preprocess(
+    value => (typeof value === 'string' && value.trim() === '' ? null : value),
+    schema.nullable(),
+  );
+}
+
+export const email = text(254)
+  .toLowerCase()
+  .regex(
+    /^[^\s@<>(),;:"]+@[^\s@<>(),;:".]+(\.[^\s@<>(),;:".]+)+$/,
+    'Enter an email like name@example.com',
+  );
+
+export const plainDate = z.iso
+  .date('Enter a date that exists')
+  .refine(
+    date => date >= '1900' && date < '2100',
+    'Choose a year from 1900 to 2099',
+  );
+
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Choose a date and time' })
+  .refine(
+    value => value >= '2000' && value < '2100',
+    'Choose a year from 2000 to 2099',
+  );
+
+export const clockTime = z
+  .string('Choose a time')
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Choose a time');
+
+export const pageQuery = z.object({
+  cursor: z.string().max(4000).optional(),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE)
+    .default(DEFAULT_PAGE_SIZE),
+});

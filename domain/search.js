@@ -1,0 +1,68 @@
+// Letters that Unicode does not split into a base letter and an accent.
+const PLAIN_LETTERS = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ς: 'σ',
+};
+const SPECIAL_LETTERS = new RegExp(
+  `[${Object.keys(PLAIN_LETTERS).join('')}]`,
+  'g',
+);
+const ACCENTS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['`´‘’ʼʻ]/g;
+const HYPHENS = /[-\u2010-\u2015]/g;
+// Phones wrap a number copied from the contacts in direction marks.
+const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+const PHONE_PART = /^[\d+().]+$/;
+const NORTH_AMERICAN_PREFIX = /^(\+1|1(?=[ (.])|1(?=\d{10}$))/;
+
+function fold(text) {
+  return text
+    .replace(APOSTROPHES, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(INVISIBLE_MARKS, '')
+    .replace(SPECIAL_LETTERS, letter => PLAIN_LETTERS[letter]);
+}
+
+export function digitsOf(text) {
+  return text.replace(/\D/g, '');
+}
+
+/** The name without case, accents or punctuation: what lists are sorted by. */
+export function sortNameOf({ firstName, lastName }) {
+  return fold(`${lastName} ${firstName}`)
+    .replace(HYPHENS, ' ')
+    .replace(/\s+/g, ' ');
+}
+
+/** The text that a search's terms are looked for in. */
+export function searchTextOf({ firstName, lastName, email, phone }) {
+  return [firstName, lastName, email ?? '']
+    .map(part => fold(part).replace(HYPHENS, '').replace(/\s/g, ''))
+    .concat(digitsOf(phone ?? ''))
+    .join(' ');
+}
+
+/** The words of a query, with the pieces of a phone number joined as one. */
+export function searchTerms(query) {
+  const parts = fold(query)
+    .replace(HYPHENS, ' ')
+    .split(/[\s,]+/);
+  const words = parts.filter(part => !PHONE_PART.test(part));
+  const phone = parts.filter(part => PHONE_PART.test(part)).join(' ');
+  const digits = digitsOf(phone.replace(NORTH_AMERICAN_PREFIX, ''));
+  return [...words, digits].filter(Boolean);
+}
+
+export function matchesTerms(searchText, terms) {
+  return terms.every(term => searchText.includes(term));
+}

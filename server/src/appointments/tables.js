@@ -1,0 +1,48 @@
+import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { locations, services } from '../catalog/tables.js';
+import { clientId } from '../clients/tables.js';
+import { instant, primaryId, version } from '../database/columns.js';
+import { members } from '../members/tables.js';
+import { practiceId } from '../practices/tables.js';
+
+export const appointmentStatus = pgEnum('appointment_status', [
+  'booked',
+  'confirmed',
+  'completed',
+  'cancelled',
+  'noshow',
+]);
+export const appointmentSource = pgEnum('appointment_source', [
+  'app',
+  'web',
+  'client',
+]);
+
+export const appointments = pgTable(
+  'appointments',
+  {
+    id: primaryId(),
+    practiceId: practiceId(),
+    clientId: clientId(),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id),
+    serviceId: uuid()
+      .notNull()
+      .references(() => services.id),
+    locationId: uuid()
+      .notNull()
+      .references(() => locations.id),
+    start: instant().notNull(),
+    end: instant().notNull(),
+    status: appointmentStatus().notNull().default('booked'),
+    cancelReason: text(),
+    source: appointmentSource().notNull().default('app'),
+    version: version(),
+  },
+  table => [
+    index('appointments_by_start').on(table.practiceId, table.start, table.id),
+    index('appointments_by_member').on(table.memberId, table.start),
+    index('appointments_by_client').on(table.clientId, table.start),
+  ],
+);

@@ -1,0 +1,4 @@
+// STARTER(billing)
+export async function countOverdueInvoices() {
+  return 0;
+}

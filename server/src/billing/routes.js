@@ -1,0 +1,2 @@
+// STARTER(billing)
+export default async function routes() {}

@@ -1,0 +1,71 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Server } from 'socket.io';
+import { loadMemberActor } from '../access/actors.js';
+import { readAccessToken } from '../auth/tokens.js';
+import { ApiError } from '../http/errors.js';
+import { listAudience } from './audience.js';
+
+const MAX_EVENT_BYTES = 100_000;
+
+export const memberRoom = memberId => `member:${memberId}`;
+const signInRoom = signInId => `signIn:${signInId}`;
+
+export function disconnectMember(io, memberId) {
+  for (const namespace of ['/', '/calls']) {
+    io.of(namespace).in(memberRoom(memberId)).disconnectSockets(true);
+  }
+}
+
+export function disconnectSignIn(io, signInId) {
+  io.in(signInRoom(signInId)).disconnectSockets(true);
+}
+
+/** Sets `app.io`, and passes each committed change on as a kind and an id. */
+export function attachSockets(app, { database, clock }) {
+  const logFailure = err =>
+    app.log.error({ err }, 'A live update was not sent');
+  const io = new Server(app.server, {
+    // Long polling would tie a phone to one process.
+    transports: ['websocket'],
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    adapter: createAdapter(database.pool, { errorHandler: logFailure }),
+  });
+  app.decorate('io', io);
+
+  io.use(async (socket, next) => {
+    const { token, practiceId } = socket.handshake.auth;
+    try {
+      const signIn = readAccessToken(app.jwt, token);
+      const actor = await loadMemberActor(
+        database.db,
+        signIn.id,
+        practiceId,
+        clock.now(),
+      );
+      socket.data = {
+        signInId: signIn.id,
+        memberId: actor.id,
+        practiceId: actor.practiceId,
+      };
+      socket.join([memberRoom(actor.id), signInRoom(signIn.id)]);
+      next();
+    } catch (error) {
+      next(new Error(error instanceof ApiError ? error.code : 'unavailable'));
+    }
+  });
+
+  async function broadcast({ event = 'change', kind, id, ...audience }) {
+    const memberIds = await listAudience(database.db, audience);
+    // To socket.io, an empty list of rooms means everyone.
+    if (memberIds.length > 0) {
+      io.to(memberIds.map(memberRoom)).emit(event, { kind, id });
+    }
+  }
+  database.onChange(change => broadcast(change).catch(logFailure));
+
+  // Fastify waits for open connections, so the sockets go first.
+  app.addHook('preClose', async () => {
+    io.engine.close();
+  });
+  app.addHook('onClose', () => io.close());
+}

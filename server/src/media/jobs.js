@@ -1,0 +1,3 @@
+// STARTER(messages)
+export const schedule = [];
+export default () => ({});

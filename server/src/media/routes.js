@@ -1,0 +1,2 @@
+// STARTER(messages)
+export default async function routes() {}

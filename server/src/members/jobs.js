@@ -1,0 +1,2 @@
+// STARTER(kit)
+export default () => ({});

@@ -1,0 +1,2 @@
+// STARTER(notes)
+export default async function routes() {}

@@ -1,0 +1,2 @@
+// STARTER(notes)
+export async function addStarterTemplates() {}

@@ -1,0 +1,4 @@
+// STARTER(notify)
+export function createGateway() {
+  return {};
+}

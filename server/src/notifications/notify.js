@@ -1,0 +1,2 @@
+// STARTER(notify)
+export async function notifyMembers() {}

@@ -1,0 +1,2 @@
+// STARTER(notify)
+export default async function routes() {}

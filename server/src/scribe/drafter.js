@@ -1,0 +1,2 @@
+// STARTER(scribe)
+export function createDrafter() {}

@@ -1,0 +1,3 @@
+// STARTER(scribe)
+export const schedule = [];
+export default () => ({});

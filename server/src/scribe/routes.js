@@ -1,0 +1,2 @@
+// STARTER(scribe)
+export default async function routes() {}

@@ -1,0 +1,3 @@
+// STARTER(video)
+export const schedule = [];
+export default () => ({});

@@ -1,0 +1,2 @@
+// STARTER(video)
+export default async function routes() {}
