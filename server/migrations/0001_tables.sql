@@ -2,6 +2,7 @@ CREATE TYPE "public"."appointment_source" AS ENUM('app', 'web', 'client');--> st
 CREATE TYPE "public"."appointment_status" AS ENUM('booked', 'confirmed', 'completed', 'cancelled', 'noshow');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'admin', 'practitioner', 'frontdesk');--> statement-breakpoint
 CREATE TYPE "public"."note_status" AS ENUM('draft', 'aiDraft', 'signed');--> statement-breakpoint
+CREATE TYPE "public"."video_room_status" AS ENUM('open', 'live', 'ended');--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"practice_id" uuid NOT NULL,
@@ -237,6 +238,32 @@ CREATE TABLE "tasks" (
 	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "video_rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"appointment_id" uuid,
+	"opened_by" uuid,
+	"provider_room_id" text NOT NULL,
+	"status" "video_room_status" DEFAULT 'open' NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"admitted_guest_id" uuid,
+	"admitted_by" uuid,
+	"notified_at" timestamp (3) with time zone,
+	"started_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "video_seats" (
+	"room_id" uuid NOT NULL,
+	"is_host" boolean NOT NULL,
+	"person_id" uuid NOT NULL,
+	"socket_id" text NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL,
+	"held_until" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "video_seats_room_id_is_host_person_id_pk" PRIMARY KEY("room_id","is_host","person_id")
+);
+--> statement-breakpoint
 ALTER TABLE "client_ties" ADD CONSTRAINT "client_ties_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_ties" ADD CONSTRAINT "client_ties_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -274,6 +301,12 @@ ALTER TABLE "notes" ADD CONSTRAINT "notes_consent_by_members_id_fk" FOREIGN KEY 
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_rooms" ADD CONSTRAINT "video_rooms_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_rooms" ADD CONSTRAINT "video_rooms_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_rooms" ADD CONSTRAINT "video_rooms_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_rooms" ADD CONSTRAINT "video_rooms_opened_by_members_id_fk" FOREIGN KEY ("opened_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_rooms" ADD CONSTRAINT "video_rooms_admitted_by_members_id_fk" FOREIGN KEY ("admitted_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_seats" ADD CONSTRAINT "video_seats_room_id_video_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."video_rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "client_ties_by_client" ON "client_ties" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "activity_by_practice" ON "activity" USING btree ("practice_id","id");--> statement-breakpoint
 CREATE INDEX "activity_by_client" ON "activity" USING btree ("client_id","id");--> statement-breakpoint
@@ -301,4 +334,8 @@ CREATE INDEX "notes_unsigned" ON "notes" USING btree ("author_id","created_at","
 CREATE INDEX "tasks_open" ON "tasks" USING btree ("member_id","due_at","id") WHERE done_at is null;--> statement-breakpoint
 CREATE INDEX "tasks_done" ON "tasks" USING btree ("member_id","done_at","id") WHERE done_at is not null;--> statement-breakpoint
 CREATE INDEX "tasks_by_client" ON "tasks" USING btree ("client_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "tasks_open_once" ON "tasks" USING btree ("link_id","member_id") WHERE auto and done_at is null;
+CREATE UNIQUE INDEX "tasks_open_once" ON "tasks" USING btree ("link_id","member_id") WHERE auto and done_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "video_rooms_by_link" ON "video_rooms" USING btree ("provider_room_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "video_rooms_open_by_visit" ON "video_rooms" USING btree ("appointment_id") WHERE "video_rooms"."status" <> 'ended';--> statement-breakpoint
+CREATE INDEX "video_rooms_open" ON "video_rooms" USING btree ("practice_id","created_at","id") WHERE "video_rooms"."status" <> 'ended';--> statement-breakpoint
+CREATE INDEX "video_rooms_by_client" ON "video_rooms" USING btree ("client_id");
