@@ -1,6 +1,7 @@
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
+import { v4 as uuid } from 'uuid';
 
 export default {
-  /** Call it after the first render: iOS needs a window to protect. */
-  protect: () => preventScreenCaptureAsync(),
+  // The library skips a key it has seen, and iOS may have replaced the window since.
+  protect: () => preventScreenCaptureAsync(uuid()),
 };
