@@ -42,8 +42,12 @@ CREATE TABLE "appointments" (
 	"end" timestamp (3) with time zone NOT NULL,
 	"status" "appointment_status" DEFAULT 'booked' NOT NULL,
 	"cancel_reason" text,
+	"note_to_client" text,
 	"source" "appointment_source" DEFAULT 'app' NOT NULL,
-	"version" integer DEFAULT 1 NOT NULL
+	"change_source" "appointment_source",
+	"series_id" uuid,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "appointments_last_up_to_a_day" CHECK ("appointments"."end" - "appointments"."start" between '1 minute' and '24 hours')
 );
 --> statement-breakpoint
 CREATE TABLE "login_attempts" (
@@ -312,8 +316,8 @@ CREATE INDEX "activity_by_practice" ON "activity" USING btree ("practice_id","id
 CREATE INDEX "activity_by_client" ON "activity" USING btree ("client_id","id");--> statement-breakpoint
 CREATE INDEX "activity_by_member" ON "activity" USING btree ("member_id","id");--> statement-breakpoint
 CREATE INDEX "appointments_by_start" ON "appointments" USING btree ("practice_id","start","id");--> statement-breakpoint
-CREATE INDEX "appointments_by_member" ON "appointments" USING btree ("member_id","start");--> statement-breakpoint
-CREATE INDEX "appointments_by_client" ON "appointments" USING btree ("client_id","start");--> statement-breakpoint
+CREATE INDEX "appointments_by_member" ON "appointments" USING btree ("member_id","start","id");--> statement-breakpoint
+CREATE INDEX "appointments_by_client" ON "appointments" USING btree ("client_id","start","id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_sign_in" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "availability_by_member" ON "availability" USING btree ("practice_id","member_id");--> statement-breakpoint
 CREATE INDEX "availability_exceptions_by_member" ON "availability_exceptions" USING btree ("practice_id","member_id","date");--> statement-breakpoint

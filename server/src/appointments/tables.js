@@ -1,17 +1,13 @@
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { STATUSES } from '@chicory/domain/appointmentStatus';
+import { sql } from 'drizzle-orm';
+import { check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { locations, services } from '../catalog/tables.js';
 import { clientId } from '../clients/tables.js';
 import { instant, primaryId, version } from '../database/columns.js';
 import { members } from '../members/tables.js';
 import { practiceId } from '../practices/tables.js';
 
-export const appointmentStatus = pgEnum('appointment_status', [
-  'booked',
-  'confirmed',
-  'completed',
-  'cancelled',
-  'noshow',
-]);
+export const appointmentStatus = pgEnum('appointment_status', STATUSES);
 export const appointmentSource = pgEnum('appointment_source', [
   'app',
   'web',
@@ -37,12 +33,22 @@ export const appointments = pgTable(
     end: instant().notNull(),
     status: appointmentStatus().notNull().default('booked'),
     cancelReason: text(),
+    noteToClient: text(),
     source: appointmentSource().notNull().default('app'),
+    /** Where it was last rescheduled or cancelled, if it ever was. */
+    changeSource: appointmentSource(),
+    /** Shared by visits that were booked as one repeating series. */
+    seriesId: uuid(),
     version: version(),
   },
   table => [
     index('appointments_by_start').on(table.practiceId, table.start, table.id),
-    index('appointments_by_member').on(table.memberId, table.start),
-    index('appointments_by_client').on(table.clientId, table.start),
+    index('appointments_by_member').on(table.memberId, table.start, table.id),
+    index('appointments_by_client').on(table.clientId, table.start, table.id),
+    // The search for overlaps looks back one day, and no further.
+    check(
+      'appointments_last_up_to_a_day',
+      sql`${table.end} - ${table.start} between '1 minute' and '24 hours'`,
+    ),
   ],
 );
