@@ -34,3 +34,7 @@ export function mimeOf(leadingBytes) {
 export function isPhoto(mime) {
   return mime === JPEG_MIME || mime === PNG_MIME;
 }
+
+export function extensionOf(mime) {
+  return mime === JPEG_MIME ? 'jpg' : mime.split('/')[1];
+}

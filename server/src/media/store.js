@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { mkdir, open, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 
 // A photo arrives as its 'original', which is never served: it holds metadata.
 const VARIANTS = ['file', 'original', 'thumbnail'];
@@ -15,6 +16,9 @@ export default function createMediaStore(directory) {
     pathOf,
 
     read: (key, variant) => createReadStream(pathOf(key, variant)),
+
+    readStart: (key, variant, length) =>
+      buffer(createReadStream(pathOf(key, variant), { end: length - 1 })),
 
     /** Replaces all from `offset` on, and resolves once the disk has it. */
     async write(key, variant, bytes, offset = 0) {
