@@ -26,6 +26,9 @@ export async function countUnreadMessages(db, actor) {
 /** Adds one unread message for each member who sees the client. */
 export async function markUnread(tx, { practiceId, now }, clientId) {
   const memberIds = await listAudience(tx, { practiceId, clientId });
+  if (memberIds.length === 0) {
+    return;
+  }
   await tx
     .insert(unreadThreads)
     .values(memberIds.map(memberId => ({ memberId, clientId, count: 1, lastReceivedAt: now })))
