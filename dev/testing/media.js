@@ -1,16 +1,37 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_CHUNK_BYTES, PDF_MIME } from '@chicory/domain/media';
+import {
+  AUDIO_MIME,
+  JPEG_MIME,
+  MAX_CHUNK_BYTES,
+  PDF_MIME,
+} from '@chicory/domain/media';
 import { bodyOf } from './caller.js';
 
-/** A file of this size that starts as a PDF does, with no two parts alike. */
-export function pdfFile(size = 2000) {
-  const bytes = Buffer.alloc(size).map((byte, index) => index % 251);
-  bytes.write('%PDF-1.7\n');
-  return { key: randomUUID(), mime: PDF_MIME, bytes };
+/** Only its first bytes are true to type. The rest differ from chunk to chunk. */
+function fileStarting(signature, mime, size) {
+  const pattern = Uint8Array.from({ length: 251 }, (byte, index) => index);
+  const bytes = Buffer.alloc(size, pattern);
+  bytes.write(signature, 'latin1');
+  return { key: randomUUID(), mime, bytes };
 }
 
+export const pdfFile = (size = 2000) =>
+  fileStarting('%PDF-1.7\n', PDF_MIME, size);
+
+export const audioFile = (size = 2000) =>
+  fileStarting('\xFF\xF1', AUDIO_MIME, size);
+
+/** Labelled as a JPEG, as the iOS picker labels it. */
+export const heicFile = () =>
+  fileStarting('\0\0\0\x18ftypheic', JPEG_MIME, 2000);
+
 /** Posts the bytes from `offset` up to `end` as one chunk. */
-export function sendChunk(caller, { key, mime, bytes }, offset = 0, end = offset + MAX_CHUNK_BYTES) {
+export function sendChunk(
+  caller,
+  { key, mime, bytes },
+  offset = 0,
+  end = offset + MAX_CHUNK_BYTES,
+) {
   const query = new URLSearchParams({ key, mime, size: bytes.length, offset });
   return caller.post(`/media?${query}`, bytes.subarray(offset, end));
 }
@@ -19,7 +40,9 @@ export function sendChunk(caller, { key, mime, bytes }, offset = 0, end = offset
 export async function uploadFile(caller, { key = randomUUID(), mime, bytes }) {
   let upload = { received: 0 };
   while (!upload.complete) {
-    upload = await bodyOf(sendChunk(caller, { key, mime, bytes }, upload.received));
+    upload = await bodyOf(
+      sendChunk(caller, { key, mime, bytes }, upload.received),
+    );
   }
   return key;
 }

@@ -10,7 +10,10 @@ export async function sendMessage(caller, client, body, files = []) {
   for (const file of files) {
     attachments.push({ key: await uploadFile(caller, file), name: file.name });
   }
-  return create(caller, `/clients/${client.id}/messages`, { body, attachments });
+  return create(caller, `/clients/${client.id}/messages`, {
+    body,
+    attachments,
+  });
 }
 
 export async function listMessages(caller, client) {
@@ -18,7 +21,9 @@ export async function listMessages(caller, client) {
 }
 
 export function readUpTo(caller, { threadClientId, position }) {
-  return bodyOf(caller.post(`/clients/${threadClientId}/messages/read`, { position }));
+  return bodyOf(
+    caller.post(`/clients/${threadClientId}/messages/read`, { position }),
+  );
 }
 
 /** A practice with one practitioner and their client, who have not yet written. */

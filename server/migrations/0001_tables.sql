@@ -1,6 +1,8 @@
 CREATE TYPE "public"."appointment_source" AS ENUM('app', 'web', 'client');--> statement-breakpoint
 CREATE TYPE "public"."appointment_status" AS ENUM('booked', 'confirmed', 'completed', 'cancelled', 'noshow');--> statement-breakpoint
+CREATE TYPE "public"."media_owner" AS ENUM('message', 'scribeJob');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'admin', 'practitioner', 'frontdesk');--> statement-breakpoint
+CREATE TYPE "public"."sender_type" AS ENUM('member', 'client');--> statement-breakpoint
 CREATE TYPE "public"."note_status" AS ENUM('draft', 'aiDraft', 'signed');--> statement-breakpoint
 CREATE TYPE "public"."video_room_status" AS ENUM('open', 'live', 'ended');--> statement-breakpoint
 CREATE TABLE "audit_log" (
@@ -169,6 +171,20 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"uploaded_by" uuid,
+	"mime" text NOT NULL,
+	"size" integer NOT NULL,
+	"received" integer DEFAULT 0 NOT NULL,
+	"last_chunk_at" timestamp (3) with time zone NOT NULL,
+	"stored_size" integer,
+	"owner_type" "media_owner",
+	"owner_id" uuid,
+	"client_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"practice_id" uuid NOT NULL,
@@ -180,6 +196,34 @@ CREATE TABLE "members" (
 	"title" text,
 	"registration_number" text,
 	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"thread_client_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"sender_type" "sender_type" NOT NULL,
+	"member_id" uuid,
+	"body" text NOT NULL,
+	"attachments" json DEFAULT '[]'::json NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"client_id" uuid PRIMARY KEY NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"last_position" integer NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unread_threads" (
+	"member_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"count" integer NOT NULL,
+	"last_received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "unread_threads_client_id_member_id_pk" PRIMARY KEY("client_id","member_id")
 );
 --> statement-breakpoint
 CREATE TABLE "addenda" (
@@ -291,8 +335,18 @@ ALTER TABLE "tax_rates" ADD CONSTRAINT "tax_rates_practice_id_practices_id_fk" F
 ALTER TABLE "client_stamps" ADD CONSTRAINT "client_stamps_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_primary_practitioner_id_members_id_fk" FOREIGN KEY ("primary_practitioner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_client_id_clients_id_fk" FOREIGN KEY ("thread_client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_threads" ADD CONSTRAINT "unread_threads_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_threads" ADD CONSTRAINT "unread_threads_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addenda" ADD CONSTRAINT "addenda_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addenda" ADD CONSTRAINT "addenda_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "note_templates" ADD CONSTRAINT "note_templates_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -327,8 +381,14 @@ CREATE INDEX "services_by_practice" ON "services" USING btree ("practice_id");--
 CREATE INDEX "tax_rates_by_practice" ON "tax_rates" USING btree ("practice_id");--> statement-breakpoint
 CREATE INDEX "clients_by_name" ON "clients" USING btree ("practice_id","archived","sort_name","id");--> statement-breakpoint
 CREATE INDEX "clients_by_search_text" ON "clients" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "media_unclaimed" ON "media" USING btree ("last_chunk_at") WHERE "media"."owner_id" is null;--> statement-breakpoint
+CREATE INDEX "media_by_client" ON "media" USING btree ("client_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_by_user" ON "members" USING btree ("user_id","practice_id");--> statement-breakpoint
 CREATE INDEX "members_by_practice" ON "members" USING btree ("practice_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_in_thread" ON "messages" USING btree ("thread_client_id","position");--> statement-breakpoint
+CREATE INDEX "messages_not_read" ON "messages" USING btree ("thread_client_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "threads_by_recency" ON "threads" USING btree ("practice_id","last_message_at","client_id");--> statement-breakpoint
+CREATE INDEX "unread_threads_by_recency" ON "unread_threads" USING btree ("member_id","last_received_at","client_id");--> statement-breakpoint
 CREATE INDEX "addenda_by_note" ON "addenda" USING btree ("note_id","signed_at");--> statement-breakpoint
 CREATE INDEX "note_templates_in_order" ON "note_templates" USING btree ("practice_id","position");--> statement-breakpoint
 CREATE INDEX "notes_by_practice" ON "notes" USING btree ("practice_id","created_at","id");--> statement-breakpoint

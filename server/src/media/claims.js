@@ -7,7 +7,11 @@ import { media } from './tables.js';
 const MIMES_BY_OWNER = { message: ATTACHMENT_MIMES, scribeJob: [AUDIO_MIME] };
 
 /** Ties the actor's own whole uploads to a record, which then decides who sees them. */
-export async function claimMedia(tx, actor, { keys, ownerType, ownerId, clientId }) {
+export async function claimMedia(
+  tx,
+  actor,
+  { keys, ownerType, ownerId, clientId },
+) {
   if (keys.length === 0) {
     return [];
   }
@@ -26,7 +30,10 @@ export async function claimMedia(tx, actor, { keys, ownerType, ownerId, clientId
     )
     .returning({ key: media.key, mime: media.mime, size: media.storedSize });
   if (claimed.length !== keys.length) {
-    throw refused('media_missing', 'A file did not finish uploading. Try again.');
+    throw refused(
+      'media_missing',
+      'A file did not finish uploading. Try again.',
+    );
   }
   return keys.map(key => claimed.find(file => file.key === key));
 }
@@ -37,8 +44,13 @@ export function deleteMedia(tx, keys) {
 
 /** The files go after the commit, so a rollback leaves no row without its file. */
 export async function deleteMediaWhere(tx, condition) {
-  const deleted = await tx.delete(media).where(condition).returning({ key: media.key });
+  const deleted = await tx
+    .delete(media)
+    .where(condition)
+    .returning({ key: media.key });
   if (deleted.length > 0) {
-    await queueJob(tx, 'removeMediaFiles', { keys: deleted.map(file => file.key) });
+    await queueJob(tx, 'removeMediaFiles', {
+      keys: deleted.map(file => file.key),
+    });
   }
 }

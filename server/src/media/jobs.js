@@ -11,7 +11,10 @@ export default function mediaJobs({ database, clock, mediaStore }) {
   return {
     clearAbandonedUploads() {
       const cutoff = new Date(clock.now() - ABANDONED_AFTER_MS);
-      const isAbandoned = and(isNull(media.ownerId), lt(media.lastChunkAt, cutoff));
+      const isAbandoned = and(
+        isNull(media.ownerId),
+        lt(media.lastChunkAt, cutoff),
+      );
       return database.transaction(tx => deleteMediaWhere(tx, isAbandoned));
     },
 

@@ -4,7 +4,10 @@ import { test } from 'node:test';
 import { DAY_MS } from '@chicory/domain/dates';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
 import { pdfFile, sendChunk, uploadFile } from '../../../dev/testing/media.js';
-import { createCorrespondents, sendMessage } from '../../../dev/testing/messages.js';
+import {
+  createCorrespondents,
+  sendMessage,
+} from '../../../dev/testing/messages.js';
 import mediaJobs from './jobs.js';
 
 const api = await apiForTests();

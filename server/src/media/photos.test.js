@@ -5,15 +5,27 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
 import { sendChunk, uploadFile } from '../../../dev/testing/media.js';
-import { createCorrespondents, sendMessage } from '../../../dev/testing/messages.js';
+import {
+  createCorrespondents,
+  sendMessage,
+} from '../../../dev/testing/messages.js';
 
 const api = await apiForTests();
 const { practitioner, client } = await createCorrespondents(api.url);
 
-async function photoFile({ format = 'jpeg', width = 40, height = 30, orientation = 1 } = {}) {
-  const bytes = await sharp({ create: { width, height, channels: 3, background: 'teal' } })
+async function photoFile({
+  format = 'jpeg',
+  width = 40,
+  height = 30,
+  orientation = 1,
+} = {}) {
+  const bytes = await sharp({
+    create: { width, height, channels: 3, background: 'teal' },
+  })
     .withMetadata({ orientation })
-    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '43/1 39/1 0/1' } })
+    .withExifMerge({
+      IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '43/1 39/1 0/1' },
+    })
     .toFormat(format)
     .toBuffer();
   return { key: randomUUID(), mime: `image/${format}`, bytes };
@@ -35,7 +47,9 @@ for (const format of ['jpeg', 'png']) {
 }
 
 test('keeps a photo upright once its orientation tag is gone', async () => {
-  const { width, height } = await sendAndInspect(await photoFile({ orientation: 6 }));
+  const { width, height } = await sendAndInspect(
+    await photoFile({ orientation: 6 }),
+  );
   assert.deepEqual([width, height], [30, 40]);
 });
 
@@ -53,11 +67,17 @@ test('keeps no copy of the photo as it arrived', async () => {
 
 test('refuses a photo that is cut short', async () => {
   const file = await photoFile();
-  const { body } = await sendChunk(practitioner, { ...file, bytes: file.bytes.subarray(0, 100) });
+  const { body } = await sendChunk(practitioner, {
+    ...file,
+    bytes: file.bytes.subarray(0, 100),
+  });
   assert.equal(body.code, 'unreadable_photo');
 });
 
 test('refuses a small file that unpacks to more than 50 megapixels', async () => {
   const file = await photoFile({ format: 'png', width: 8000, height: 6300 });
-  await assert.rejects(uploadFile(practitioner, file), /larger than 50 megapixels/);
+  await assert.rejects(
+    uploadFile(practitioner, file),
+    /larger than 50 megapixels/,
+  );
 });

@@ -28,7 +28,14 @@ export async function registerUpload(db, actor, { key, mime, size }) {
   }
   await db
     .insert(media)
-    .values({ key, mime, size, practiceId: actor.practiceId, uploadedBy: actor.id, lastChunkAt: actor.now })
+    .values({
+      key,
+      mime,
+      size,
+      practiceId: actor.practiceId,
+      uploadedBy: actor.id,
+      lastChunkAt: actor.now,
+    })
     .onConflictDoNothing();
 }
 
@@ -90,7 +97,11 @@ function checkTrueType(mime, leadingBytes) {
 }
 
 async function lockUpload(tx, actor, { key, mime, size }) {
-  const [upload] = await tx.select().from(media).where(eq(media.key, key)).for('update');
+  const [upload] = await tx
+    .select()
+    .from(media)
+    .where(eq(media.key, key))
+    .for('update');
   const isSameUpload =
     upload?.practiceId === actor.practiceId &&
     upload.uploadedBy === actor.id &&
@@ -107,8 +118,13 @@ async function finish(tx, store, { key, mime, size }) {
   if (!isPhoto(mime)) {
     return size;
   }
-  const { photo, thumbnail } = await cleanPhoto(store.pathOf(key, 'original')).catch(() => {
-    throw refused('unreadable_photo', 'This photo is damaged or larger than 50 megapixels.');
+  const { photo, thumbnail } = await cleanPhoto(
+    store.pathOf(key, 'original'),
+  ).catch(() => {
+    throw refused(
+      'unreadable_photo',
+      'This photo is damaged or larger than 50 megapixels.',
+    );
   });
   await store.write(key, 'file', photo);
   await store.write(key, 'thumbnail', thumbnail);

@@ -18,7 +18,8 @@ async function sendInChunks(file, chunkLimit = Infinity) {
   let upload = { received: 0 };
   for (let sent = 0; sent < chunkLimit && !upload.complete; sent += 1) {
     const { received } = upload;
-    upload = (await sendChunk(practitioner, file, received, received + CHUNK)).body;
+    upload = (await sendChunk(practitioner, file, received, received + CHUNK))
+      .body;
   }
 }
 
@@ -54,18 +55,29 @@ test('answers a chunk that skips ahead with where to resume', async () => {
 
 test('refuses more bytes than the stated size', async () => {
   const { key, mime, bytes } = pdfFile(200);
-  const { status } = await practitioner.post(`/media?key=${key}&mime=${mime}&size=100&offset=0`, bytes);
+  const { status } = await practitioner.post(
+    `/media?key=${key}&mime=${mime}&size=100&offset=0`,
+    bytes,
+  );
   assert.equal(status, 400);
 });
 
 test('refuses a chunk of more than 1 MB', async () => {
-  const { status } = await sendChunk(practitioner, pdfFile(1_048_577), 0, Infinity);
+  const { status } = await sendChunk(
+    practitioner,
+    pdfFile(1_048_577),
+    0,
+    Infinity,
+  );
   assert.equal(status, 413);
 });
 
 test('refuses a chunk sent as JSON', async () => {
   const { key, mime } = pdfFile();
-  const { body } = await practitioner.post(`/media?key=${key}&mime=${mime}&size=9&offset=0`, { data: '%PDF-' });
+  const { body } = await practitioner.post(
+    `/media?key=${key}&mime=${mime}&size=9&offset=0`,
+    { data: '%PDF-' },
+  );
   assert.equal(body.message, 'Send the chunk as application/octet-stream');
 });
 
@@ -79,6 +91,9 @@ test('refuses a chunk for a colleague’s upload', async () => {
 test('never changes a finished file', async () => {
   const file = pdfFile();
   await uploadFile(practitioner, file);
-  await sendChunk(practitioner, { ...file, bytes: Buffer.alloc(2000, '%PDF-') });
+  await sendChunk(practitioner, {
+    ...file,
+    bytes: Buffer.alloc(2000, '%PDF-'),
+  });
   assert.deepEqual(await storedBytes(file), file.bytes);
 });

@@ -15,23 +15,38 @@ const keyParams = z.object({ key: id });
 const uploadSchema = {
   consumes: [BYTES],
   querystring: chunkQuery,
-  body: z.instanceof(Buffer, { error: `Send the chunk as ${BYTES}` }).meta({ type: 'string', format: 'binary' }),
+  body: z
+    .instanceof(Buffer, { error: `Send the chunk as ${BYTES}` })
+    .meta({ type: 'string', format: 'binary' }),
   response: { 200: uploadReply },
 };
 
 export default async function mediaRoutes(app, { database, mediaStore }) {
-  app.addContentTypeParser(BYTES, { parseAs: 'buffer', bodyLimit: MAX_CHUNK_BYTES }, async (request, bytes) => bytes);
+  app.addContentTypeParser(
+    BYTES,
+    { parseAs: 'buffer', bodyLimit: MAX_CHUNK_BYTES },
+    async (request, bytes) => bytes,
+  );
 
   async function upload({ actor, query, body }) {
     await registerUpload(database.db, actor, query);
-    return database.transaction(tx => receiveChunk(tx, actor, mediaStore, { ...query, bytes: body }));
+    return database.transaction(tx =>
+      receiveChunk(tx, actor, mediaStore, { ...query, bytes: body }),
+    );
   }
 
   function sendFile(reply, { key, mime }, variant) {
-    return reply.type(mime).header('Content-Disposition', 'attachment').send(mediaStore.read(key, variant));
+    return reply
+      .type(mime)
+      .header('Content-Disposition', 'attachment')
+      .send(mediaStore.read(key, variant));
   }
 
-  app.post('/media', { schema: uploadSchema, config: { access: 'member' } }, upload);
+  app.post(
+    '/media',
+    { schema: uploadSchema, config: { access: 'member' } },
+    upload,
+  );
 
   app.get(
     '/media/:key',
@@ -56,15 +71,26 @@ export default async function mediaRoutes(app, { database, mediaStore }) {
 
   app.post(
     '/platform/practices/:practiceId/media',
-    { schema: { ...uploadSchema, params: practiceParams }, config: { access: 'platform' } },
+    {
+      schema: { ...uploadSchema, params: practiceParams },
+      config: { access: 'platform' },
+    },
     upload,
   );
 
   app.get(
     '/platform/practices/:practiceId/clients/:id/media/:key',
-    { schema: { params: practiceRecordParams.extend(keyParams.shape) }, config: { access: 'platform' } },
+    {
+      schema: { params: practiceRecordParams.extend(keyParams.shape) },
+      config: { access: 'platform' },
+    },
     async ({ actor, params }, reply) => {
-      const file = await requireAttachmentOfClient(database.db, actor, params.id, params.key);
+      const file = await requireAttachmentOfClient(
+        database.db,
+        actor,
+        params.id,
+        params.key,
+      );
       return sendFile(reply, file, 'file');
     },
   );

@@ -1,5 +1,12 @@
 import { isNull } from 'drizzle-orm';
-import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { clients } from '../clients/tables.js';
 import { instant } from '../database/columns.js';
 import { members } from '../members/tables.js';

@@ -3,11 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
 import { pdfFile, uploadFile } from '../../../dev/testing/media.js';
-import { createCorrespondents, readUpTo, sendMessage } from '../../../dev/testing/messages.js';
+import {
+  createCorrespondents,
+  readUpTo,
+  sendMessage,
+} from '../../../dev/testing/messages.js';
 
 const api = await apiForTests();
 
-const newPractice = () => createCorrespondents(api.url, { email: `${randomUUID()}@example.com` });
+const newPractice = () =>
+  createCorrespondents(api.url, { email: `${randomUUID()}@example.com` });
 
 async function emailsTo(person) {
   await api.runJobs();
@@ -15,7 +20,10 @@ async function emailsTo(person) {
 }
 
 async function sendPdfTwice(sender, client) {
-  const message = { id: randomUUID(), attachments: [{ key: await uploadFile(sender, pdfFile()) }] };
+  const message = {
+    id: randomUUID(),
+    attachments: [{ key: await uploadFile(sender, pdfFile()) }],
+  };
   await sender.post(`/clients/${client.id}/messages`, message);
   await sender.post(`/clients/${client.id}/messages`, message);
 }
@@ -25,7 +33,10 @@ test('tells the client only that a message is waiting', async () => {
   await sendMessage(practitioner, client, 'Your scan shows a tear.');
   const [{ subject, text }] = await emailsTo(client);
   assert.equal(subject, 'You have a new secure message');
-  assert.equal(text.trim(), 'A secure message is waiting for you. Open your client app to read it.');
+  assert.equal(
+    text.trim(),
+    'A secure message is waiting for you. Open your client app to read it.',
+  );
 });
 
 test('emails the client once when a send is repeated', async () => {

@@ -8,7 +8,10 @@ import { messages } from './tables.js';
 
 const AFTER_LAST_POSITION = [2 ** 31 - 1];
 
-export const messageColumns = { ...getTableColumns(messages), memberName: users.name };
+export const messageColumns = {
+  ...getTableColumns(messages),
+  memberName: users.name,
+};
 
 /** The joins that `messageColumns` needs. */
 export function withSender(query) {
@@ -17,7 +20,8 @@ export function withSender(query) {
     .leftJoin(users, eq(users.id, members.userId));
 }
 
-const selectMessages = db => withSender(db.select(messageColumns).from(messages));
+const selectMessages = db =>
+  withSender(db.select(messageColumns).from(messages));
 
 const selectMessage = prepared('select_message', db =>
   selectMessages(db).where(eq(messages.id, sql.placeholder('id'))),

@@ -1,5 +1,9 @@
 import { idParams, pageQuery } from '@chicory/domain/schemas/common';
-import { newMessage, readMark, threadQuery } from '@chicory/domain/schemas/messages';
+import {
+  newMessage,
+  readMark,
+  threadQuery,
+} from '@chicory/domain/schemas/messages';
 import { noContent, pageOf } from '../http/replies.js';
 import { practiceRecordParams } from '../practices/schemas.js';
 import { listMessages } from './queries.js';
@@ -17,13 +21,18 @@ export default async function messageRoutes(app, { database }) {
 
   function send({ actor, params, body }, reply) {
     reply.code(201);
-    return database.transaction(tx => sendMessage(tx, actor, { ...body, clientId: params.id }));
+    return database.transaction(tx =>
+      sendMessage(tx, actor, { ...body, clientId: params.id }),
+    );
   }
 
   app.get(
     '/threads',
     {
-      schema: { querystring: threadQuery, response: { 200: pageOf(threadReply) } },
+      schema: {
+        querystring: threadQuery,
+        response: { 200: pageOf(threadReply) },
+      },
       config: { access: 'member' },
     },
     ({ actor, query }) => listThreads(database.db, actor, query),
@@ -32,7 +41,11 @@ export default async function messageRoutes(app, { database }) {
   app.get(
     '/clients/:id/messages',
     {
-      schema: { params: idParams, querystring: pageQuery, response: { 200: pageOf(messageReply) } },
+      schema: {
+        params: idParams,
+        querystring: pageQuery,
+        response: { 200: pageOf(messageReply) },
+      },
       config: { access: 'member' },
     },
     list,
@@ -41,7 +54,11 @@ export default async function messageRoutes(app, { database }) {
   app.post(
     '/clients/:id/messages',
     {
-      schema: { params: idParams, body: newMessage, response: { 201: messageReply } },
+      schema: {
+        params: idParams,
+        body: newMessage,
+        response: { 201: messageReply },
+      },
       config: { access: 'member' },
     },
     send,
@@ -50,11 +67,17 @@ export default async function messageRoutes(app, { database }) {
   app.post(
     '/clients/:id/messages/read',
     {
-      schema: { params: idParams, body: readMark, response: { 204: noContent } },
+      schema: {
+        params: idParams,
+        body: readMark,
+        response: { 204: noContent },
+      },
       config: { access: 'member' },
     },
     async ({ actor, params, body }, reply) => {
-      await database.transaction(tx => markReadByMember(tx, actor, params.id, body.position));
+      await database.transaction(tx =>
+        markReadByMember(tx, actor, params.id, body.position),
+      );
       return reply.code(204).send();
     },
   );
@@ -62,7 +85,11 @@ export default async function messageRoutes(app, { database }) {
   app.get(
     CLIENT_SIDE,
     {
-      schema: { params: practiceRecordParams, querystring: pageQuery, response: { 200: pageOf(messageReply) } },
+      schema: {
+        params: practiceRecordParams,
+        querystring: pageQuery,
+        response: { 200: pageOf(messageReply) },
+      },
       config: { access: 'platform' },
     },
     list,
@@ -71,7 +98,11 @@ export default async function messageRoutes(app, { database }) {
   app.post(
     CLIENT_SIDE,
     {
-      schema: { params: practiceRecordParams, body: newMessage, response: { 201: messageReply } },
+      schema: {
+        params: practiceRecordParams,
+        body: newMessage,
+        response: { 201: messageReply },
+      },
       config: { access: 'platform' },
     },
     send,
@@ -80,11 +111,17 @@ export default async function messageRoutes(app, { database }) {
   app.post(
     `${CLIENT_SIDE}/read`,
     {
-      schema: { params: practiceRecordParams, body: readMark, response: { 204: noContent } },
+      schema: {
+        params: practiceRecordParams,
+        body: readMark,
+        response: { 204: noContent },
+      },
       config: { access: 'platform' },
     },
     async ({ actor, params, body }, reply) => {
-      await database.transaction(tx => markReadByClient(tx, actor, params.id, body.position));
+      await database.transaction(tx =>
+        markReadByClient(tx, actor, params.id, body.position),
+      );
       return reply.code(204).send();
     },
   );

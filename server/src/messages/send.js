@@ -21,7 +21,12 @@ export async function sendMessage(tx, actor, input) {
 
   const isFromClient = actor.role === 'platform';
   const keys = attachments.map(attachment => attachment.key);
-  const files = await claimMedia(tx, actor, { keys, ownerType: 'message', ownerId: id, clientId });
+  const files = await claimMedia(tx, actor, {
+    keys,
+    ownerType: 'message',
+    ownerId: id,
+    clientId,
+  });
   await tx.insert(messages).values({
     id,
     practiceId: actor.practiceId,
@@ -30,18 +35,30 @@ export async function sendMessage(tx, actor, input) {
     senderType: isFromClient ? 'client' : 'member',
     memberId: actor.id,
     body,
-    attachments: files.map((file, index) => ({ ...file, name: attachments[index].name })),
+    attachments: files.map((file, index) => ({
+      ...file,
+      name: attachments[index].name,
+    })),
     createdAt: actor.now,
   });
 
   if (isFromClient) {
     await markUnread(tx, actor, clientId);
-    await notifyMembers(tx, actor, { event: 'message', clientId, refId: clientId });
+    await notifyMembers(tx, actor, {
+      event: 'message',
+      clientId,
+      refId: clientId,
+    });
   } else {
     await queueJob(tx, 'emailMessageNotice', { messageId: id });
   }
   const type = isFromClient ? 'message_received' : 'message_sent';
-  await addActivity(tx, actor, { type, refType: 'thread', refId: clientId, clientId });
+  await addActivity(tx, actor, {
+    type,
+    refType: 'thread',
+    refId: clientId,
+    clientId,
+  });
   await audit(tx, actor, 'message.send', id);
   announce(tx, actor, { kind: 'message', id: clientId, clientId });
   return getMessage(tx, id);
@@ -52,7 +69,12 @@ async function extendThread(tx, actor, clientId) {
   const lastMessageAt = actor.now;
   const [thread] = await tx
     .insert(threads)
-    .values({ clientId, practiceId: actor.practiceId, lastPosition: 1, lastMessageAt })
+    .values({
+      clientId,
+      practiceId: actor.practiceId,
+      lastPosition: 1,
+      lastMessageAt,
+    })
     .onConflictDoUpdate({
       target: threads.clientId,
       set: { lastPosition: sql`${threads.lastPosition} + 1`, lastMessageAt },

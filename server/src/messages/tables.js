@@ -1,5 +1,15 @@
 import { isNull } from 'drizzle-orm';
-import { index, integer, json, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  json,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { clientId } from '../clients/tables.js';
 import { instant, primaryId } from '../database/columns.js';
 import { members } from '../members/tables.js';
@@ -26,7 +36,9 @@ export const messages = pgTable(
   },
   table => [
     uniqueIndex('messages_in_thread').on(table.threadClientId, table.position),
-    index('messages_not_read').on(table.threadClientId).where(isNull(table.readAt)),
+    index('messages_not_read')
+      .on(table.threadClientId)
+      .where(isNull(table.readAt)),
   ],
 );
 
@@ -39,20 +51,32 @@ export const threads = pgTable(
     lastPosition: integer().notNull(),
     lastMessageAt: instant().notNull(),
   },
-  table => [index('threads_by_recency').on(table.practiceId, table.lastMessageAt, table.clientId)],
+  table => [
+    index('threads_by_recency').on(
+      table.practiceId,
+      table.lastMessageAt,
+      table.clientId,
+    ),
+  ],
 );
 
 /** Each member's own marks. A row is there only while something is unread. */
 export const unreadThreads = pgTable(
   'unread_threads',
   {
-    memberId: uuid().notNull().references(() => members.id),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id),
     clientId: clientId(),
     count: integer().notNull(),
     lastReceivedAt: instant().notNull(),
   },
   table => [
     primaryKey({ columns: [table.clientId, table.memberId] }),
-    index('unread_threads_by_recency').on(table.memberId, table.lastReceivedAt, table.clientId),
+    index('unread_threads_by_recency').on(
+      table.memberId,
+      table.lastReceivedAt,
+      table.clientId,
+    ),
   ],
 );

@@ -36,8 +36,20 @@ function describeThreads(db, actor, page) {
     .from(page)
     .innerJoin(clients, eq(clients.id, page.clientId))
     .innerJoin(threads, eq(threads.clientId, page.clientId))
-    .innerJoin(messages, and(eq(messages.threadClientId, page.clientId), eq(messages.position, threads.lastPosition)))
-    .leftJoin(unreadThreads, and(eq(unreadThreads.clientId, page.clientId), eq(unreadThreads.memberId, actor.id)));
+    .innerJoin(
+      messages,
+      and(
+        eq(messages.threadClientId, page.clientId),
+        eq(messages.position, threads.lastPosition),
+      ),
+    )
+    .leftJoin(
+      unreadThreads,
+      and(
+        eq(unreadThreads.clientId, page.clientId),
+        eq(unreadThreads.memberId, actor.id),
+      ),
+    );
   return withSender(query).orderBy(desc(page.time), desc(page.clientId));
 }
 
@@ -50,19 +62,36 @@ function visibleThreads(actor) {
 }
 
 const selectThreads = preparedInScope('select_threads', (db, actor) => {
-  const page = pageOfClientIds(db, threads, threads.lastMessageAt, visibleThreads(actor));
+  const page = pageOfClientIds(
+    db,
+    threads,
+    threads.lastMessageAt,
+    visibleThreads(actor),
+  );
   return describeThreads(db, actor, page);
 });
 
 const selectUnread = preparedInScope('select_unread_threads', (db, actor) => {
-  const isMine = and(eq(unreadThreads.memberId, actor.id), seesClient(actor, unreadThreads.clientId));
-  const page = pageOfClientIds(db, unreadThreads, unreadThreads.lastReceivedAt, isMine);
+  const isMine = and(
+    eq(unreadThreads.memberId, actor.id),
+    seesClient(actor, unreadThreads.clientId),
+  );
+  const page = pageOfClientIds(
+    db,
+    unreadThreads,
+    unreadThreads.lastReceivedAt,
+    isMine,
+  );
   return describeThreads(db, actor, page);
 });
 
 export async function listThreads(db, actor, { unread, cursor, limit }) {
   const [beforeTime, beforeId] = cursor ? readCursor(cursor, 2) : BEFORE_NEWEST;
   const query = unread ? selectUnread : selectThreads;
-  const rows = await query(db, actor, { beforeTime, beforeId, limit: limit + 1 });
+  const rows = await query(db, actor, {
+    beforeTime,
+    beforeId,
+    limit: limit + 1,
+  });
   return toPage(rows, limit, thread => [thread.time, thread.clientId]);
 }

@@ -3,7 +3,11 @@ import { test } from 'node:test';
 import { MINUTE_MS } from '@chicory/domain/dates';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
 import { bodyOf } from '../../../dev/testing/caller.js';
-import { createCorrespondents, readUpTo, sendMessage } from '../../../dev/testing/messages.js';
+import {
+  createCorrespondents,
+  readUpTo,
+  sendMessage,
+} from '../../../dev/testing/messages.js';
 import { addClient } from '../../../dev/testing/records.js';
 
 const api = await apiForTests();
@@ -13,8 +17,13 @@ async function practiceWithThreads() {
   const practice = await createCorrespondents(api.url);
   const messages = [];
   for (const firstName of ['Ana', 'Ben', 'Cy']) {
-    const client = await addClient(practice.practitioner, { firstName, lastName: 'Roy' });
-    messages.push(await sendMessage(practice.platform, client, `From ${firstName}`));
+    const client = await addClient(practice.practitioner, {
+      firstName,
+      lastName: 'Roy',
+    });
+    messages.push(
+      await sendMessage(practice.platform, client, `From ${firstName}`),
+    );
     api.clock.advance(MINUTE_MS);
   }
   return { ...practice, messages };
@@ -27,12 +36,22 @@ async function namesIn(member, query = '') {
 
 test('lists the thread with the latest message first', async () => {
   const { practitioner, messages } = await practiceWithThreads();
-  await sendMessage(practitioner, { id: messages[0].threadClientId }, 'Hello Ana');
-  assert.deepEqual(await namesIn(practitioner), ['Ana Roy', 'Cy Roy', 'Ben Roy']);
+  await sendMessage(
+    practitioner,
+    { id: messages[0].threadClientId },
+    'Hello Ana',
+  );
+  assert.deepEqual(await namesIn(practitioner), [
+    'Ana Roy',
+    'Cy Roy',
+    'Ben Roy',
+  ]);
 });
 
 test('gives a thread its last message and unread count', async () => {
-  const { practitioner, platform, client } = await createCorrespondents(api.url);
+  const { practitioner, platform, client } = await createCorrespondents(
+    api.url,
+  );
   await sendMessage(platform, client, 'One');
   await sendMessage(platform, client, 'Two');
   const [thread] = (await bodyOf(practitioner.get('/threads'))).items;
@@ -42,13 +61,18 @@ test('gives a thread its last message and unread count', async () => {
 test('lists only unread threads when asked', async () => {
   const { practitioner, messages } = await practiceWithThreads();
   await readUpTo(practitioner, messages[1]);
-  assert.deepEqual(await namesIn(practitioner, 'unread=true'), ['Cy Roy', 'Ana Roy']);
+  assert.deepEqual(await namesIn(practitioner, 'unread=true'), [
+    'Cy Roy',
+    'Ana Roy',
+  ]);
 });
 
 test('goes on from where a page of threads ended', async () => {
   const { practitioner } = await practiceWithThreads();
   const { nextCursor } = await bodyOf(practitioner.get('/threads?limit=2'));
-  assert.deepEqual(await namesIn(practitioner, `cursor=${nextCursor}`), ['Ana Roy']);
+  assert.deepEqual(await namesIn(practitioner, `cursor=${nextCursor}`), [
+    'Ana Roy',
+  ]);
 });
 
 test('shows a practitioner none of a colleague’s threads', async () => {
@@ -59,23 +83,37 @@ test('shows a practitioner none of a colleague’s threads', async () => {
 test('shows the front desk every thread of its own practice', async () => {
   await practiceWithThreads();
   const { addMember } = await practiceWithThreads();
-  assert.deepEqual(await namesIn(await addMember('frontdesk')), ['Cy Roy', 'Ben Roy', 'Ana Roy']);
+  assert.deepEqual(await namesIn(await addMember('frontdesk')), [
+    'Cy Roy',
+    'Ben Roy',
+    'Ana Roy',
+  ]);
 });
 
 test('does not open a colleague’s thread', async () => {
   const { addMember, client } = await createCorrespondents(api.url);
   const colleague = await addMember('practitioner');
-  assert.equal((await colleague.get(`/clients/${client.id}/messages`)).status, 404);
+  assert.equal(
+    (await colleague.get(`/clients/${client.id}/messages`)).status,
+    404,
+  );
 });
 
 test('pages back through a thread while new messages arrive', async () => {
-  const { practitioner, platform, client } = await createCorrespondents(api.url);
+  const { practitioner, platform, client } = await createCorrespondents(
+    api.url,
+  );
   const path = `/clients/${client.id}/messages?limit=2`;
   for (const body of ['One', 'Two', 'Three']) {
     await sendMessage(platform, client, body);
   }
   const { nextCursor } = await bodyOf(practitioner.get(path));
   await sendMessage(platform, client, 'Four');
-  const { items } = await bodyOf(practitioner.get(`${path}&cursor=${nextCursor}`));
-  assert.deepEqual(items.map(message => message.body), ['One']);
+  const { items } = await bodyOf(
+    practitioner.get(`${path}&cursor=${nextCursor}`),
+  );
+  assert.deepEqual(
+    items.map(message => message.body),
+    ['One'],
+  );
 });

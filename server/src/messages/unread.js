@@ -9,12 +9,19 @@ import { messages, threads, unreadThreads } from './tables.js';
 // who never opens their colleagues' threads.
 const MAX_COUNTED = 100;
 
-const selectUnreadCounts = preparedInScope('select_unread_counts', (db, actor) =>
-  db
-    .select({ count: unreadThreads.count })
-    .from(unreadThreads)
-    .where(and(eq(unreadThreads.memberId, actor.id), seesClient(actor, unreadThreads.clientId)))
-    .limit(MAX_COUNTED),
+const selectUnreadCounts = preparedInScope(
+  'select_unread_counts',
+  (db, actor) =>
+    db
+      .select({ count: unreadThreads.count })
+      .from(unreadThreads)
+      .where(
+        and(
+          eq(unreadThreads.memberId, actor.id),
+          seesClient(actor, unreadThreads.clientId),
+        ),
+      )
+      .limit(MAX_COUNTED),
 );
 
 export async function countUnreadMessages(db, actor) {
@@ -31,7 +38,14 @@ export async function markUnread(tx, { practiceId, now }, clientId) {
   }
   await tx
     .insert(unreadThreads)
-    .values(memberIds.map(memberId => ({ memberId, clientId, count: 1, lastReceivedAt: now })))
+    .values(
+      memberIds.map(memberId => ({
+        memberId,
+        clientId,
+        count: 1,
+        lastReceivedAt: now,
+      })),
+    )
     .onConflictDoUpdate({
       target: [unreadThreads.clientId, unreadThreads.memberId],
       set: { count: sql`${unreadThreads.count} + 1`, lastReceivedAt: now },
@@ -45,7 +59,11 @@ export async function markReadByMember(tx, actor, clientId, position) {
 
   const count = await tx.$count(
     messages,
-    and(eq(messages.threadClientId, clientId), eq(messages.senderType, 'client'), gt(messages.position, position)),
+    and(
+      eq(messages.threadClientId, clientId),
+      eq(messages.senderType, 'client'),
+      gt(messages.position, position),
+    ),
   );
   const ownMark = and(
     eq(unreadThreads.clientId, clientId),
@@ -57,13 +75,21 @@ export async function markReadByMember(tx, actor, clientId, position) {
       ? await tx.delete(unreadThreads).where(ownMark)
       : await tx.update(unreadThreads).set({ count }).where(ownMark);
   if (rowCount > 0) {
-    announce(tx, actor, { kind: 'message', id: clientId, memberIds: [actor.id] });
+    announce(tx, actor, {
+      kind: 'message',
+      id: clientId,
+      memberIds: [actor.id],
+    });
   }
 }
 
 export async function markReadByClient(tx, actor, clientId, position) {
   await lockThread(tx, actor, clientId);
-  const { rowCount } = await stampReadAt(tx, actor, { clientId, position, senderType: 'member' });
+  const { rowCount } = await stampReadAt(tx, actor, {
+    clientId,
+    position,
+    senderType: 'member',
+  });
   if (rowCount > 0) {
     announce(tx, actor, { kind: 'message', id: clientId, clientId });
   }
@@ -72,7 +98,11 @@ export async function markReadByClient(tx, actor, clientId, position) {
 /** Keeps a new message from arriving between the count and the mark. */
 async function lockThread(tx, actor, clientId) {
   await requireClient(tx, actor, clientId);
-  await tx.select().from(threads).where(eq(threads.clientId, clientId)).for('update');
+  await tx
+    .select()
+    .from(threads)
+    .where(eq(threads.clientId, clientId))
+    .for('update');
 }
 
 function stampReadAt(tx, actor, { clientId, position, senderType }) {

@@ -1,2 +1,4 @@
-// STARTER(messages)
-export default {};
+import PdfViewerScreen from './PdfViewerScreen';
+import PhotoViewerScreen from './PhotoViewerScreen';
+
+export default { PdfViewer: PdfViewerScreen, PhotoViewer: PhotoViewerScreen };

@@ -1,4 +1,75 @@
-// STARTER(messages)
-export default function createOutbox() {
-  return {};
+import { v4 as uuid } from 'uuid';
+import createState from '../../utils/createState';
+import createKeptRows from '../uploads/createKeptRows';
+import createDelivery from './createDelivery';
+import createMessageDrafts from './createMessageDrafts';
+
+/** Holds a message from its first keystroke until the server has it. */
+export default function createOutbox(services) {
+  const { device, http, session, vault, connection, uploads } = services;
+  const drafts = createKeptRows(vault, 'messageDrafts');
+  const unsent = createKeptRows(vault, 'outbox');
+  // A thread shows these until its own reload brings them.
+  const delivered = createState({ messages: [] });
+
+  const delivery = createDelivery({
+    http,
+    uploads,
+    rows: unsent,
+    onDelivered: message =>
+      delivered.set({ messages: [...delivered.get().messages, message] }),
+  });
+
+  async function send(clientId) {
+    const draft = drafts.get(clientId);
+    if (!draft) {
+      return;
+    }
+    const { user, practice } = session.state.get();
+    await Promise.all([
+      delivery.add({
+        key: uuid(),
+        userId: user.id,
+        practiceId: practice.id,
+        clientId,
+        body: draft.body.trim(),
+        attachments: draft.attachments,
+      }),
+      drafts.remove(clientId),
+    ]);
+  }
+
+  function close() {
+    drafts.close();
+    unsent.close();
+    delivered.set({ messages: [] });
+  }
+
+  function start() {
+    const stops = [
+      session.whileSignedIn(({ user }) => {
+        drafts.open(user.id);
+        unsent.open(user.id).then(delivery.resume);
+        return close;
+      }),
+      // Early, so that a send still under way writes nothing to a wiped vault.
+      session.onSignOut(close),
+      connection.onReconnect(delivery.resume),
+    ];
+    return () => stops.forEach(stop => stop());
+  }
+
+  return {
+    drafts: {
+      state: drafts.state,
+      ...createMessageDrafts({ files: device.files, uploads, rows: drafts }),
+    },
+    unsent: { state: unsent.state },
+    delivered: { state: delivered },
+    send,
+    retry: delivery.retry,
+    discard: delivery.discard,
+    countUnsent: () => drafts.all().length + unsent.all().length,
+    start,
+  };
 }
