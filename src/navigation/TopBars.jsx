@@ -10,7 +10,7 @@ import useCurrentRouteName from './useCurrentRouteName';
 export default function TopBars() {
   const { top } = useSafeAreaInsets();
   const routeName = useCurrentRouteName();
-  const isDark = routeName === 'VideoRoom';
+  const isDark = routeName === 'VideoCall';
 
   return (
     <View

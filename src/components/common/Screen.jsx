@@ -19,6 +19,7 @@ export default function Screen({
   onBack,
   toolbar,
   scroll = true,
+  scrollProps,
   onRefresh,
   footer,
   bareFooter,
@@ -56,6 +57,7 @@ export default function Screen({
           bottomInset={bottomInset}
           onRefresh={onRefresh}
           style={style}
+          {...scrollProps}
         >
           {children}
         </ScrollingBody>

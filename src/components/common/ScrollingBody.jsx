@@ -17,6 +17,7 @@ export default function ScrollingBody({
   onRefresh,
   style,
   children,
+  ...scrollProps
 }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
@@ -33,6 +34,7 @@ export default function ScrollingBody({
           styles.scroller,
           !footer && { paddingBottom: bottomInset },
         ]}
+        {...scrollProps}
       >
         <View style={[styles.content, style]}>{children}</View>
       </KeyboardAwareScrollView>

@@ -1,0 +1,33 @@
+import { join } from 'node:path';
+import { expect } from '@playwright/test';
+import { test as previewTest } from '../testing/previewTest.js';
+
+const OUTPUT = join(import.meta.dirname, '../../build/pictures');
+const PHONES = [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+];
+// Long enough for a sheet to come to rest.
+const SETTLE_MS = 500;
+
+export const test = previewTest.extend({
+  async app({ app, page }, provide) {
+    page.on('console', message => {
+      if (message.type() === 'error') {
+        console.error(message.text().slice(0, 600));
+      }
+    });
+
+    /** Saves the screen as build/pictures/<name>.<width>.png, once for each phone. */
+    async function snap(name) {
+      await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0);
+      for (const phone of PHONES) {
+        await page.setViewportSize(phone);
+        await page.waitForTimeout(SETTLE_MS);
+        await page.screenshot({ path: join(OUTPUT, `${name}.${phone.width}.png`) });
+      }
+    }
+
+    await provide({ ...app, snap });
+  },
+});

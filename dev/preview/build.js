@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { join } from 'node:path';
+import { runExpo } from './serve.js';
+
+const OUTPUT = join(import.meta.dirname, '../../build/preview');
+
+async function buildPreview() {
+  const child = runExpo(['export', '--platform', 'web', '--dev', '--output-dir', OUTPUT]);
+  const [exitCode] = await once(child, 'exit');
+  if (exitCode !== 0) {
+    throw new Error('The preview did not bundle. The cause is printed above.');
+  }
+}
+
+async function sendFile(request, response) {
+  const { pathname } = new URL(request.url, 'http://127.0.0.1');
+  try {
+    response.end(await readFile(join(OUTPUT, pathname === '/' ? 'index.html' : pathname)));
+  } catch {
+    response.writeHead(404).end();
+  }
+}
+
+/** Bundles the preview once and serves it on a free port, with no bundler left running. */
+export async function startBuiltPreview() {
+  await buildPreview();
+  const server = createServer(sendFile).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    close: () => server.close(),
+  };
+}

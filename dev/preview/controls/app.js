@@ -1,0 +1,15 @@
+const SIZES = { '390 × 844': [390, 844], '360 × 640': [360, 640] };
+
+export default () => ({
+  title: 'App',
+  controls: [
+    {
+      label: 'Screen',
+      options: Object.keys(SIZES),
+      choose(size) {
+        [window.frameElement.width, window.frameElement.height] = SIZES[size];
+      },
+    },
+    { label: 'Restart the app', press: () => window.parent.location.reload() },
+  ],
+});

@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import App from '../../App.jsx';
+import RichTextInput from '../../src/device/RichTextInput.jsx';
+import createDevice from '../device/index.js';
+import showControls from './ControlPanel.jsx';
+import openDisk from './disk.js';
+import loadFonts from './fonts.js';
+
+// Playwright names its API at run time, so that one bundle serves any port.
+const apiUrl = window.CHICORY_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
+
+async function start() {
+  const [disk] = await Promise.all([openDisk(), loadFonts()]);
+  // The real editor has a browser build, so bold and lists show as they would.
+  const device = { ...createDevice(disk), RichTextInput };
+  registerRootComponent(() => <App device={device} apiUrl={apiUrl} />);
+  showControls({ device, apiUrl });
+  // For Playwright and the browser's console, which steer the stand-ins too.
+  window.device = device;
+}
+
+start();

@@ -1,0 +1,24 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Chicory</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html, body, #root { height: 100%; margin: 0; overflow: hidden; }
+      #root { display: flex; }
+      /* A phone draws neither scroll bars nor a ring inside a text box. */
+      * { scrollbar-width: none; }
+      input, textarea { outline: none; }
+    </style>
+    <script>
+      if (window.innerWidth > 700) {
+        location.replace('/desk.html');
+      }
+    </script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
