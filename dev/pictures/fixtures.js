@@ -20,11 +20,15 @@ export const test = previewTest.extend({
 
     /** Saves the screen as build/pictures/<name>.<width>.png, once for each phone. */
     async function snap(name) {
-      await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0);
+      await expect(
+        page.getByLabel('Loading', { exact: true }).filter({ visible: true }),
+      ).toHaveCount(0);
       for (const phone of PHONES) {
         await page.setViewportSize(phone);
         await page.waitForTimeout(SETTLE_MS);
-        await page.screenshot({ path: join(OUTPUT, `${name}.${phone.width}.png`) });
+        await page.screenshot({
+          path: join(OUTPUT, `${name}.${phone.width}.png`),
+        });
       }
     }
 

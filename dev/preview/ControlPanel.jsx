@@ -54,6 +54,10 @@ function Area({ title, controls }) {
 export default function showControls(standIns) {
   const panel = window.parent.document.getElementById('controls');
   if (panel) {
-    createRoot(panel).render(areas.keys().map(file => <Area key={file} {...areas(file).default(standIns)} />));
+    createRoot(panel).render(
+      areas
+        .keys()
+        .map(file => <Area key={file} {...areas(file).default(standIns)} />),
+    );
   }
 }

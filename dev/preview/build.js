@@ -7,7 +7,14 @@ import { runExpo } from './serve.js';
 const OUTPUT = join(import.meta.dirname, '../../build/preview');
 
 async function buildPreview() {
-  const child = runExpo(['export', '--platform', 'web', '--dev', '--output-dir', OUTPUT]);
+  const child = runExpo([
+    'export',
+    '--platform',
+    'web',
+    '--dev',
+    '--output-dir',
+    OUTPUT,
+  ]);
   const [exitCode] = await once(child, 'exit');
   if (exitCode !== 0) {
     throw new Error('The preview did not bundle. The cause is printed above.');
@@ -17,7 +24,9 @@ async function buildPreview() {
 async function sendFile(request, response) {
   const { pathname } = new URL(request.url, 'http://127.0.0.1');
   try {
-    response.end(await readFile(join(OUTPUT, pathname === '/' ? 'index.html' : pathname)));
+    response.end(
+      await readFile(join(OUTPUT, pathname === '/' ? 'index.html' : pathname)),
+    );
   } catch {
     response.writeHead(404).end();
   }

@@ -30,9 +30,11 @@ class SavedMap extends Map {
 /** The stand-ins' disk, written through to IndexedDB so that a reload is like a restart. */
 export default async function openDisk() {
   const opening = indexedDB.open('chicory-preview');
-  opening.onupgradeneeded = () => opening.result.createObjectStore(STORE, { keyPath: 'key' });
+  opening.onupgradeneeded = () =>
+    opening.result.createObjectStore(STORE, { keyPath: 'key' });
   const database = await resultOf(opening);
-  const openStore = () => database.transaction(STORE, 'readwrite').objectStore(STORE);
+  const openStore = () =>
+    database.transaction(STORE, 'readwrite').objectStore(STORE);
 
   return new SavedMap(await resultOf(openStore().getAll()), openStore);
 }

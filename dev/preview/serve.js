@@ -20,6 +20,8 @@ export function runExpo(args, env) {
 
 /** Serves the preview with fast refresh. The first visit waits for the bundle. */
 export function startPreview({ port, apiUrl }) {
-  const child = runExpo(['start', '--localhost', '--port', String(port)], { EXPO_PUBLIC_API_URL: apiUrl });
+  const child = runExpo(['start', '--localhost', '--port', String(port)], {
+    EXPO_PUBLIC_API_URL: apiUrl,
+  });
   return { url: `http://localhost:${port}`, child };
 }

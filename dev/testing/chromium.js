@@ -9,7 +9,9 @@ export default function findChromium() {
     .find(path => existsSync(path));
   const chromium = process.env.CHROMIUM_PATH || onPath;
   if (!chromium) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.',
+    );
   }
   return chromium;
 }

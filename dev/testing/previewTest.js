@@ -11,13 +11,20 @@ const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
 function drive(page, url) {
   /** Clicks the control of that name. A string must match whole; a pattern need not. */
   function press(name) {
-    return CONTROL_ROLES.map(role => page.getByRole(role, { name, exact: true }))
+    return CONTROL_ROLES.map(role =>
+      page.getByRole(role, { name, exact: true }),
+    )
       .reduce((some, more) => some.or(more))
       .first()
       .click();
   }
 
-  const type = (label, text) => page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+  const type = (label, text) =>
+    page
+      .getByLabel(label, { exact: true })
+      .filter({ visible: true })
+      .last()
+      .fill(text);
 
   const open = () => page.goto(url);
 

@@ -7,7 +7,9 @@ body {
   padding: 16px;
   background: #e8eef7;
   color: #334155;
-  font: 14px/1.4 system-ui, sans-serif;
+  font:
+    14px/1.4 system-ui,
+    sans-serif;
 }
 
 iframe {
@@ -20,9 +22,15 @@ iframe {
   background: #f8fafc;
 }
 
-aside { flex: 0 1 440px; }
+aside {
+  flex: 0 1 440px;
+}
 
-h1 { margin: 8px 0 0; color: #0f172a; font-size: 20px; }
+h1 {
+  margin: 8px 0 0;
+  color: #0f172a;
+  font-size: 20px;
+}
 
 section {
   display: flex;
@@ -35,13 +43,27 @@ section {
   background: #fff;
 }
 
-h2, output { width: 100%; margin: 0; font-size: 13px; overflow-wrap: anywhere; }
+h2,
+output {
+  width: 100%;
+  margin: 0;
+  font-size: 13px;
+  overflow-wrap: anywhere;
+}
 
-output:empty { display: none; }
+output:empty {
+  display: none;
+}
 
-label { display: flex; align-items: center; gap: 8px; }
+label {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+}
 
-a, button, select {
+a,
+button,
+select {
   padding: 6px 10px;
   border: 1px solid #bfdbfe;
   border-radius: 8px;

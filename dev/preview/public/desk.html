@@ -8,10 +8,17 @@
     <link rel="stylesheet" href="/desk.css" />
   </head>
   <body>
-    <iframe title="Chicory on a phone" src="/" width="390" height="844"></iframe>
+    <iframe
+      title="Chicory on a phone"
+      src="/"
+      width="390"
+      height="844"
+    ></iframe>
     <aside>
       <h1>Chicory preview</h1>
-      <p>These controls play the parts of the phone, the network and the clients.</p>
+      <p>
+        These controls play the parts of the phone, the network and the clients.
+      </p>
       <div id="controls"></div>
     </aside>
   </body>

@@ -6,11 +6,24 @@
     <title>Chicory</title>
     <link rel="icon" href="data:," />
     <style>
-      html, body, #root { height: 100%; margin: 0; overflow: hidden; }
-      #root { display: flex; }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
       /* A phone draws neither scroll bars nor a ring inside a text box. */
-      * { scrollbar-width: none; }
-      input, textarea { outline: none; }
+      * {
+        scrollbar-width: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
     </style>
     <script>
       if (window.innerWidth > 700) {

@@ -22,16 +22,16 @@ export default function AppFrame({ overlay, covered = false, children }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <StatusBar barStyle="dark-content" />
-          {/* Never flattened, or a toast's elevation would lift it over the overlay. */}
-          <View collapsable={false} aria-hidden={covered} style={styles.app}>
-            <ErrorBoundary
-              onError={error => crashes.report('render_failed', error)}
-            >
+          <ErrorBoundary
+            onError={error => crashes.report('render_failed', error)}
+          >
+            {/* Never flattened, or a toast's elevation would lift it over the overlay. */}
+            <View collapsable={false} aria-hidden={covered} style={styles.app}>
               <SheetHost>{children}</SheetHost>
-            </ErrorBoundary>
-            <Toasts />
-          </View>
-          {overlay}
+              <Toasts />
+            </View>
+            {overlay}
+          </ErrorBoundary>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import { Children, Fragment } from 'react';
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import Card from './Card';
@@ -20,17 +20,19 @@ export default function Section({ title, action, footnote, children, style }) {
         </Row>
       )}
       <Card style={styles.card}>
-        {Children.toArray(children).map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider style={styles.divider} />}
-            {row}
-          </Fragment>
-        ))}
+        <View style={styles.rows}>
+          {Children.map(children, row => (
+            <View style={styles.row}>
+              <Divider style={styles.divider} />
+              {row}
+            </View>
+          ))}
+        </View>
       </Card>
       {Boolean(footnote) && (
-        <View style={styles.aside}>
-          <Text variant="supporting">{footnote}</Text>
-        </View>
+        <Text variant="supporting" style={styles.aside}>
+          {footnote}
+        </Text>
       )}
     </Column>
   );
@@ -41,6 +43,10 @@ const styles = StyleSheet.create({
   // The action's tall target must not push the label away from its card.
   withAction: { marginTop: -space.md, marginBottom: -space.sm },
   action: { alignItems: 'flex-end' },
-  card: { gap: 0, padding: 0 },
-  divider: { marginHorizontal: space.lg },
+  card: { padding: 0 },
+  // Each row has a line on top. The first falls on the card's own border, and
+  // that of a row which draws nothing is clipped away.
+  rows: { marginTop: -1 },
+  row: { overflow: 'hidden' },
+  divider: { position: 'absolute', left: space.lg, right: space.lg },
 });

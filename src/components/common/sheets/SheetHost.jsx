@@ -1,47 +1,44 @@
 import { PortalProvider } from '@gorhom/portal';
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useState,
-} from 'react';
+import { createContext, useContext, useEffect, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const CoverContext = createContext(null);
+const StackContext = createContext(null);
 
-/** Hides the screens from screen readers for as long as the caller is mounted. */
-export function useCoverScreens() {
-  const cover = useContext(CoverContext);
-  useEffect(() => cover(), [cover]);
+/** Puts a sheet on the stack of open ones. True while a later one covers it. */
+export function useIsCovered() {
+  const id = useId();
+  const [stack, setStack] = useContext(StackContext);
+
+  useEffect(() => {
+    setStack(ids => [...ids, id]);
+    return () => setStack(ids => ids.filter(other => other !== id));
+  }, [id, setStack]);
+
+  return stack.includes(id) && stack.at(-1) !== id;
 }
 
-/** Draws sheets over its children. They stay in the tree, as a native modal would cover the lock. */
+/**
+ * Draws sheets over its children, and leaves only the top one to screen readers.
+ * They stay in the tree, because a native modal would cover the lock.
+ */
 export default function SheetHost({ children }) {
-  const [openCount, setOpenCount] = useState(0);
-
-  const cover = useCallback(() => {
-    setOpenCount(count => count + 1);
-    return () => setOpenCount(count => count - 1);
-  }, []);
+  const [stack, setStack] = useState([]);
 
   return (
-    <CoverContext value={cover}>
-      <View style={styles.fill}>
-        <PortalProvider>
-          <View
-            collapsable={false}
-            aria-hidden={openCount > 0}
-            style={styles.fill}
-          >
-            {children}
-          </View>
-        </PortalProvider>
-      </View>
-    </CoverContext>
+    <StackContext value={[stack, setStack]}>
+      <PortalProvider>
+        <View
+          collapsable={false}
+          aria-hidden={stack.length > 0}
+          style={styles.screens}
+        >
+          {children}
+        </View>
+      </PortalProvider>
+    </StackContext>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  screens: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { colors, radii, space } from '../../../theme';
 import IconButton from '../IconButton';
 import Row from '../Row';
 import Text from '../Text';
-import { useCoverScreens } from './SheetHost';
+import { useIsCovered } from './SheetHost';
 
 const FULL_HEIGHT = ['100%'];
 const FADE_MS = 150;
@@ -25,7 +25,7 @@ export default function SheetPanel({
   );
   const homeBar = { paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom };
   const close = () => onClose();
-  useCoverScreens();
+  const isCovered = useIsCovered();
 
   const heading = (
     <Row spread style={styles.heading}>
@@ -43,7 +43,7 @@ export default function SheetPanel({
 
   return (
     <Animated.View
-      aria-modal
+      aria-hidden={isCovered}
       role="dialog"
       onAccessibilityEscape={close}
       entering={FadeIn.duration(FADE_MS)}
