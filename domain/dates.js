@@ -36,3 +36,9 @@ export function fromMinutes(minutes) {
     .map(part => String(part).padStart(2, '0'))
     .join(':');
 }
+
+/** Whole years. Someone born on February 29 turns over on March 1. */
+export function ageOn(date, birthDate) {
+  const years = Number(date.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  return date.slice(5) < birthDate.slice(5) ? years - 1 : years;
+}

@@ -10,11 +10,16 @@ function describeMessage({ to, subject, text, attachments }, address) {
 /** Lets a developer, or a test in another process, see and steer the stand-ins. */
 export default async function devRoutes(
   app,
-  { clock, mailbox, gateway, settings },
+  { clock, mailbox, gateway, signOnProvider, settings },
 ) {
   app.put('/dev/clock', options, async ({ body }) => {
     clock.set(body.now);
     return { now: clock.now() };
+  });
+
+  app.post('/dev/sign-on', options, async ({ body }) => {
+    const callback = await app.inject(await signOnProvider.signIn(body.url, body.person));
+    return { returnUrl: callback.headers.location };
   });
 
   app.get('/dev/gateway', options, async () => gateway.received);

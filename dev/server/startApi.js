@@ -13,6 +13,7 @@ import { createClock } from './clock.js';
 import devRoutes from './devRoutes.js';
 import { startGateway } from './gateway.js';
 import { startMailbox } from './mailbox.js';
+import { startSignOnProvider } from './signOnProvider.js';
 
 /** The preview calls from a browser at another port, which a phone never does. */
 function admitPreview(app) {
@@ -38,6 +39,7 @@ function admitPreview(app) {
 export async function startApi(options) {
   const mailbox = await startMailbox();
   const gateway = await startGateway();
+  const signOnProvider = await startSignOnProvider();
   const port = options.settings.PORT ?? (await getPort({ host: '127.0.0.1' }));
   const settings = readSettings({
     TOKEN_SECRET,
@@ -59,6 +61,7 @@ export async function startApi(options) {
   const adapters = {
     ...real,
     clock: createClock(),
+    identityProvider: real.identityProvider ?? signOnProvider.adapter,
     transcriber: real.transcriber ?? createSampleTranscriber(),
     drafter: real.drafter ?? createSampleDrafter(),
     ...options.adapters,
@@ -66,7 +69,7 @@ export async function startApi(options) {
 
   const app = await buildApp(adapters);
   admitPreview(app);
-  app.register(devRoutes, { ...adapters, mailbox, gateway });
+  app.register(devRoutes, { ...adapters, mailbox, gateway, signOnProvider });
   await app.listen({ host: settings.HOST, port: settings.PORT });
   const forJobs = { ...adapters, io: app.io };
   const worker = options.worker ? await startWorker(forJobs) : null;
@@ -83,7 +86,7 @@ export async function startApi(options) {
       await Promise.all([
         real.database.close(),
         mailbox.close(),
-        gateway.close(),
+        gateway.close(), signOnProvider.close(),
       ]);
     },
   };

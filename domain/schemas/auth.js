@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { email } from './common.js';
 
+/** Where the browser hands a single sign-on back to the app. */
+export const SIGN_ON_RETURN_URL = 'chicory://sign-in';
+
 const MAX_PASSWORD_LENGTH = 200;
 
 const password = z

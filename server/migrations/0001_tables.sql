@@ -165,6 +165,17 @@ CREATE TABLE "claimed_ids" (
 	"digest" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "intake_forms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"answers" json NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"reviewed_by" uuid,
+	"reviewed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now(),
@@ -272,6 +283,16 @@ CREATE TABLE "practices" (
 	"currency" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sign_on_attempts" (
+	"state" text PRIMARY KEY NOT NULL,
+	"provider_verifier" text NOT NULL,
+	"phone_challenge" text NOT NULL,
+	"user_id" uuid,
+	"code_digest" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_on_attempts_codeDigest_unique" UNIQUE("code_digest")
+);
+--> statement-breakpoint
 CREATE TABLE "tasks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"practice_id" uuid NOT NULL,
@@ -335,6 +356,9 @@ ALTER TABLE "tax_rates" ADD CONSTRAINT "tax_rates_practice_id_practices_id_fk" F
 ALTER TABLE "client_stamps" ADD CONSTRAINT "client_stamps_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_primary_practitioner_id_members_id_fk" FOREIGN KEY ("primary_practitioner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "intake_forms" ADD CONSTRAINT "intake_forms_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "intake_forms" ADD CONSTRAINT "intake_forms_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "intake_forms" ADD CONSTRAINT "intake_forms_reviewed_by_members_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -356,6 +380,7 @@ ALTER TABLE "notes" ADD CONSTRAINT "notes_appointment_id_appointments_id_fk" FOR
 ALTER TABLE "notes" ADD CONSTRAINT "notes_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_template_id_note_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."note_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_consent_by_members_id_fk" FOREIGN KEY ("consent_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_on_attempts" ADD CONSTRAINT "sign_on_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -381,6 +406,7 @@ CREATE INDEX "services_by_practice" ON "services" USING btree ("practice_id");--
 CREATE INDEX "tax_rates_by_practice" ON "tax_rates" USING btree ("practice_id");--> statement-breakpoint
 CREATE INDEX "clients_by_name" ON "clients" USING btree ("practice_id","archived","sort_name","id");--> statement-breakpoint
 CREATE INDEX "clients_by_search_text" ON "clients" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "intake_forms_by_client" ON "intake_forms" USING btree ("client_id","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "media_unclaimed" ON "media" USING btree ("last_chunk_at") WHERE "media"."owner_id" is null;--> statement-breakpoint
 CREATE INDEX "media_by_client" ON "media" USING btree ("client_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_by_user" ON "members" USING btree ("user_id","practice_id");--> statement-breakpoint

@@ -4,6 +4,7 @@ import createMediaStore from './media/store.js';
 import { createGateway } from './notifications/gateway.js';
 import { createDrafter } from './scribe/drafter.js';
 import { createTranscriber } from './scribe/transcriber.js';
+import { createIdentityProvider } from './singleSignOn/identityProvider.js';
 
 /** An adapter whose address is not set is null, and its feature says so. */
 const ifSet = (create, options) => (options.url ? create(options) : null);
@@ -28,6 +29,7 @@ export function createAdapters(settings, logger) {
       url: settings.TEXT_URL,
       apiKey: settings.TEXT_KEY,
     }),
+    identityProvider: ifSet(createIdentityProvider, { url: settings.OIDC_ISSUER, clientId: settings.OIDC_CLIENT_ID, clientSecret: settings.OIDC_CLIENT_SECRET }),
     transcriber: ifSet(createTranscriber, {
       url: settings.SPEECH_URL,
       model: settings.SPEECH_MODEL,

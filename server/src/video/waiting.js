@@ -1,0 +1,2 @@
+// STARTER(video)
+export async function countWaitingClients() { return 0; }
