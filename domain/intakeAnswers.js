@@ -14,7 +14,9 @@ export function answerLines(answer) {
       .map(line => `• ${line}`);
   }
   if (answer !== null && typeof answer === 'object') {
-    return Object.entries(answer).map(([label, value]) => `${label}: ${wordsFor(value) || 'no answer'}`);
+    return Object.entries(answer).map(
+      ([label, value]) => `${label}: ${wordsFor(value) || 'no answer'}`,
+    );
   }
   return [wordsFor(answer)].filter(Boolean);
 }

@@ -19,5 +19,7 @@ test('puts each item of a list on a line', () => {
 });
 
 test('keeps labelled values together within a list', () => {
-  assert.deepEqual(answerLines([{ Name: 'Naproxen', Dose: null }]), ['• Name: Naproxen, Dose: no answer']);
+  assert.deepEqual(answerLines([{ Name: 'Naproxen', Dose: null }]), [
+    '• Name: Naproxen, Dose: no answer',
+  ]);
 });

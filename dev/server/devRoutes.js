@@ -18,7 +18,9 @@ export default async function devRoutes(
   });
 
   app.post('/dev/sign-on', options, async ({ body }) => {
-    const callback = await app.inject(await signOnProvider.signIn(body.url, body.person));
+    const callback = await app.inject(
+      await signOnProvider.signIn(body.url, body.person),
+    );
     return { returnUrl: callback.headers.location };
   });
 

@@ -2,7 +2,6 @@ import { OAuth2Server } from 'oauth2-mock-server';
 import { allowInsecureRequests } from 'openid-client';
 import { createIdentityProvider } from '../../server/src/singleSignOn/identityProvider.js';
 
-
 /** A real OpenID Connect provider that vouches for whoever it is told to. */
 export async function startSignOnProvider() {
   const server = new OAuth2Server();
@@ -12,15 +11,24 @@ export async function startSignOnProvider() {
   server.issuer.url = url;
 
   let claims = {};
-  server.service.on('beforeTokenSigning', token => Object.assign(token.payload, claims));
+  server.service.on('beforeTokenSigning', token =>
+    Object.assign(token.payload, claims),
+  );
 
   return {
-    adapter: createIdentityProvider({ url, clientId: 'chicory', discoveryOptions: { execute: [allowInsecureRequests] } }),
+    adapter: createIdentityProvider({
+      url,
+      clientId: 'chicory',
+      discoveryOptions: { execute: [allowInsecureRequests] },
+    }),
 
     /** Does what a person does in the browser. Gives the path they return to. */
     async signIn(authorizationUrl, { email, isVerified }) {
       claims = { email, email_verified: isVerified };
-      const response = await fetch(`${url}/authorize${new URL(authorizationUrl).search}`, { redirect: 'manual' });
+      const response = await fetch(
+        `${url}/authorize${new URL(authorizationUrl).search}`,
+        { redirect: 'manual' },
+      );
       const { pathname, search } = new URL(response.headers.get('Location'));
       return pathname + search;
     },

@@ -86,7 +86,8 @@ export async function startApi(options) {
       await Promise.all([
         real.database.close(),
         mailbox.close(),
-        gateway.close(), signOnProvider.close(),
+        gateway.close(),
+        signOnProvider.close(),
       ]);
     },
   };

@@ -16,4 +16,6 @@ export const newTask = z
 
 export const taskChanges = z.object({ done: z.boolean(), version });
 
-export const taskQuery = pageQuery.extend({ done: z.stringbool().default(false) });
+export const taskQuery = pageQuery.extend({
+  done: z.stringbool().default(false),
+});

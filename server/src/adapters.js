@@ -29,7 +29,11 @@ export function createAdapters(settings, logger) {
       url: settings.TEXT_URL,
       apiKey: settings.TEXT_KEY,
     }),
-    identityProvider: ifSet(createIdentityProvider, { url: settings.OIDC_ISSUER, clientId: settings.OIDC_CLIENT_ID, clientSecret: settings.OIDC_CLIENT_SECRET }),
+    identityProvider: ifSet(createIdentityProvider, {
+      url: settings.OIDC_ISSUER,
+      clientId: settings.OIDC_CLIENT_ID,
+      clientSecret: settings.OIDC_CLIENT_SECRET,
+    }),
     transcriber: ifSet(createTranscriber, {
       url: settings.SPEECH_URL,
       model: settings.SPEECH_MODEL,

@@ -6,6 +6,7 @@ import createDrafts from './drafts/createDrafts';
 import createOutbox from './outbox/createOutbox';
 import createPush from './push/createPush';
 import createRecording from './recording/createRecording';
+import createSingleSignOn from './singleSignOn/createSingleSignOn';
 import createSocket from './socket/createSocket';
 import createUploads from './uploads/createUploads';
 
@@ -14,6 +15,7 @@ export default function createServices({ device, apiUrl }) {
   const services = { device, apiUrl };
   services.crashes = createCrashes(services);
   Object.assign(services, createCore(services));
+  services.singleSignOn = createSingleSignOn(services);
   services.socket = createSocket(services);
   services.drafts = createDrafts(services);
   services.uploads = createUploads(services);

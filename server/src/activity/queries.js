@@ -17,7 +17,10 @@ const selectActivity = preparedInScope('select_activity', (db, actor) =>
       and(
         eq(activity.practiceId, actor.practiceId),
         lt(activity.id, sql.placeholder('beforeId')),
-        or(eq(activity.memberId, actor.id), seesClient(actor, activity.clientId)),
+        or(
+          eq(activity.memberId, actor.id),
+          seesClient(actor, activity.clientId),
+        ),
       ),
     )
     .orderBy(desc(activity.id))

@@ -7,7 +7,10 @@ export default async function activityRoutes(app, { database }) {
   app.get(
     '/activity',
     {
-      schema: { querystring: pageQuery, response: { 200: pageOf(activityReply) } },
+      schema: {
+        querystring: pageQuery,
+        response: { 200: pageOf(activityReply) },
+      },
       config: { access: 'member' },
     },
     ({ actor, query }) => listActivity(database.db, actor, query),

@@ -7,7 +7,14 @@ import { countWaitingClients } from '../video/waiting.js';
 
 export async function getHome(db, actor) {
   const date = actor.time.dateOf(actor.now);
-  const [visits, unsignedNotes, overdueInvoices, waitingClients, unreadMessages, openTasks] = await Promise.all([
+  const [
+    visits,
+    unsignedNotes,
+    overdueInvoices,
+    waitingClients,
+    unreadMessages,
+    openTasks,
+  ] = await Promise.all([
     listVisitsOn(db, actor, date),
     countUnsignedNotes(db, actor),
     countOverdueInvoices(db, actor),
@@ -15,5 +22,13 @@ export async function getHome(db, actor) {
     countUnreadMessages(db, actor),
     countOpenTasks(db, actor),
   ]);
-  return { date, visits, unsignedNotes, overdueInvoices, waitingClients, unreadMessages, openTasks };
+  return {
+    date,
+    visits,
+    unsignedNotes,
+    overdueInvoices,
+    waitingClients,
+    unreadMessages,
+    openTasks,
+  };
 }

@@ -15,14 +15,31 @@ export async function submitIntakeForm(tx, actor, input) {
   const { id, clientId } = input;
   if (await claimId(tx, actor, 'intakeForm', input)) {
     const client = await requireClient(tx, actor, clientId);
-    await tx.insert(intakeForms).values({ ...input, practiceId: actor.practiceId, submittedAt: actor.now });
+    await tx
+      .insert(intakeForms)
+      .values({
+        ...input,
+        practiceId: actor.practiceId,
+        submittedAt: actor.now,
+      });
 
     const reviewer = await findReviewer(tx, client);
     if (reviewer) {
-      await openTask(tx, actor, { memberId: reviewer.id, title: 'Review intake', linkType: 'intakeForm', linkId: id, clientId });
+      await openTask(tx, actor, {
+        memberId: reviewer.id,
+        title: 'Review intake',
+        linkType: 'intakeForm',
+        linkId: id,
+        clientId,
+      });
     }
     await audit(tx, actor, 'intakeForm.submit', id);
-    await addActivity(tx, actor, { type: 'form_submitted', refType: 'intakeForm', refId: id, clientId });
+    await addActivity(tx, actor, {
+      type: 'form_submitted',
+      refType: 'intakeForm',
+      refId: id,
+      clientId,
+    });
     announce(tx, actor, { kind: 'intakeForm', id, clientId });
   }
   return requireIntakeForm(tx, actor, id);
@@ -64,5 +81,8 @@ async function findReviewer(tx, client) {
       ),
     )
     .orderBy(desc(treatsClient));
-  return candidates.find(member => member.id === client.primaryPractitionerId) ?? candidates[0];
+  return (
+    candidates.find(member => member.id === client.primaryPractitionerId) ??
+    candidates[0]
+  );
 }

@@ -14,7 +14,12 @@ export async function listIntakeForms(db, actor, clientId, { cursor, limit }) {
   const rows = await db
     .select(summaryColumns)
     .from(intakeForms)
-    .where(and(eq(intakeForms.clientId, clientId), afterCursor(cursor, [intakeForms.submittedAt, intakeForms.id], 'desc')))
+    .where(
+      and(
+        eq(intakeForms.clientId, clientId),
+        afterCursor(cursor, [intakeForms.submittedAt, intakeForms.id], 'desc'),
+      ),
+    )
     .orderBy(desc(intakeForms.submittedAt), desc(intakeForms.id))
     .limit(limit + 1);
   return toPage(rows, limit, form => [form.submittedAt, form.id]);
@@ -22,7 +27,12 @@ export async function listIntakeForms(db, actor, clientId, { cursor, limit }) {
 
 export async function requireIntakeForm(db, actor, id) {
   const [form] = await db
-    .select({ ...summaryColumns, answers, clientName, reviewerName: users.name })
+    .select({
+      ...summaryColumns,
+      answers,
+      clientName,
+      reviewerName: users.name,
+    })
     .from(intakeForms)
     .innerJoin(clients, eq(clients.id, intakeForms.clientId))
     .leftJoin(members, eq(members.id, intakeForms.reviewedBy))

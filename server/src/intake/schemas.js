@@ -6,13 +6,21 @@ const value = z.union([text(10_000), z.number(), z.boolean(), z.null()]);
 const group = z.record(text(500), value);
 const list = z.array(z.union([value, group])).max(200);
 
-const answer = z.union([value, list, group], 'Send text of up to 10,000 characters, a number, true or false, labelled values, or a list of these');
+const answer = z.union(
+  [value, list, group],
+  'Send text of up to 10,000 characters, a number, true or false, labelled values, or a list of these',
+);
 
 export const newIntakeForm = z.object({
   id,
   clientId: id,
   title: requiredText(200, 'Enter a title'),
   answers: z
-    .array(z.object({ question: requiredText(1000, 'Enter the question'), answer: answer.default(null) }))
+    .array(
+      z.object({
+        question: requiredText(1000, 'Enter the question'),
+        answer: answer.default(null),
+      }),
+    )
     .max(300),
 });

@@ -17,5 +17,11 @@ export const intakeForms = pgTable(
     reviewedBy: uuid().references(() => members.id),
     reviewedAt: instant(),
   },
-  table => [index('intake_forms_by_client').on(table.clientId, table.submittedAt, table.id)],
+  table => [
+    index('intake_forms_by_client').on(
+      table.clientId,
+      table.submittedAt,
+      table.id,
+    ),
+  ],
 );

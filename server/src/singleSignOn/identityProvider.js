@@ -1,8 +1,20 @@
 import * as oidc from 'openid-client';
 
 /** An OpenID Connect provider. `discoveryOptions` are openid-client's. */
-export function createIdentityProvider({ url, clientId, clientSecret, discoveryOptions }) {
-  const discover = () => oidc.discovery(new URL(url), clientId, clientSecret, undefined, discoveryOptions);
+export function createIdentityProvider({
+  url,
+  clientId,
+  clientSecret,
+  discoveryOptions,
+}) {
+  const discover = () =>
+    oidc.discovery(
+      new URL(url),
+      clientId,
+      clientSecret,
+      undefined,
+      discoveryOptions,
+    );
 
   return {
     async authorizationUrl({ redirectUri, state, verifier }) {
@@ -27,8 +39,13 @@ export function createIdentityProvider({ url, clientId, clientSecret, discoveryO
       });
       // The standard lets a provider put the email in either place.
       const claims = tokens.claims();
-      const person = claims.email ? claims : await oidc.fetchUserInfo(provider, tokens.access_token, claims.sub);
-      return { email: person.email, isVerified: person.email_verified === true };
+      const person = claims.email
+        ? claims
+        : await oidc.fetchUserInfo(provider, tokens.access_token, claims.sub);
+      return {
+        email: person.email,
+        isVerified: person.email_verified === true,
+      };
     },
   };
 }

@@ -26,12 +26,21 @@ export async function hearProvider(db, identityProvider, callbackUrl, now) {
   const [attempt] = await db
     .select()
     .from(signOnAttempts)
-    .where(and(thisAttempt, isNull(signOnAttempts.userId), gt(signOnAttempts.expiresAt, now)));
+    .where(
+      and(
+        thisAttempt,
+        isNull(signOnAttempts.userId),
+        gt(signOnAttempts.expiresAt, now),
+      ),
+    );
   if (!attempt || callbackUrl.searchParams.has('error')) {
     return { error: 'failed' };
   }
 
-  const person = await identityProvider.identify(callbackUrl, { state, verifier: attempt.providerVerifier });
+  const person = await identityProvider.identify(callbackUrl, {
+    state,
+    verifier: attempt.providerVerifier,
+  });
   if (!person.isVerified) {
     return { error: 'unverified' };
   }
@@ -41,14 +50,24 @@ export async function hearProvider(db, identityProvider, callbackUrl, now) {
   }
 
   const code = newSecret();
-  await db.update(signOnAttempts).set({ userId: user.id, codeDigest: digestOf(code) }).where(thisAttempt);
+  await db
+    .update(signOnAttempts)
+    .set({ userId: user.id, codeDigest: digestOf(code) })
+    .where(thisAttempt);
   return { code };
 }
 
 /** Gives the user's id. A code works once, and only for the phone that began. */
 export async function redeemCode(db, { code, verifier }, now) {
-  const [attempt] = await db.delete(signOnAttempts).where(eq(signOnAttempts.codeDigest, digestOf(code))).returning();
-  if (!attempt || attempt.expiresAt <= now || attempt.phoneChallenge !== digestOf(verifier)) {
+  const [attempt] = await db
+    .delete(signOnAttempts)
+    .where(eq(signOnAttempts.codeDigest, digestOf(code)))
+    .returning();
+  if (
+    !attempt ||
+    attempt.expiresAt <= now ||
+    attempt.phoneChallenge !== digestOf(verifier)
+  ) {
     throw unauthorized('Single sign-on did not finish. Try again.');
   }
   return attempt.userId;

@@ -26,7 +26,12 @@ export async function createTask(tx, actor, input) {
     const clientId = await clientIdBehind(tx, actor, input);
     const [task] = await tx
       .insert(tasks)
-      .values({ ...input, clientId, memberId: actor.id, practiceId: actor.practiceId })
+      .values({
+        ...input,
+        clientId,
+        memberId: actor.id,
+        practiceId: actor.practiceId,
+      })
       .returning();
     await audit(tx, actor, 'task.create', task.id);
     announceTask(tx, actor, task);
@@ -37,7 +42,10 @@ export async function createTask(tx, actor, input) {
 export async function setTaskDone(tx, actor, id, { done, version }) {
   const task = await requireTask(tx, actor, id);
   if (task.auto) {
-    throw refused('automatic_task', 'This task closes by itself once its work is done.');
+    throw refused(
+      'automatic_task',
+      'This task closes by itself once its work is done.',
+    );
   }
   const [updated] = await tx
     .update(tasks)

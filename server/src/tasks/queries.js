@@ -1,5 +1,15 @@
 import { can } from '@chicory/domain/permissions';
-import { and, desc, eq, getTableColumns, isNotNull, isNull, ne, not, or } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  ne,
+  not,
+  or,
+} from 'drizzle-orm';
 import { seesClient } from '../access/scope.js';
 import { clientName, clients } from '../clients/tables.js';
 import { afterCursor, toPage } from '../database/paging.js';
@@ -19,7 +29,10 @@ function selectTasks(db, actor, condition) {
   return db
     .select({ ...getTableColumns(tasks), clientName })
     .from(tasks)
-    .leftJoin(clients, and(eq(clients.id, tasks.clientId), seesClient(actor, clients.id)))
+    .leftJoin(
+      clients,
+      and(eq(clients.id, tasks.clientId), seesClient(actor, clients.id)),
+    )
     .where(and(visibleTasks(actor), condition));
 }
 
@@ -33,7 +46,11 @@ export async function requireTask(db, actor, id) {
 
 async function listOpenTasks(db, actor, { cursor, limit }) {
   const pastCursor = afterCursor(cursor, [tasks.dueAt, tasks.id]);
-  const rows = await selectTasks(db, actor, and(isNull(tasks.doneAt), pastCursor))
+  const rows = await selectTasks(
+    db,
+    actor,
+    and(isNull(tasks.doneAt), pastCursor),
+  )
     .orderBy(tasks.dueAt, tasks.id)
     .limit(limit + 1);
   return toPage(rows, limit, task => [task.dueAt, task.id]);
@@ -41,14 +58,20 @@ async function listOpenTasks(db, actor, { cursor, limit }) {
 
 async function listDoneTasks(db, actor, { cursor, limit }) {
   const pastCursor = afterCursor(cursor, [tasks.doneAt, tasks.id], 'desc');
-  const rows = await selectTasks(db, actor, and(isNotNull(tasks.doneAt), pastCursor))
+  const rows = await selectTasks(
+    db,
+    actor,
+    and(isNotNull(tasks.doneAt), pastCursor),
+  )
     .orderBy(desc(tasks.doneAt), desc(tasks.id))
     .limit(limit + 1);
   return toPage(rows, limit, task => [task.doneAt, task.id]);
 }
 
 export function listTasks(db, actor, query) {
-  return query.done ? listDoneTasks(db, actor, query) : listOpenTasks(db, actor, query);
+  return query.done
+    ? listDoneTasks(db, actor, query)
+    : listOpenTasks(db, actor, query);
 }
 
 export function countOpenTasks(db, actor) {

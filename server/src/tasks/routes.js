@@ -39,9 +39,14 @@ export default async function taskRoutes(app, { database }) {
   app.patch(
     '/tasks/:id',
     {
-      schema: { params: idParams, body: taskChanges, response: { 200: taskReply } },
+      schema: {
+        params: idParams,
+        body: taskChanges,
+        response: { 200: taskReply },
+      },
       config: { access: 'member' },
     },
-    ({ actor, params, body }) => database.transaction(tx => setTaskDone(tx, actor, params.id, body)),
+    ({ actor, params, body }) =>
+      database.transaction(tx => setTaskDone(tx, actor, params.id, body)),
   );
 }

@@ -1,2 +1,4 @@
 // STARTER(video)
-export async function countWaitingClients() { return 0; }
+export async function countWaitingClients() {
+  return 0;
+}

@@ -1,4 +1,61 @@
-// STARTER(lead)
-export default function HomeScreen() {
-  return null;
+import { useState } from 'react';
+import { Chips, IconButton, Row, Screen } from '../../components/common';
+import useCan from '../../hooks/useCan';
+import useSession from '../../hooks/useSession';
+import ActivityList from './ActivityList';
+import TaskList from './TaskList';
+import TodayList from './TodayList';
+import useHome from './useHome';
+
+export default function HomeScreen({ navigation }) {
+  const { practice } = useSession();
+  const canHoldVideo = useCan('holdVideo');
+  const home = useHome();
+  const [view, setView] = useState('today');
+
+  const openTasks = home.data?.openTasks;
+  const views = [
+    { value: 'today', label: 'Today' },
+    { value: 'tasks', label: openTasks ? `To Do · ${openTasks}` : 'To Do' },
+    { value: 'activity', label: 'Activity' },
+  ];
+
+  return (
+    <Screen
+      title="Home"
+      subtitle={practice.name}
+      scroll={false}
+      headerRight={
+        <Row gap="sm">
+          {canHoldVideo && (
+            <IconButton
+              variant="tinted"
+              icon="video-outline"
+              label="Video visits"
+              onPress={() => navigation.navigate('VideoRooms')}
+            />
+          )}
+          <IconButton
+            variant="tinted"
+            icon="receipt-text-outline"
+            label="Invoices"
+            onPress={() => navigation.navigate('Invoices')}
+          />
+        </Row>
+      }
+      toolbar={
+        <Chips
+          role="tab"
+          label="Home views"
+          options={views}
+          value={view}
+          onChange={setView}
+        />
+      }
+    >
+      {view === 'today' && <TodayList home={home} />}
+      {view === 'tasks' && <TaskList />}
+      {view === 'activity' && <ActivityList />}
+    </Screen>
+  );
 }

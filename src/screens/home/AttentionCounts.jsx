@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Text, Touchable } from '../../components/common';
+import useCan from '../../hooks/useCan';
+import { colors, radii, space } from '../../theme';
+
+function Count({ label, count = '–', onPress }) {
+  return (
+    <Touchable
+      label={`${label}, ${count}`}
+      onPress={onPress}
+      style={styles.count}
+    >
+      <Text variant="dialog" color={colors.onBrand} center>
+        {count}
+      </Text>
+      <Text variant="caption" color={colors.onBrand} center>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default function AttentionCounts({ home }) {
+  const { navigate } = useNavigation();
+  const canChart = useCan('chart');
+  const canHoldVideo = useCan('holdVideo');
+
+  return (
+    <View style={styles.strip}>
+      {canChart ? (
+        <Count
+          label="Unsigned notes"
+          count={home?.unsignedNotes}
+          onPress={() => navigate('UnsignedNotes')}
+        />
+      ) : (
+        <Count
+          label="Unread messages"
+          count={home?.unreadMessages}
+          onPress={() => navigate('Messages')}
+        />
+      )}
+      <Count
+        label="Overdue invoices"
+        count={home?.overdueInvoices}
+        onPress={() => navigate('Invoices', { filter: 'overdue' })}
+      />
+      {canHoldVideo && (
+        <Count
+          label="Clients waiting"
+          count={home?.waitingClients}
+          onPress={() => navigate('VideoRooms')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.card,
+    backgroundColor: colors.onBrandShade,
+  },
+  count: {
+    flexGrow: 1,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+  },
+});
