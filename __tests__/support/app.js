@@ -50,12 +50,12 @@ export async function launchApp(options = {}) {
 /** Opens the app signed in as `member`, with its cache filled, at `route`. */
 export async function openApp(member, { route, params, prepare } = {}) {
   const app = await launchApp({ prepare });
-  const { session, sync } = app.services;
+  const { session } = app.services;
   const { email, password } = member;
 
   await session.signIn({ email, password });
   await session.choosePractice(member.headers['X-Practice-Id']);
-  await waitFor(() => expect(sync.state.get().syncedAt).not.toBeNull());
+  await app.synced();
   await goTo(route ?? 'Home', params);
   return app;
 }
