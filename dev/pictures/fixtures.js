@@ -9,11 +9,13 @@ const PHONES = [
 ];
 // Long enough for a sheet to come to rest.
 const SETTLE_MS = 500;
+// A development bundle looks for its bundler, which has already exited.
+const BUNDLER_SOCKET = /\/(hot|message)' failed/;
 
 export const test = previewTest.extend({
   async app({ app, page }, provide) {
     page.on('console', message => {
-      if (message.type() === 'error') {
+      if (message.type() === 'error' && !BUNDLER_SOCKET.test(message.text())) {
         console.error(message.text().slice(0, 600));
       }
     });

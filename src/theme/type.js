@@ -7,6 +7,8 @@ export const fonts = {
   semiBold: 'Manrope-SemiBold',
   bold: 'Manrope-Bold',
   extraBold: 'Manrope-ExtraBold',
+  // For rich text: Manrope has no italic, and iOS will not slant it.
+  system: 'System',
 };
 
 function face(fontFamily, fontSize, lineHeight, color) {
