@@ -3,6 +3,7 @@ import { STATUSES } from '../appointmentStatus.js';
 import { MAX_REPEATS, MAX_WEEKS_APART } from '../repeats.js';
 import {
   blankable,
+  clockTime,
   id,
   instant,
   pageQuery,
@@ -14,25 +15,20 @@ import {
 
 const MAX_REASON_LENGTH = 500;
 const NEEDS_REASON = 'Give a reason for cancelling';
-const COUNT_RANGE = `Enter a number from 2 to ${MAX_REPEATS}`;
+const COUNT_RANGE = `Book from 2 to ${MAX_REPEATS} visits`;
 const WEEKS_RANGE = `Repeat every 1 to ${MAX_WEEKS_APART} weeks`;
 
 const acceptClashes = z.boolean().default(false);
 const andFollowing = z.boolean().default(false);
 const optionalReason = blankable(text(MAX_REASON_LENGTH)).optional();
 
-export const repeatCount = z
-  .int(COUNT_RANGE)
-  .min(2, COUNT_RANGE)
-  .max(MAX_REPEATS, COUNT_RANGE);
-
 const repeat = z.object({
   everyWeeks: z.int().min(1, WEEKS_RANGE).max(MAX_WEEKS_APART, WEEKS_RANGE),
-  count: repeatCount,
+  count: z.int().min(2, COUNT_RANGE).max(MAX_REPEATS, COUNT_RANGE),
   skipDates: z.array(plainDate).max(MAX_REPEATS).default([]),
 });
 
-export const appointmentFields = z.object({
+const appointmentFields = z.object({
   clientId: id,
   memberId: id,
   serviceId: id,
@@ -40,6 +36,29 @@ export const appointmentFields = z.object({
   start: instant,
   noteToClient: blankable(text(1000)).optional(),
 });
+
+export const SKIPPED_TIME =
+  'The clocks go forward that night and skip this time';
+
+/** The same fields as a person fills them in, on the practice's clock. */
+export function bookingForm(time) {
+  return appointmentFields
+    .omit({ start: true })
+    .extend({
+      date: plainDate,
+      startTime: clockTime,
+      everyWeeks: repeat.shape.everyWeeks.or(z.literal(0)).optional(),
+      count: repeat.shape.count.optional(),
+    })
+    .transform(({ date, startTime, ...fields }) => ({
+      ...fields,
+      start: time.toInstant(date, startTime),
+    }))
+    .refine(({ start }) => start !== null, {
+      path: ['startTime'],
+      error: SKIPPED_TIME,
+    });
+}
 
 export const newAppointment = appointmentFields.extend({
   id,

@@ -1,2 +1,7 @@
-// STARTER(calendar)
-export default {};
+import AppointmentScreen from './AppointmentScreen';
+import AppointmentFormScreen from './form/AppointmentFormScreen';
+
+export default {
+  Appointment: AppointmentScreen,
+  AppointmentForm: AppointmentFormScreen,
+};

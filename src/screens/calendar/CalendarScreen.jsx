@@ -1,4 +1,95 @@
-// STARTER(calendar)
-export default function CalendarScreen() {
-  return null;
+import { addDays } from '@chicory/domain/dates';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chips, Row, Screen, TextButton } from '../../components/common';
+import useToday from '../../hooks/useToday';
+import useZoneNote from '../../hooks/useZoneNote';
+import { useListAppointmentsQuery } from '../../store/appointmentsApi';
+import { space } from '../../theme';
+import AgendaView from './AgendaView';
+import DayView from './DayView';
+import PeriodBar from './PeriodBar';
+import { datesInView, VIEWS } from './periods';
+import PractitionerFilter from './PractitionerFilter';
+import SwipeArea from './SwipeArea';
+import usePractitionerFilter from './usePractitionerFilter';
+import WeekView from './WeekView';
+
+const VIEW_COMPONENTS = { day: DayView, week: WeekView, agenda: AgendaView };
+
+export default function CalendarScreen({ navigation }) {
+  const today = useToday();
+  const zoneNote = useZoneNote();
+  const [view, setView] = useState('day');
+  // While no date is chosen, the calendar follows today across midnight.
+  const [chosenDate, setDate] = useState(null);
+  const filter = usePractitionerFilter(view);
+  const { memberId } = filter;
+
+  const date = chosenDate ?? today;
+  const dates = datesInView(view, date);
+  const query = useListAppointmentsQuery({
+    // A visit from the evening before can run into the first morning.
+    from: addDays(dates[0], -1),
+    to: dates.at(-1),
+    memberId,
+  });
+
+  const step = direction => setDate(addDays(date, direction * dates.length));
+  const book = () => navigation.navigate('AppointmentForm', { date, memberId });
+
+  function openDay(day) {
+    setDate(day);
+    setView('day');
+  }
+
+  const ViewComponent = VIEW_COMPONENTS[view];
+  return (
+    <Screen
+      title="Calendar"
+      subtitle={zoneNote}
+      headerRight={
+        <TextButton
+          label="Today"
+          onPress={() => setDate(null)}
+          style={styles.today}
+        />
+      }
+      action={{
+        icon: 'plus',
+        label: 'New appointment',
+        needsNetwork: true,
+        onPress: book,
+      }}
+      scroll={false}
+    >
+      <Row spread gap="sm" style={styles.choices}>
+        <Chips
+          role="tab"
+          label="View"
+          options={VIEWS}
+          value={view}
+          onChange={setView}
+        />
+        <PractitionerFilter {...filter} />
+      </Row>
+      <PeriodBar date={date} dates={dates} onStep={step} onJump={setDate} />
+      <SwipeArea onStep={step}>
+        <ViewComponent
+          dates={dates}
+          query={{ ...query, data: query.currentData }}
+          practitioners={filter.practitioners.filter(
+            ({ id }) => !memberId || id === memberId,
+          )}
+          onOpenDay={openDay}
+          onBook={book}
+        />
+      </SwipeArea>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  today: { paddingHorizontal: space.md },
+  choices: { paddingHorizontal: space.gutter, paddingTop: space.xs },
+});

@@ -1,0 +1,47 @@
+import { endOf } from '@chicory/domain/visitTimes';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import {
+  Column,
+  DateField,
+  Row,
+  Text,
+  TimeField,
+} from '../../../components/common';
+import usePracticeTime from '../../../hooks/usePracticeTime';
+import useZoneNote from '../../../hooks/useZoneNote';
+import FreeTimes from './FreeTimes';
+
+export default function WhenFields({ appointmentId, durationMin }) {
+  const time = usePracticeTime();
+  const zoneNote = useZoneNote();
+  const [date, startTime] = useWatch({ name: ['date', 'startTime'] });
+  const start = startTime && time.toInstant(date, startTime);
+
+  const facts = [
+    durationMin && `${durationMin} min`,
+    durationMin && start && `Ends at ${time.timeOf(endOf(start, durationMin))}`,
+    zoneNote,
+  ].filter(Boolean);
+
+  return (
+    <>
+      <Column gap="xs">
+        <Row style={styles.fields}>
+          <DateField name="date" label="Date" style={styles.date} />
+          <TimeField name="startTime" label="Start time" style={styles.time} />
+        </Row>
+        {facts.length > 0 && (
+          <Text variant="supporting">{facts.join(' · ')}</Text>
+        )}
+      </Column>
+      <FreeTimes appointmentId={appointmentId} chosen={start} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+  date: { flex: 3 },
+  time: { flex: 2 },
+});

@@ -1,0 +1,75 @@
+import { formatDate } from '@chicory/domain/dates';
+import { StyleSheet, View } from 'react-native';
+import { BrandFill, Row, Text, Touchable } from '../../components/common';
+import useToday from '../../hooks/useToday';
+import { colors, radii, space } from '../../theme';
+import { MAX_GRID_TEXT_SCALE } from './grid/measures';
+
+function Day({ date, isToday, isMarked, onPress }) {
+  const name = formatDate(date, 'dddd, MMMM D');
+  const plainColor = isToday ? colors.brand : colors.heading;
+
+  return (
+    <Touchable
+      label={isToday ? `${name}, today` : name}
+      aria-selected={isMarked}
+      onPress={onPress}
+      style={styles.day}
+    >
+      <Text
+        variant="overline"
+        color={isToday ? colors.brand : colors.muted}
+        maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
+      >
+        {formatDate(date, 'ddd')}
+      </Text>
+      <View style={[styles.number, isToday && styles.today]}>
+        {isMarked && <BrandFill />}
+        <Text
+          variant="strong"
+          color={isMarked ? colors.onBrand : plainColor}
+          maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
+        >
+          {formatDate(date, 'D')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Seven days to tap. It marks the `chosen` one, or else today. */
+export default function WeekStrip({ dates, chosen, onPick, style }) {
+  const today = useToday();
+  return (
+    <Row gap="none" style={style}>
+      {dates.map(date => (
+        <Day
+          key={date}
+          date={date}
+          isToday={date === today}
+          isMarked={date === (chosen ?? today)}
+          onPress={() => onPick(date)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    gap: 2,
+    paddingBottom: space.sm,
+  },
+  number: {
+    minWidth: 32,
+    minHeight: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    overflow: 'hidden',
+  },
+  today: { backgroundColor: colors.brandTintStrong },
+});

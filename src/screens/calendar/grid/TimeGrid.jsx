@@ -1,0 +1,93 @@
+import { useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { ErrorState } from '../../../components/common';
+import usePracticeTime from '../../../hooks/usePracticeTime';
+import { colors } from '../../../theme';
+import useHolidays from '../useHolidays';
+import HolidayBanner from './HolidayBanner';
+import LoadingBlocks from './LoadingBlocks';
+import { RULER_WIDTH } from './measures';
+import NowLine from './NowLine';
+import Ruler from './Ruler';
+import SlotColumn from './SlotColumn';
+import useTimeOff from './useTimeOff';
+import VisitLayer from './VisitLayer';
+
+const MORNING_MINUTE = 8 * 60 - 15;
+const MINUTES_BEFORE_NOW = 100;
+
+/**
+ * The 24 hours of each column. A column is a `date` and its `practitioner`,
+ * or a date alone, which then holds the whole `team`.
+ */
+export default function TimeGrid({ heading, columns, team, scale, query }) {
+  const time = usePracticeTime();
+  const { width } = useWindowDimensions();
+  const scroller = useRef(null);
+  const dates = columns.map(({ date }) => date);
+  const holidays = useHolidays(dates);
+  const timeOff = useTimeOff(holidays);
+  const grid = {
+    columns,
+    scale,
+    columnWidth: (width - RULER_WIDTH) / columns.length,
+  };
+
+  function showUsefulHours() {
+    const now = new Date();
+    const isToday = dates.every(date => date === time.dateOf(now));
+    const minute = isToday
+      ? time.minutesOf(now) - MINUTES_BEFORE_NOW
+      : MORNING_MINUTE;
+    scroller.current?.scrollTo({
+      y: minute * scale.minuteHeight,
+      animated: false,
+    });
+  }
+
+  if (query.error && !query.data) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  return (
+    <>
+      {heading}
+      <HolidayBanner holidays={holidays} />
+      <ScrollView
+        ref={scroller}
+        onContentSizeChange={showUsefulHours}
+        style={styles.scroller}
+        contentContainerStyle={styles.row}
+      >
+        <Ruler scale={scale} />
+        <View style={styles.columns}>
+          {columns.map(({ date, practitioner }, index) => (
+            <SlotColumn
+              key={index}
+              date={date}
+              practitioner={practitioner}
+              timeOff={timeOff(date, practitioner ? [practitioner] : team)}
+              scale={scale}
+            />
+          ))}
+          {query.data ? (
+            <VisitLayer visits={query.data} grid={grid} />
+          ) : (
+            <LoadingBlocks scale={scale} />
+          )}
+          <NowLine grid={grid} />
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: {
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  row: { flexDirection: 'row' },
+  columns: { flex: 1, flexDirection: 'row' },
+});

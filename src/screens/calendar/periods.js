@@ -1,0 +1,30 @@
+import { addDays, formatDate, weekdayOf } from '@chicory/domain/dates';
+
+export const VIEWS = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+  { value: 'agenda', label: 'Agenda' },
+];
+
+function sevenDaysFrom(first) {
+  return Array.from({ length: 7 }, (_, index) => addDays(first, index));
+}
+
+/** Monday to Sunday. */
+export function weekOf(date) {
+  return sevenDaysFrom(addDays(date, -((weekdayOf(date) + 6) % 7)));
+}
+
+/** The dates that a view shows while it is on `date`. */
+export function datesInView(view, date) {
+  if (view === 'day') {
+    return [date];
+  }
+  return view === 'week' ? weekOf(date) : sevenDaysFrom(date);
+}
+
+export function titleOfPeriod(dates) {
+  return dates.length === 1
+    ? formatDate(dates[0], 'ddd, MMM D, YYYY')
+    : `${formatDate(dates[0], 'MMM D')} – ${formatDate(dates.at(-1))}`;
+}
