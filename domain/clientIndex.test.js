@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { searchIndex, toIndexEntry } from './clientIndex.js';
+import { placeInIndex, searchIndex, toIndexEntry } from './clientIndex.js';
 
 const INDEX = [
   { firstName: 'Maëlle', lastName: 'Côté', phone: '(416) 555-0142' },
@@ -30,3 +30,16 @@ for (const [query, lastNames] of Object.entries(FOUND_BY)) {
     assert.deepEqual(found, lastNames);
   });
 }
+
+test('moves a renamed client to their place in the alphabet', () => {
+  const index = ['Abara', 'Moreau', 'Zhou'].map(lastName =>
+    toIndexEntry({ id: lastName, firstName: 'Sam', lastName }),
+  );
+
+  const placed = placeInIndex(index, { ...index[2].client, lastName: 'Émond' });
+
+  assert.deepEqual(
+    placed.map(entry => entry.client.lastName),
+    ['Abara', 'Émond', 'Moreau'],
+  );
+});

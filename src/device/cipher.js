@@ -2,7 +2,7 @@ import QuickCrypto, { install } from 'react-native-quick-crypto';
 
 install();
 
-const { Buffer } = QuickCrypto;
+const { Buffer, bufferToString } = QuickCrypto;
 const ALGORITHM = 'aes-256-gcm';
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
@@ -41,9 +41,11 @@ export default {
       bytes.subarray(0, IV_BYTES),
     );
     decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-    return Buffer.concat([
+    const plain = Buffer.concat([
       decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)),
       decipher.final(),
-    ]).toString('utf8');
+    ]);
+    // Buffer decodes UTF-8 in JavaScript, which is slow for megabytes of cache.
+    return bufferToString(new Uint8Array(plain).buffer, 'utf8');
   },
 };

@@ -1,7 +1,10 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import QuickCrypto from 'react-native-quick-crypto';
 
-const { Buffer } = QuickCrypto;
+const { Buffer, bufferToString, stringToBuffer } = QuickCrypto;
+
+// Native, where the file library's own UTF-8 would stall the screen on a big file.
+const recode = (text, from, to) => bufferToString(stringToBuffer(text, from), to);
 
 const toBase64 = bytes => Buffer.from(bytes).toString('base64');
 
@@ -53,7 +56,7 @@ export default {
 
   writeBytes: (path, bytes) => fs.writeFile(path, toBase64(bytes), 'base64'),
   appendBytes: (path, bytes) => fs.appendFile(path, toBase64(bytes), 'base64'),
-  readText: path => fs.readFile(path, 'utf8'),
-  writeText: (path, text) => fs.writeFile(path, text, 'utf8'),
+  readText: async path => recode(await fs.readFile(path, 'base64'), 'base64', 'utf8'),
+  writeText: (path, text) => fs.writeFile(path, recode(text, 'utf8', 'base64'), 'base64'),
   uriOf: path => (path.startsWith('file://') ? path : `file://${path}`),
 };

@@ -1,5 +1,5 @@
-import { searchIndex, toIndexEntry } from '@chicory/domain/clientIndex';
-import { idIn, mergeById, recordUrl, without } from './records';
+import { placeInIndex, searchIndex } from '@chicory/domain/clientIndex';
+import { idIn, recordUrl, without } from './records';
 
 function changeEntries(shelf, change) {
   return shelf.update(
@@ -34,7 +34,7 @@ const oneClient = {
   },
 
   remember: ({ shelf }, client) =>
-    changeEntries(shelf, entries => mergeById(entries, [toIndexEntry(client)])),
+    changeEntries(shelf, entries => placeInIndex(entries, client)),
 
   forget: ({ shelf, url }) =>
     changeEntries(shelf, entries => without(entries, idIn(url))),

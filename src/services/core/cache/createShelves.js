@@ -31,7 +31,9 @@ export default function createShelves(device) {
       load: part => load(`${key}.${part}`),
       save: (part, value) =>
         inTurn(async () => {
-          if (shelves.get(key) === shelf) {
+          // Skipped after a sign-out, and when a newer value waits its turn.
+          const isLatest = value === (await shelf.read(part));
+          if (isLatest && shelves.get(key) === shelf) {
             const path = await pathOf(`${key}.${part}`);
             await files.writeText(path, await seal.close(value));
           }

@@ -5,6 +5,7 @@ import createQueue from '../../../utils/createQueue';
 import createState from '../../../utils/createState';
 import { Failure } from '../failures';
 import fetchAllPages from '../fetchAllPages';
+import { accessKeyOf } from './createShelves';
 import { LISTS } from './listRule';
 
 const DAYS_BACK = 30;
@@ -90,6 +91,18 @@ export default function createSync(services) {
     return waiting;
   }
 
+  /** Waits its turn, or a sync under way would put older data over it. */
+  function refetch(request) {
+    inTurn(() => cache.fetch(request)).catch(giveUp);
+  }
+
+  function followAccess({ member }, previous) {
+    if (accessKeyOf(member) !== accessKeyOf(previous.member)) {
+      showLastSync();
+      run();
+    }
+  }
+
   function runUnlessFresh() {
     const ageMs = Math.abs(Date.now() - new Date(state.get().syncedAt));
     if (device.appState.current() === 'active' && ageMs >= FRESH_FOR_MS) {
@@ -103,12 +116,12 @@ export default function createSync(services) {
 
     /** Keeps up with one change that the socket announced. */
     followChange({ kind, id }) {
-      if (kind === 'member') {
+      if (kind === 'member' && id === session.state.get().member?.id) {
         run();
       } else if (LISTS[kind]) {
-        cache.fetch(LISTS[kind]).catch(giveUp);
+        refetch(LISTS[kind]);
       } else if (COLLECTIONS[kind] && id) {
-        cache.fetch({ url: `${COLLECTIONS[kind]}/${id}` }).catch(giveUp);
+        refetch({ url: `${COLLECTIONS[kind]}/${id}` });
       }
     },
 
@@ -118,10 +131,7 @@ export default function createSync(services) {
         () => clearInterval(timer),
         connection.onReconnect(run),
         device.appState.subscribe(runUnlessFresh),
-        session.whileSignedIn(() => {
-          showLastSync();
-          run();
-        }),
+        session.state.subscribe(followAccess),
       ];
       return () => stops.forEach(stop => stop());
     },

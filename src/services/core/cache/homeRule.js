@@ -1,16 +1,22 @@
+import { can } from '@chicory/domain/permissions';
 import { findVisits } from './visitRules';
 
 export default {
   url: /^\/home$/,
 
   async answer(lookup) {
-    const home = await lookup.shelf.read('home');
-    const today = lookup.time.dateOf(new Date());
+    const { shelf, member, time } = lookup;
+    const home = await shelf.read('home');
+    const today = time.dateOf(new Date());
     if (!home || home.date === today) {
       return home;
     }
     // Home was saved on an earlier day, but the calendar reaches today.
-    const visits = await findVisits(lookup, { from: today, to: today });
+    const visits = await findVisits(lookup, {
+      from: today,
+      to: today,
+      memberId: can(member, 'scheduleOthers') ? undefined : member.id,
+    });
     return visits && { ...home, date: today, visits };
   },
 

@@ -1,0 +1,91 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addClient, bodyOf, createClinic, openApp } from '../support';
+
+let clinic;
+
+const cacheFilesOf = app => [...app.disk.keys()].filter(key => key.includes('/cache/'));
+
+async function cachedNames(app) {
+  const list = await app.services.cache.answer({ url: '/clients' });
+  return list?.items.map(client => client.firstName);
+}
+
+function changeMember({ id, version }, changes) {
+  return bodyOf(clinic.owner.patch(`/members/${id}`, { version, ...changes }));
+}
+
+beforeEach(async () => {
+  clinic = await createClinic();
+});
+
+test('does not fetch the clients again when nothing is new', async () => {
+  await addClient(clinic.owner);
+  const app = await openApp(clinic.owner);
+  await app.restart();
+  await screen.findByRole('tab', { name: /^Home/ });
+
+  await app.synced();
+
+  const paths = app.faults.requests.map(request => request.path);
+  expect(paths).toContain('/clients/stamp');
+  expect(paths).not.toContain('/clients');
+});
+
+test('caches a client as soon as a colleague adds them', async () => {
+  const app = await openApp(clinic.owner);
+  await waitFor(() => expect(app.services.socket.state.get().connected).toBe(true));
+
+  await addClient(await clinic.addMember('frontdesk'));
+
+  await waitFor(async () => expect(await cachedNames(app)).toEqual(['Maëlle']));
+});
+
+test('drops a client who was handed to another practitioner', async () => {
+  const practitioner = await clinic.addMember('practitioner');
+  await addClient(practitioner, { firstName: 'Ana' });
+  const { id, version } = await addClient(practitioner);
+  const app = await openApp(practitioner);
+  const handOver = { version, primaryPractitionerId: clinic.owner.id };
+  await bodyOf(clinic.owner.patch(`/clients/${id}`, handOver));
+
+  await app.synced();
+
+  expect(await cachedNames(app)).toEqual(['Ana']);
+});
+
+test('takes others’ clients off the screen when the role narrows', async () => {
+  await addClient(clinic.owner);
+  const admin = await clinic.addMember('admin');
+  const app = await openApp(admin, { route: 'Clients' });
+  await screen.findByText('Maëlle Côté');
+  await changeMember(admin, { role: 'practitioner' });
+
+  await app.synced();
+
+  expect(await screen.findByText('No clients yet')).toBeOnTheScreen();
+});
+
+test('wipes the cache of a member who was deactivated', async () => {
+  const practitioner = await clinic.addMember('practitioner');
+  const app = await openApp(practitioner);
+  expect(cacheFilesOf(app)).not.toEqual([]);
+  await changeMember(practitioner, { active: false });
+
+  await app.synced();
+
+  await waitFor(() => expect(cacheFilesOf(app)).toEqual([]));
+});
+
+test('fetches a damaged cache again', async () => {
+  await addClient(clinic.owner);
+  const app = await openApp(clinic.owner);
+  for (const file of cacheFilesOf(app)) {
+    app.disk.set(file, app.disk.get(file).slice(0, -8));
+  }
+  await app.restart();
+  await screen.findByRole('tab', { name: /^Home/ });
+
+  await app.synced();
+
+  expect(await cachedNames(app)).toEqual(['Maëlle']);
+});
