@@ -1,4 +1,9 @@
-import { matchesTerms, searchTerms, searchTextOf, sortNameOf } from './search.js';
+import {
+  matchesTerms,
+  searchTerms,
+  searchTextOf,
+  sortNameOf,
+} from './search.js';
 
 /** Folding is the slow part of a search, so it is done once, before any. */
 export function toIndexEntry(client) {

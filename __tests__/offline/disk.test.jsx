@@ -5,7 +5,11 @@ import { addClient, createClinic, openApp } from '../support';
 function readFilesAndStorage({ disk }) {
   return [...disk]
     .filter(([key]) => !key.startsWith('keystore:'))
-    .flatMap(([key, text]) => [key, text, Buffer.from(text, 'base64').toString()])
+    .flatMap(([key, text]) => [
+      key,
+      text,
+      Buffer.from(text, 'base64').toString(),
+    ])
     .join('\n');
 }
 
@@ -13,7 +17,10 @@ let app;
 
 beforeEach(async () => {
   const clinic = await createClinic();
-  const client = await addClient(clinic.owner, { firstName: 'Winifred', lastName: 'Quillfeather' });
+  const client = await addClient(clinic.owner, {
+    firstName: 'Winifred',
+    lastName: 'Quillfeather',
+  });
   await clinic.addVisit(clinic.owner, client);
   app = await openApp(clinic.owner);
   await screen.findByText('Winifred Quillfeather');

@@ -35,7 +35,9 @@ test('shows the Offline banner with the time of the last sync', async () => {
 test('shows the new day’s visits on a morning with no network', async () => {
   const tomorrows = await addClient(clinic.owner, { firstName: 'Ana' });
   await clinic.addVisit(clinic.owner, client);
-  await clinic.addVisit(clinic.owner, tomorrows, { start: '2027-01-07T15:00:00.000Z' });
+  await clinic.addVisit(clinic.owner, tomorrows, {
+    start: '2027-01-07T15:00:00.000Z',
+  });
   const app = await openApp(clinic.owner);
   await setNow('2027-01-07T13:00:00.000Z');
 
@@ -65,17 +67,21 @@ test('searches clients whose list was never opened', async () => {
 
   await type('Search clients', '+1 416-555-0142');
 
-  await waitFor(() => expect(screen.queryByText('Mael Cotter')).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText('Mael Cotter')).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText('Maëlle Côté')).toBeOnTheScreen();
 });
 
 test('draws Home from the cache while its one request is unanswered', async () => {
   await clinic.addVisit(clinic.owner, client);
   const app = await openApp(clinic.owner);
-  const homeRequests = () => app.faults.requests.filter(({ path }) => path === '/home');
+  const homeRequests = () =>
+    app.faults.requests.filter(({ path }) => path === '/home');
 
   await app.restart({
-    prepare: (device, faults) => faults.script({ answer: 'hold', times: Infinity }),
+    prepare: (device, faults) =>
+      faults.script({ answer: 'hold', times: Infinity }),
   });
 
   expect(await screen.findByText('Maëlle Côté')).toBeOnTheScreen();

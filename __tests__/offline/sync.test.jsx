@@ -3,7 +3,8 @@ import { addClient, bodyOf, createClinic, openApp } from '../support';
 
 let clinic;
 
-const cacheFilesOf = app => [...app.disk.keys()].filter(key => key.includes('/cache/'));
+const cacheFilesOf = app =>
+  [...app.disk.keys()].filter(key => key.includes('/cache/'));
 
 async function cachedNames(app) {
   const list = await app.services.cache.answer({ url: '/clients' });
@@ -33,7 +34,9 @@ test('does not fetch the clients again when nothing is new', async () => {
 
 test('caches a client as soon as a colleague adds them', async () => {
   const app = await openApp(clinic.owner);
-  await waitFor(() => expect(app.services.socket.state.get().connected).toBe(true));
+  await waitFor(() =>
+    expect(app.services.socket.state.get().connected).toBe(true),
+  );
 
   await addClient(await clinic.addMember('frontdesk'));
 

@@ -1,5 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addClient, bodyOf, createClinic, openApp, press, type } from '../support';
+import {
+  addClient,
+  bodyOf,
+  createClinic,
+  openApp,
+  press,
+  type,
+} from '../support';
 
 let app;
 let client;
@@ -10,7 +17,10 @@ const saveButton = () => screen.getByRole('button', { name: 'Save client' });
 beforeEach(async () => {
   ({ owner } = await createClinic());
   client = await addClient(owner);
-  app = await openApp(owner, { route: 'ClientForm', params: { clientId: client.id } });
+  app = await openApp(owner, {
+    route: 'ClientForm',
+    params: { clientId: client.id },
+  });
   await type('First name', 'Mae');
 });
 
@@ -43,7 +53,9 @@ test('shows a plain refusal for a 403', async () => {
 
   await press('Save client');
 
-  expect(await screen.findByText('Your role does not allow this.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Your role does not allow this.'),
+  ).toBeOnTheScreen();
 });
 
 test('keeps what was typed after a 500', async () => {
@@ -60,7 +72,9 @@ test('reloads a record that was updated elsewhere, and says so', async () => {
   // The reload that the socket sets off fails, so the form stays out of date.
   app.faults.script({ method: 'GET', path, answer: 500, times: Infinity });
   app.faults.script({ method: 'PATCH', answer: 'hold' });
-  await bodyOf(owner.patch(path, { version: client.version, lastName: 'Tremblay' }));
+  await bodyOf(
+    owner.patch(path, { version: client.version, lastName: 'Tremblay' }),
+  );
   await press('Save client');
 
   app.faults.clear();

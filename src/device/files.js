@@ -4,7 +4,8 @@ import QuickCrypto from 'react-native-quick-crypto';
 const { Buffer, bufferToString, stringToBuffer } = QuickCrypto;
 
 // Native, where the file library's own UTF-8 would stall the screen on a big file.
-const recode = (text, from, to) => bufferToString(stringToBuffer(text, from), to);
+const recode = (text, from, to) =>
+  bufferToString(stringToBuffer(text, from), to);
 
 const toBase64 = bytes => Buffer.from(bytes).toString('base64');
 
@@ -56,7 +57,9 @@ export default {
 
   writeBytes: (path, bytes) => fs.writeFile(path, toBase64(bytes), 'base64'),
   appendBytes: (path, bytes) => fs.appendFile(path, toBase64(bytes), 'base64'),
-  readText: async path => recode(await fs.readFile(path, 'base64'), 'base64', 'utf8'),
-  writeText: (path, text) => fs.writeFile(path, recode(text, 'utf8', 'base64'), 'base64'),
+  readText: async path =>
+    recode(await fs.readFile(path, 'base64'), 'base64', 'utf8'),
+  writeText: (path, text) =>
+    fs.writeFile(path, recode(text, 'utf8', 'base64'), 'base64'),
   uriOf: path => (path.startsWith('file://') ? path : `file://${path}`),
 };
