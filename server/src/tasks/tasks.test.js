@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { apiForTests } from '../../../dev/testing/apiForTests.js';
+import { bodyOf } from '../../../dev/testing/caller.js';
+import { submitForm } from '../../../dev/testing/intake.js';
+import {
+  addClient,
+  create,
+  createClinic,
+} from '../../../dev/testing/records.js';
+
+const api = await apiForTests();
+
+const addTask = (member, details) =>
+  create(member, '/tasks', {
+    title: 'Call back',
+    dueAt: '2027-01-08',
+    ...details,
+  });
+const setDone = (member, { id, version }, done) =>
+  member.patch(`/tasks/${id}`, { version, done });
+
+async function titles(member, query = '') {
+  const { items } = await bodyOf(member.get(`/tasks?${query}`));
+  return items.map(task => task.title);
+}
+
+test('lists open tasks with the soonest due first', async () => {
+  const { owner } = await createClinic(api.url);
+  await addTask(owner, { title: 'Later', dueAt: '2027-02-01' });
+  await addTask(owner, { title: 'Sooner' });
+  assert.deepEqual(await titles(owner), ['Sooner', 'Later']);
+});
+
+test('continues the list from its cursor', async () => {
+  const { owner } = await createClinic(api.url);
+  await addTask(owner, { title: 'Later', dueAt: '2027-02-01' });
+  await addTask(owner);
+  const { nextCursor } = await bodyOf(owner.get('/tasks?limit=1'));
+  assert.deepEqual(await titles(owner, `cursor=${nextCursor}`), ['Later']);
+});
+
+test('moves a checked task to the done list', async () => {
+  const { owner } = await createClinic(api.url);
+  await setDone(owner, await addTask(owner), true);
+  assert.deepEqual(
+    [await titles(owner), await titles(owner, 'done=true')],
+    [[], ['Call back']],
+  );
+});
+
+test('refuses a change made from an older version', async () => {
+  const { owner } = await createClinic(api.url);
+  const task = await addTask(owner);
+  await setDone(owner, task, true);
+  assert.equal((await setDone(owner, task, false)).status, 409);
+});
+
+test('keeps a member’s tasks from everyone else', async () => {
+  const clinic = await createClinic(api.url);
+  const task = await addTask(await clinic.addMember('practitioner'));
+  assert.equal((await setDone(clinic.owner, task, true)).status, 404);
+});
+
+test('refuses a link to a client outside the scope', async () => {
+  const clinic = await createClinic(api.url);
+  const client = await addClient(clinic.owner);
+  const practitioner = await clinic.addMember('practitioner');
+  await assert.rejects(
+    addTask(practitioner, { linkType: 'client', linkId: client.id }),
+    /404/,
+  );
+});
+
+test('drops the name of a linked client who has left the scope', async () => {
+  const clinic = await createClinic(api.url);
+  const practitioner = await clinic.addMember('practitioner');
+  const { id, version } = await addClient(practitioner);
+  const task = await addTask(practitioner, { linkType: 'client', linkId: id });
+  await clinic.owner.patch(`/clients/${id}`, {
+    version,
+    primaryPractitionerId: null,
+  });
+  assert.equal(
+    (await practitioner.get(`/tasks/${task.id}`)).body.clientName,
+    null,
+  );
+});
+
+test('does not let an automatic task be checked off by hand', async () => {
+  const clinic = await createClinic(api.url);
+  await submitForm(clinic, await addClient(clinic.owner));
+  const { items } = await bodyOf(clinic.owner.get('/tasks'));
+  assert.equal(
+    (await setDone(clinic.owner, items[0], true)).body.code,
+    'automatic_task',
+  );
+});
