@@ -33,7 +33,7 @@ function fold(text) {
     .replace(SPECIAL_LETTERS, letter => PLAIN_LETTERS[letter]);
 }
 
-export function digitsOf(text) {
+function digitsOf(text) {
   return text.replace(/\D/g, '');
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { digitsOf } from '../search.js';
+import { dialLinkOf } from '../dialLink.js';
 import {
   blankable,
   email,
@@ -12,8 +12,8 @@ import {
 } from './common.js';
 
 const phone = text(40).refine(
-  value => digitsOf(value).length >= 7,
-  'Enter a phone number of at least 7 digits',
+  value => dialLinkOf(value) !== null,
+  'Enter a phone number of 7 to 15 digits',
 );
 
 export const clientFields = z.object({

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Chips, IconButton, Row, Screen } from '../../components/common';
 import useCan from '../../hooks/useCan';
 import useSession from '../../hooks/useSession';
+import useZoneNote from '../../hooks/useZoneNote';
 import ActivityList from './ActivityList';
 import TaskList from './TaskList';
 import TodayList from './TodayList';
@@ -10,6 +11,7 @@ import useHome from './useHome';
 export default function HomeScreen({ navigation }) {
   const { practice } = useSession();
   const canHoldVideo = useCan('holdVideo');
+  const zoneNote = useZoneNote();
   const home = useHome();
   const [view, setView] = useState('today');
 
@@ -23,7 +25,7 @@ export default function HomeScreen({ navigation }) {
   return (
     <Screen
       title="Home"
-      subtitle={practice.name}
+      subtitle={zoneNote ?? practice.name}
       scroll={false}
       headerRight={
         <Row gap="sm">

@@ -1,2 +1,3 @@
-// STARTER(lead)
-export default {};
+import TaskFormScreen from './TaskFormScreen';
+
+export default { TaskForm: TaskFormScreen };

@@ -1,11 +1,11 @@
 import usePracticeTime from '../../hooks/usePracticeTime';
-import { useListClientAppointmentsInfiniteQuery } from '../../store/appointmentsApi';
+import { useListClientVisitsInfiniteQuery } from '../../store/appointmentsApi';
 import itemsOf from '../../utils/itemsOf';
 
 const VISITS_EACH_WAY = 5;
 
 function useNearestVisits(client, when) {
-  const { currentData } = useListClientAppointmentsInfiniteQuery(
+  const { currentData } = useListClientVisitsInfiniteQuery(
     { clientId: client?.id, when },
     { skip: !client },
   );
