@@ -61,11 +61,21 @@ export function attachSockets(app, { database, clock }) {
       io.to(memberIds.map(memberRoom)).emit(event, { kind, id });
     }
   }
-  database.onChange(change => broadcast(change).catch(logFailure));
+
+  const underWay = new Set();
+  database.onChange(async change => {
+    const sending = broadcast(change).catch(logFailure);
+    underWay.add(sending);
+    await sending;
+    underWay.delete(sending);
+  });
 
   // Fastify waits for open connections, so the sockets go first.
   app.addHook('preClose', async () => {
     io.engine.close();
   });
-  app.addHook('onClose', () => io.close());
+  app.addHook('onClose', async () => {
+    await Promise.all(underWay);
+    await io.close();
+  });
 }
