@@ -4,6 +4,8 @@
  *   sections  the text on screen, as {title, html, reloads, inConflict}
  *   sending   a body that went to the server with no answer yet, or null
  *   refusal   why the server would not take the text, or null
+ *   addendum  text typed for a signed note and not yet signed itself, or null
+ *   outsideChanges  how many times the text has changed from elsewhere
  */
 import { findSection, isSameBody } from './noteBody.js';
 import { combineHtml, plainTextOf } from './richText.js';
@@ -39,6 +41,7 @@ export function draftOf(note, practiceId) {
     sections: note.body.map(openSection),
     sending: null,
     refusal: null,
+    addendum: null,
     outsideChanges: 0,
   };
 }
@@ -54,7 +57,10 @@ export const hasConflict = draft =>
   draft.sections.some(section => section.inConflict);
 
 /** What this phone holds that the server's copy lacks, as plain text. */
-export function unsentTextOf({ sections, note }) {
+export function unsentTextOf({ sections, note, addendum }) {
+  if (addendum !== null) {
+    return addendum.trim();
+  }
   return sections
     .filter(({ title, html }) => html && html !== htmlIn(note.body, title))
     .map(({ title, html }) => `${title}\n${plainTextOf(html)}`)

@@ -1,4 +1,40 @@
-// STARTER(notes)
-export default function VisitNoteAction() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/common';
+import useCan from '../../hooks/useCan';
+import { useListNotesInfiniteQuery } from '../../store/notesApi';
+import itemsOf from '../../utils/itemsOf';
+import { useVisitDraftId } from './useDrafts';
+
+function nextStep({ id, clientId }, draftId, signedId) {
+  if (draftId) {
+    return { label: 'Continue note', params: { noteId: draftId } };
+  }
+  if (signedId) {
+    return { label: 'View note', params: { noteId: signedId } };
+  }
+  return { label: 'Write note', params: { clientId, appointmentId: id } };
+}
+
+export default function VisitNoteAction({ appointment, variant }) {
+  const navigation = useNavigation();
+  const charts = useCan('chart');
+  const draftId = useVisitDraftId(appointment.id);
+  const { data } = useListNotesInfiniteQuery(
+    { appointmentId: appointment.id },
+    { skip: !charts },
+  );
+
+  if (!charts) {
+    return null;
+  }
+  const signed = itemsOf(data).find(note => note.status === 'signed');
+  const { label, params } = nextStep(appointment, draftId, signed?.id);
+  return (
+    <Button
+      label={label}
+      icon="file-document-edit-outline"
+      variant={variant}
+      onPress={() => navigation.navigate('Note', params)}
+    />
+  );
 }

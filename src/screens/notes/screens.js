@@ -1,2 +1,9 @@
-// STARTER(notes)
-export default {};
+import AddendumScreen from './AddendumScreen';
+import NoteScreen from './NoteScreen';
+import UnsignedNotesScreen from './UnsignedNotesScreen';
+
+export default {
+  Addendum: AddendumScreen,
+  Note: NoteScreen,
+  UnsignedNotes: UnsignedNotesScreen,
+};

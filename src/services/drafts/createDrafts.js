@@ -1,4 +1,117 @@
-// STARTER(notes)
-export default function createDrafts() {
-  return {};
+import { findSection } from '@chicory/domain/noteBody';
+import {
+  chooseText,
+  draftOf,
+  isUnsent,
+  writeSection,
+} from '@chicory/domain/noteDraft';
+import { can } from '@chicory/domain/permissions';
+import { cleanHtml } from '@chicory/domain/richText';
+import createState from '../../utils/createState';
+import createDraftShelf from './createDraftShelf';
+import createDraftSync from './createDraftSync';
+
+/** The user's unsigned notes. Each keystroke is kept on the phone first, and sent later. */
+export default function createDrafts(services) {
+  const { device, http, session, connection, vault, socket } = services;
+  const state = createState({ loaded: false, byId: {}, storageFailed: false });
+  let shelf = null;
+  let sync = null;
+
+  function forgetSent(drafts) {
+    const sent = drafts.filter(draft => !isUnsent(draft));
+    return Promise.all(sent.map(({ note }) => shelf.remove(note.id)));
+  }
+
+  function chartsIn(practiceId) {
+    const { memberships } = session.state.get();
+    return memberships.some(
+      ({ member, practice }) =>
+        practice.id === practiceId && can(member, 'chart'),
+    );
+  }
+
+  // A failure here needs no handling: the next occasion catches up instead.
+  function catchUp(practiceId) {
+    return Promise.allSettled([
+      forgetSent(shelf.all().filter(draft => !chartsIn(draft.practiceId))),
+      sync.sendAll(),
+      chartsIn(practiceId) && connection.state.get().online && sync.refresh(),
+    ]);
+  }
+
+  function open({ user, practice }) {
+    const practiceId = practice.id;
+    const memberId = session.state.get().member.id;
+    const onOccasion = () => catchUp(practiceId);
+
+    shelf = createDraftShelf({ rows: vault.open('drafts', user.id), state });
+    sync = createDraftSync({ http, connection, shelf, memberId, practiceId });
+    sync.load().then(onOccasion);
+
+    const stops = [
+      sync.stop,
+      shelf.close,
+      connection.onReconnect(onOccasion),
+      socket.on('change', ({ kind }) => kind === 'note' && onOccasion()),
+      device.appState.subscribe(appState =>
+        appState === 'active' ? onOccasion() : sync.sendAll(),
+      ),
+      session.onSignOut(() => forgetSent(shelf.all())),
+    ];
+    return () => stops.forEach(stop => stop());
+  }
+
+  function edit(id, change) {
+    shelf.update(id, change);
+    sync.sendSoon();
+  }
+
+  return {
+    state,
+    start: () => session.whileSignedIn(open),
+    countUnsent: () => Object.values(state.get().byId).filter(isUnsent).length,
+
+    /** Starts a note on this phone, with or without a network. */
+    create(fields) {
+      if (shelf.get(fields.id)) {
+        return;
+      }
+      const { user, member, practice } = session.state.get();
+      const note = {
+        ...fields,
+        authorId: member.id,
+        authorName: user.name,
+        status: 'draft',
+        createdAt: new Date().toISOString(),
+        version: 0,
+      };
+      shelf.put(draftOf(note, practice.id));
+      sync.sendAll();
+    },
+
+    write(id, title, editorHtml) {
+      const html = cleanHtml(editorHtml);
+      const section = findSection(shelf.get(id)?.sections ?? [], title);
+      // An editor also reports the text that it was opened with.
+      if (section && section.html !== html) {
+        edit(id, draft => writeSection(draft, title, html));
+      }
+    },
+
+    writeAddendum(note, addendum) {
+      const { practice } = session.state.get();
+      shelf.put({ ...draftOf(note, practice.id), addendum });
+    },
+
+    choose: (id, title, choice) =>
+      edit(id, draft => chooseText(draft, title, choice)),
+    get: id => shelf.get(id),
+    forget: id => shelf.remove(id),
+    receive: note => sync.receive(note),
+    refresh: () => sync.refresh(),
+    sendNow: () => sync.sendAll(),
+    sign: (draft, review) => sync.sign(draft, review),
+    discard: draft => sync.discard(draft),
+  };
 }

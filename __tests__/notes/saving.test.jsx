@@ -1,0 +1,129 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { storedText } from '../../dev/testing/notes';
+import { openApp, press, type } from '../support';
+import {
+  createAuthor,
+  findSavedOnServer,
+  openDraft,
+  storedNote,
+} from '../support/notes';
+
+const SAVE = { method: 'PATCH', path: '/notes' };
+
+function waitForRequest(app, { method, path }) {
+  const request = { method, path: expect.stringContaining(path) };
+  return waitFor(() => expect(app.faults.requests).toContainEqual(request));
+}
+
+test('a sentence typed just before going back reaches the server', async () => {
+  const { app, author, note } = await openDraft();
+
+  await type('Subjective', 'The whole sentence.');
+  await app.goBack();
+
+  await waitFor(async () =>
+    expect(await storedText(author, note)).toBe('The whole sentence.'),
+  );
+});
+
+test('says that a draft is on the phone until the server has it', async () => {
+  const { app } = await openDraft();
+  app.faults.script({ ...SAVE, answer: 'hold' });
+
+  await type('Subjective', 'A B');
+  await waitForRequest(app, SAVE);
+  expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
+
+  app.faults.release();
+  expect(await findSavedOnServer()).toBeOnTheScreen();
+});
+
+test('keeps what is typed during a save', async () => {
+  const { app, author, note } = await openDraft();
+  app.faults.script({ ...SAVE, answer: 'hold' });
+  await type('Subjective', 'A B');
+  await waitForRequest(app, SAVE);
+
+  await type('Subjective', 'A B C');
+  app.faults.release();
+
+  await findSavedOnServer();
+  expect(await storedText(author, note)).toBe('A B C');
+});
+
+test('a save whose reply is lost does not conflict with later typing', async () => {
+  const { app, author, note } = await openDraft();
+  app.faults.script({ ...SAVE, answer: 'lostReply' });
+  await type('Subjective', 'A B');
+  await screen.findByText(/^Offline/);
+  await app.goOffline();
+
+  await type('Subjective', 'A B C');
+  await app.goOnline();
+
+  await findSavedOnServer();
+  expect(await storedText(author, note)).toBe('A B C');
+});
+
+test('a new note whose first reply is lost is made once', async () => {
+  const { author, client } = await createAuthor();
+  const app = await openApp(author, {
+    route: 'Note',
+    params: { clientId: client.id },
+  });
+  app.faults.script({ method: 'POST', path: '/notes', answer: 'lostReply' });
+  await press(/^SOAP note/);
+  await screen.findByText(/^Offline/);
+  await app.goOffline();
+
+  await type('Subjective', 'A B');
+  await app.goOnline();
+
+  await findSavedOnServer();
+  expect((await author.get('/notes')).body.items).toMatchObject([
+    { preview: 'A B' },
+  ]);
+});
+
+test('signs the words that were not yet saved', async () => {
+  const { author, note } = await openDraft();
+
+  await type('Subjective', 'A B');
+  await press('Sign');
+
+  await screen.findByText('Signed by Priya Nair');
+  expect(await storedText(author, note)).toBe('A B');
+});
+
+test('does not sign when the last words cannot be saved', async () => {
+  const { app, author, note } = await openDraft();
+  app.faults.script({ ...SAVE, answer: 500, times: 10 });
+
+  await type('Subjective', 'A B');
+  await press('Sign');
+
+  await screen.findByText(/^Something went wrong/);
+  expect((await storedNote(author, note)).status).toBe('draft');
+});
+
+test('keeps the text and gives the reason when the server refuses it', async () => {
+  await openDraft();
+  const text = 'a'.repeat(100_001);
+
+  await type('Subjective', text);
+
+  expect(
+    await screen.findByText(/at most 100,000 characters/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Subjective')).toHaveDisplayValue(text);
+});
+
+test('says so when the phone cannot store the text', async () => {
+  const { app } = await openDraft();
+  await app.goOffline();
+  app.device.storage.set = () => Promise.reject(new Error('The disk is full'));
+
+  await type('Subjective', 'A B');
+
+  expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen();
+});

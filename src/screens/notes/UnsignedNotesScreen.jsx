@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { EmptyState, List, Screen } from '../../components/common';
+import { useRefreshDraftsQuery } from '../../store/notesApi';
+import ClientPickerSheet from '../clients/ClientPickerSheet';
+import NoteCard from './NoteCard';
+import { useDraftNotes } from './useDrafts';
+
+export default function UnsignedNotesScreen({ navigation }) {
+  const notes = useDraftNotes(() => true);
+  const query = useRefreshDraftsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const [isPicking, setPicking] = useState(false);
+
+  function writeNoteFor(client) {
+    setPicking(false);
+    navigation.navigate('Note', { clientId: client.id });
+  }
+
+  return (
+    <Screen title="Unsigned notes" scroll={false}>
+      <List
+        query={query}
+        items={notes}
+        renderItem={({ item }) => <NoteCard note={item} showClient />}
+        empty={
+          <EmptyState
+            icon="check-decagram-outline"
+            title="All signed"
+            message="Your drafts wait here until you sign them."
+            action={{
+              label: 'Write note',
+              icon: 'pencil-outline',
+              onPress: () => setPicking(true),
+            }}
+          />
+        }
+      />
+      <ClientPickerSheet
+        visible={isPicking}
+        onClose={() => setPicking(false)}
+        onPick={writeNoteFor}
+      />
+    </Screen>
+  );
+}

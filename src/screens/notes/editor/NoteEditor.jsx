@@ -1,0 +1,111 @@
+import { findSection } from '@chicory/domain/noteBody';
+import { useEffect, useRef, useState } from 'react';
+import { Notice, Screen, toast } from '../../../components/common';
+import {
+  useGetNoteQuery,
+  useGetNoteTemplatesQuery,
+} from '../../../store/notesApi';
+import NoteHeading from '../NoteHeading';
+import SaveStatus from '../SaveStatus';
+import { useDraft, useDrafts } from '../useDrafts';
+import DiscardDraftButton from './DiscardDraftButton';
+import EarlierNotesSheet from './EarlierNotesSheet';
+import FormatBar from './FormatBar';
+import SectionEditor from './SectionEditor';
+import SignBar from './SignBar';
+import useReadThrough from './useReadThrough';
+import useSigning from './useSigning';
+
+export default function NoteEditor({ noteId }) {
+  const drafts = useDrafts();
+  const note = useDraft(noteId, draft => draft.note);
+  const refusal = useDraft(noteId, draft => draft.refusal);
+  const outsideChanges = useDraft(noteId, draft => draft.outsideChanges);
+  const titles = useDraft(noteId, draft =>
+    draft.sections.map(one => one.title),
+  );
+  const hints = useTemplateSections(note.templateId);
+  const { isRead, scrollProps } = useReadThrough(outsideChanges);
+  const { sign, isSigning } = useSigning(noteId, isRead);
+  const [focused, setFocused] = useState(null);
+  const [isBrowsing, setBrowsing] = useState(false);
+
+  // The reply reaches the draft through the store, and the opening is audited.
+  useGetNoteQuery(noteId, {
+    skip: note.version === 0,
+    refetchOnMountOrArgChange: true,
+  });
+  useOutsideChangeToast(outsideChanges, note.status);
+  useEffect(
+    () => () => {
+      drafts.sendNow();
+    },
+    [drafts],
+  );
+
+  return (
+    <Screen
+      title={note.templateName}
+      action={{
+        label: 'Earlier notes',
+        icon: 'history',
+        onPress: () => setBrowsing(true),
+      }}
+      toolbar={<SaveStatus noteId={noteId} />}
+      scrollProps={scrollProps}
+      footer={
+        focused ? (
+          <FormatBar {...focused} />
+        ) : (
+          <SignBar noteId={noteId} isRead={isRead} onSign={sign} />
+        )
+      }
+    >
+      <NoteHeading note={note} />
+      {refusal && (
+        <Notice tone="red" title="Not saved on the server" message={refusal} />
+      )}
+      {note.status === 'aiDraft' && (
+        <Notice
+          tone="violet"
+          icon="creation-outline"
+          title="AI draft – review"
+          message="The scribe can mishear. Check every section before you sign."
+        />
+      )}
+      {titles.map(title => (
+        <SectionEditor
+          key={title}
+          noteId={noteId}
+          title={title}
+          hint={findSection(hints, title)?.hint}
+          editable={!isSigning}
+          hasEvidence={note.aiGenerated}
+          setFocused={setFocused}
+        />
+      ))}
+      <DiscardDraftButton note={note} disabled={isSigning} />
+      <EarlierNotesSheet
+        note={note}
+        visible={isBrowsing}
+        onClose={() => setBrowsing(false)}
+      />
+    </Screen>
+  );
+}
+
+function useTemplateSections(templateId) {
+  const { data: templates } = useGetNoteTemplatesQuery();
+  return templates?.find(({ id }) => id === templateId)?.sections ?? [];
+}
+
+function useOutsideChangeToast(outsideChanges, status) {
+  const before = useRef({ outsideChanges, status });
+  useEffect(() => {
+    if (outsideChanges !== before.current.outsideChanges) {
+      const isFromScribe = status !== before.current.status;
+      toast.info(isFromScribe ? 'The AI draft is ready' : 'Updated elsewhere');
+    }
+    before.current = { outsideChanges, status };
+  }, [outsideChanges, status]);
+}
