@@ -87,14 +87,29 @@ test('unlocks to the same place, with typed text kept', async () => {
   );
 });
 
-test('signs out at the fifth failure, counted across restarts', async () => {
-  const app = await openWithFailingPrompt();
+async function failFourTimes(app) {
   await app.stepAway(5);
   for (const left of [/4 tries/, /3 tries/, /2 tries/]) {
     await screen.findByText(left);
     await press('Unlock');
   }
   await screen.findByText(/1 try left/);
+}
+
+test('gives no sixth try when the app is killed while signing out', async () => {
+  const app = await openWithFailingPrompt();
+  app.services.session.onSignOut(() => new Promise(() => {}));
+  await failFourTimes(app);
+  await press('Unlock');
+
+  await app.restart();
+
+  expect(await screen.findByText(/after five failed/)).toBeOnTheScreen();
+});
+
+test('signs out at the fifth failure, counted across restarts', async () => {
+  const app = await openWithFailingPrompt();
+  await failFourTimes(app);
 
   await app.restart({ prepare: failPrompts });
 

@@ -19,6 +19,17 @@ beforeEach(async () => {
   clinic = await createClinic();
 });
 
+test.each(['admin', 'practitioner', 'frontdesk'])(
+  'finishes a sync for the %s role',
+  async role => {
+    const app = await openApp(await clinic.addMember(role));
+
+    await app.goOffline();
+
+    expect(await screen.findByText(/^Last synced/)).toBeOnTheScreen();
+  },
+);
+
 test('does not fetch the clients again when nothing is new', async () => {
   await addClient(clinic.owner);
   const app = await openApp(clinic.owner);

@@ -23,10 +23,12 @@ test('signing in', async ({ app, page }) => {
 
 test('the lock', async ({ app, page }) => {
   await app.signIn('physio');
+  await app.openTab('Home');
   await page.evaluate(() => {
     window.device.unlock.answerAll('failed');
     window.device.appState.stepAway();
   });
+  await page.getByText(/4 tries left/).waitFor();
   await app.snap('lock');
 
   await page.evaluate(() => {

@@ -41,8 +41,7 @@ export default function createLock({ device, session }) {
     await device.storage.remove(FAILURES_KEY);
   }
 
-  async function countFailure() {
-    const failures = Number(await device.storage.get(FAILURES_KEY)) + 1;
+  async function recordFailures(failures) {
     await device.storage.set(FAILURES_KEY, String(failures));
     if (failures < MAX_FAILURES) {
       state.set({ triesLeft: MAX_FAILURES - failures });
@@ -73,11 +72,14 @@ export default function createLock({ device, session }) {
     confirm: async reason => (await prompt(reason)) === 'passed',
 
     unlock: shareCall(async () => {
-      const outcome = await prompt('Unlock Chicory');
+      const failures = Number(await device.storage.get(FAILURES_KEY));
+      // Killing the app while it signs out must not win another try.
+      const outcome =
+        failures < MAX_FAILURES ? await prompt('Unlock Chicory') : 'failed';
       if (outcome === 'passed') {
         await lift();
       } else if (outcome === 'failed') {
-        await countFailure();
+        await recordFailures(failures + 1);
       }
     }),
 

@@ -6,14 +6,14 @@ import createState from '../../../utils/createState';
 import { Failure } from '../failures';
 import fetchAllPages from '../fetchAllPages';
 import { accessKeyOf } from './createShelves';
-import { LISTS } from './listRule';
+import { LISTS, listsFor } from './listRule';
 
 const DAYS_BACK = 30;
 const DAYS_AHEAD = 90;
 const CLIENTS_A_PAGE = 1000;
 const VISITS_A_PAGE = 500;
 const SYNC_EVERY_MS = 15 * 60 * 1000;
-const FRESH_FOR_MS = 60 * 1000;
+const FRESH_FOR_MS = 5 * 60 * 1000;
 
 const COLLECTIONS = { appointment: '/appointments', client: '/clients' };
 
@@ -74,7 +74,7 @@ export default function createSync(services) {
     await Promise.all([
       syncClients(shelf, practice),
       syncCalendar(shelf, practice),
-      ...Object.values(LISTS).map(cache.fetch),
+      ...listsFor(member).map(cache.fetch),
     ]);
     await shelf.update('syncedAt', () => new Date().toISOString());
     await showLastSync();

@@ -1,3 +1,5 @@
+import { can } from '@chicory/domain/permissions';
+
 /** The small lists that are kept whole, by the kind of record in them. */
 export const LISTS = {
   availability: { url: '/availability' },
@@ -9,6 +11,12 @@ export const LISTS = {
   task: { url: '/tasks', allPages: true },
   taxRate: { url: '/tax-rates', allPages: true },
 };
+
+export function listsFor(member) {
+  return Object.values(LISTS).filter(
+    list => list !== LISTS.noteTemplate || can(member, 'chart'),
+  );
+}
 
 const URLS = Object.values(LISTS).map(list => list.url);
 
