@@ -14,7 +14,7 @@ const KIND_BY_STATUS = {
 };
 
 const MESSAGES = {
-  offline: 'You are offline. Try again when you are connected.',
+  offline: 'You are offline, or the server is not answering. Try again soon.',
   invalid: 'Check what you entered and try again.',
   signedOut: 'Your sign-in has ended. Sign in again.',
   forbidden: 'Your role does not allow this.',
