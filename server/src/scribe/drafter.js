@@ -1,2 +1,107 @@
-// STARTER(scribe)
-export function createDrafter() {}
+import { z } from 'zod';
+import { ScribeFailure } from './failure.js';
+import { createModelServer } from './modelServer.js';
+import { draftSchemaFor, instructionsFor, transcriptOf } from './prompt.js';
+
+const REPLY_SHARE_OF_CONTEXT = 0.4;
+
+const replySchema = z.object({
+  choices: z
+    .array(
+      z.object({
+        finish_reason: z.enum(['stop', 'length']),
+        message: z.object({ content: z.string().nullable() }),
+      }),
+    )
+    .min(1),
+});
+
+/** Errs high (English takes about four bytes a token): Ollama drops any excess unseen. */
+const estimateTokens = text => Math.ceil(Buffer.byteLength(text) / 3);
+
+function splitIntoParts(passages, tokensPerPart) {
+  const parts = [];
+  let room = 0;
+  for (const passage of passages) {
+    const tokens = estimateTokens(transcriptOf([passage]));
+    if (tokens > tokensPerPart) {
+      throw new ScribeFailure('This note template is too long for the drafting model.');
+    }
+    if (tokens > room) {
+      parts.push([]);
+      room = tokensPerPart;
+    }
+    parts.at(-1).push(passage);
+    room -= tokens;
+  }
+  return parts;
+}
+
+function parseDraft(content, draftSchema) {
+  try {
+    return draftSchema.parse(JSON.parse(content));
+  } catch {
+    throw new ScribeFailure('The drafting model did not write a usable draft.');
+  }
+}
+
+export function createDrafter({ url, model, apiKey, contextTokens = 4096 }) {
+  const server = createModelServer({ name: 'drafting server', url, apiKey });
+  const replyTokens = Math.floor(contextTokens * REPLY_SHARE_OF_CONTEXT);
+
+  async function complete(passages, { instructions, draftSchema, signal }) {
+    const body = {
+      model,
+      temperature: 0,
+      max_tokens: replyTokens,
+      messages: [
+        { role: 'system', content: instructions },
+        { role: 'user', content: transcriptOf(passages) },
+      ],
+      response_format: {
+        type: 'json_schema',
+        json_schema: { name: 'note', schema: z.toJSONSchema(draftSchema) },
+      },
+    };
+    const { choices } = await server.post('/chat/completions', body, { replySchema, signal });
+    if (process.env.DBG) console.log(passages.map(p => p.number).join(), choices[0].finish_reason, choices[0].message.content);
+    return choices[0];
+  }
+
+  /** A reply that ran out of room has lost its end, so its part is redone in halves. */
+  async function draftPart(passages, request) {
+    const reply = await complete(passages, request);
+    if (reply.finish_reason === 'length' && passages.length > 1) {
+      const middle = Math.ceil(passages.length / 2);
+      return [
+        ...(await draftPart(passages.slice(0, middle), request)),
+        ...(await draftPart(passages.slice(middle), request)),
+      ];
+    }
+    const draft = parseDraft(reply.message.content, request.draftSchema);
+    return Object.entries(draft).flatMap(([section, statements]) =>
+      statements.map(({ text, passages: citations }) => ({ section, text, citations })),
+    );
+  }
+
+  return {
+    /**
+     * Turns `{number, text}` passages into `{section, text, citations}` statements,
+     * and awaits `onProgress(0..1)` after each part.
+     */
+    async draft({ kind, sections, passages, signal, onProgress }) {
+      const instructions = instructionsFor({ kind, sections });
+      const request = { instructions, draftSchema: draftSchemaFor(sections), signal };
+      const parts = splitIntoParts(
+        passages,
+        contextTokens - replyTokens - estimateTokens(instructions),
+      );
+      const statements = [];
+      for (const [index, part] of parts.entries()) {
+        statements.push(...(await draftPart(part, request)));
+        await onProgress?.((index + 1) / parts.length);
+      }
+      return statements;
+    },
+  };
+}
