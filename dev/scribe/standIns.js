@@ -13,18 +13,24 @@ const TRANSCRIPT = [
 
 /** One list for each passage. The last has a wrong number, to show a flag. */
 const STATEMENTS = [
-  ['Left knee aches on stairs, 4 out of 10, for about 3 weeks.', 'Sleeping through the night again.'],
+  [
+    'Left knee aches on stairs, 4 out of 10, for about 3 weeks.',
+    'Sleeping through the night again.',
+  ],
   ['A little swelling on the inner side.', 'Flexion is 120 degrees.'],
   ['Mild ligament sprain, healing as expected.'],
   ['Step-downs, 3 sets of 15 each day.', 'Come back in 2 weeks.'],
 ];
 
-const NOTICE = 'Sample draft: no drafting server is set, so this text does not come from the recording.';
+const NOTICE =
+  'Sample draft: no drafting server is set, so this text does not come from the recording.';
 
 export function createSampleTranscriber() {
   return {
     async transcribe(path, { fromMs = 0, onPassage }) {
-      const isSilent = (await readFile(path)).equals(sampleAudio({ silent: true }));
+      const isSilent = (await readFile(path)).equals(
+        sampleAudio({ silent: true }),
+      );
       const passages = (isSilent ? [] : TRANSCRIPT).map((text, index) => ({
         startMs: index * PASSAGE_MS,
         endMs: (index + 1) * PASSAGE_MS,
@@ -38,7 +44,10 @@ export function createSampleTranscriber() {
 
     /** A soft tone of two seconds. */
     async clip() {
-      const tone = Int16Array.from({ length: 2 * SAMPLE_RATE_HZ }, (_, at) => 2000 * Math.sin(at / 6));
+      const tone = Int16Array.from(
+        { length: 2 * SAMPLE_RATE_HZ },
+        (_, at) => 2000 * Math.sin(at / 6),
+      );
       return toWav(Buffer.from(tone.buffer));
     },
   };
@@ -51,7 +60,10 @@ export function createSampleDrafter() {
         const section = (sections[index] ?? sections.at(-1)).title;
         return texts.map(text => ({ section, text, citations: [index + 1] }));
       });
-      return [{ section: sections[0].title, text: NOTICE, citations: [] }, ...statements];
+      return [
+        { section: sections[0].title, text: NOTICE, citations: [] },
+        ...statements,
+      ];
     },
   };
 }

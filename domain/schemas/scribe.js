@@ -24,6 +24,8 @@ export const newScribeJob = z
     error: 'This recording is longer than the scribe allows',
   });
 
-export const scribeJobQuery = pageQuery.extend({ appointmentId: id.optional() });
+export const scribeJobQuery = pageQuery.extend({
+  appointmentId: id.optional(),
+});
 
 export const discardedAudio = z.object({ audioKeys });

@@ -4,6 +4,9 @@ CREATE TYPE "public"."media_owner" AS ENUM('message', 'scribeJob');--> statement
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'admin', 'practitioner', 'frontdesk');--> statement-breakpoint
 CREATE TYPE "public"."sender_type" AS ENUM('member', 'client');--> statement-breakpoint
 CREATE TYPE "public"."note_status" AS ENUM('draft', 'aiDraft', 'signed');--> statement-breakpoint
+CREATE TYPE "public"."scribe_kind" AS ENUM('session', 'summary');--> statement-breakpoint
+CREATE TYPE "public"."scribe_stage" AS ENUM('waiting', 'listening', 'writing');--> statement-breakpoint
+CREATE TYPE "public"."scribe_state" AS ENUM('recording', 'uploading', 'drafting', 'ready', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."video_room_status" AS ENUM('open', 'live', 'ended');--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -283,6 +286,37 @@ CREATE TABLE "practices" (
 	"currency" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "scribe_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"note_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"consent_at" timestamp (3) with time zone NOT NULL,
+	"kind" "scribe_kind" NOT NULL,
+	"audio_keys" uuid[] NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"state" "scribe_state" DEFAULT 'drafting' NOT NULL,
+	"stage" "scribe_stage" DEFAULT 'waiting' NOT NULL,
+	"progress" integer DEFAULT 0 NOT NULL,
+	"error" text,
+	"statements" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"run_id" uuid,
+	"heartbeat_at" timestamp (3) with time zone NOT NULL,
+	"run_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "scribe_passages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"job_id" uuid NOT NULL,
+	"audio_key" uuid NOT NULL,
+	"file_start_ms" integer NOT NULL,
+	"start_ms" integer NOT NULL,
+	"end_ms" integer NOT NULL,
+	"text" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sign_on_attempts" (
 	"state" text PRIMARY KEY NOT NULL,
 	"provider_verifier" text NOT NULL,
@@ -380,6 +414,11 @@ ALTER TABLE "notes" ADD CONSTRAINT "notes_appointment_id_appointments_id_fk" FOR
 ALTER TABLE "notes" ADD CONSTRAINT "notes_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_template_id_note_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."note_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_consent_by_members_id_fk" FOREIGN KEY ("consent_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scribe_jobs" ADD CONSTRAINT "scribe_jobs_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scribe_jobs" ADD CONSTRAINT "scribe_jobs_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scribe_jobs" ADD CONSTRAINT "scribe_jobs_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scribe_jobs" ADD CONSTRAINT "scribe_jobs_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scribe_passages" ADD CONSTRAINT "scribe_passages_job_id_scribe_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."scribe_jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_on_attempts" ADD CONSTRAINT "sign_on_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -421,6 +460,10 @@ CREATE INDEX "notes_by_practice" ON "notes" USING btree ("practice_id","created_
 CREATE INDEX "notes_by_client" ON "notes" USING btree ("client_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notes_by_appointment" ON "notes" USING btree ("appointment_id");--> statement-breakpoint
 CREATE INDEX "notes_unsigned" ON "notes" USING btree ("author_id","created_at","id") WHERE status <> 'signed';--> statement-breakpoint
+CREATE INDEX "scribe_jobs_by_note" ON "scribe_jobs" USING btree ("note_id");--> statement-breakpoint
+CREATE INDEX "scribe_jobs_by_client" ON "scribe_jobs" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "scribe_jobs_unfinished" ON "scribe_jobs" USING btree ("member_id","created_at","id") WHERE state <> 'ready';--> statement-breakpoint
+CREATE UNIQUE INDEX "scribe_passages_in_order" ON "scribe_passages" USING btree ("job_id","start_ms");--> statement-breakpoint
 CREATE INDEX "tasks_open" ON "tasks" USING btree ("member_id","due_at","id") WHERE done_at is null;--> statement-breakpoint
 CREATE INDEX "tasks_done" ON "tasks" USING btree ("member_id","done_at","id") WHERE done_at is not null;--> statement-breakpoint
 CREATE INDEX "tasks_by_client" ON "tasks" USING btree ("client_id");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { appointments } from '../appointments/tables.js';
 import { requireClient } from '../clients/queries.js';
 import { claimId } from '../database/claimId.js';
 import { notFound } from '../http/errors.js';
+import { discardRecordings } from '../scribe/retention.js';
 import {
   announceNote,
   lockOwnNote,
@@ -72,6 +73,7 @@ export async function insertDraft(
 }
 
 export async function deleteDraft(tx, actor, note, visit) {
+  await discardRecordings(tx, actor, note.id);
   await tx.delete(notes).where(eq(notes.id, note.id));
   await removeDraftTask(tx, actor, note, visit);
   await audit(tx, actor, 'note.discard', note.id);

@@ -25,7 +25,9 @@ function splitIntoParts(passages, tokensPerPart) {
   for (const passage of passages) {
     const tokens = estimateTokens(transcriptOf([passage]));
     if (tokens > tokensPerPart) {
-      throw new ScribeFailure('This note template is too long for the drafting model.');
+      throw new ScribeFailure(
+        'This note template is too long for the drafting model.',
+      );
     }
     if (tokens > room) {
       parts.push([]);
@@ -63,8 +65,10 @@ export function createDrafter({ url, model, apiKey, contextTokens = 4096 }) {
         json_schema: { name: 'note', schema: z.toJSONSchema(draftSchema) },
       },
     };
-    const { choices } = await server.post('/chat/completions', body, { replySchema, signal });
-    if (process.env.DBG) console.log(passages.map(p => p.number).join(), choices[0].finish_reason, choices[0].message.content);
+    const { choices } = await server.post('/chat/completions', body, {
+      replySchema,
+      signal,
+    });
     return choices[0];
   }
 
@@ -80,7 +84,11 @@ export function createDrafter({ url, model, apiKey, contextTokens = 4096 }) {
     }
     const draft = parseDraft(reply.message.content, request.draftSchema);
     return Object.entries(draft).flatMap(([section, statements]) =>
-      statements.map(({ text, passages: citations }) => ({ section, text, citations })),
+      statements.map(({ text, passages: citations }) => ({
+        section,
+        text,
+        citations,
+      })),
     );
   }
 
@@ -91,7 +99,11 @@ export function createDrafter({ url, model, apiKey, contextTokens = 4096 }) {
      */
     async draft({ kind, sections, passages, signal, onProgress }) {
       const instructions = instructionsFor({ kind, sections });
-      const request = { instructions, draftSchema: draftSchemaFor(sections), signal };
+      const request = {
+        instructions,
+        draftSchema: draftSchemaFor(sections),
+        signal,
+      };
       const parts = splitIntoParts(
         passages,
         contextTokens - replyTokens - estimateTokens(instructions),

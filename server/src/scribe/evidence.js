@@ -33,7 +33,10 @@ export async function openEvidence(db, actor, noteId) {
     ownPassages(db, actor, isForNote),
     audit(db, actor, 'note.openTranscript', noteId),
   ]);
-  return { sections: groupBySection(jobs.flatMap(job => job.statements)), passages };
+  return {
+    sections: groupBySection(jobs.flatMap(job => job.statements)),
+    passages,
+  };
 }
 
 export async function playPassage(db, actor, id, { mediaStore, transcriber }) {

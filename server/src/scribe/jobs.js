@@ -4,7 +4,15 @@ import { queueRun } from './changes.js';
 import { ScribeFailure } from './failure.js';
 import { runPipeline } from './pipeline.js';
 import { discardRecordings, listNotesPastRetention } from './retention.js';
-import { failRun, handBackRun, HEARTBEAT_MS, requeueStalled, RunEnded, startRun, updateRun } from './runs.js';
+import {
+  failRun,
+  handBackRun,
+  HEARTBEAT_MS,
+  requeueStalled,
+  RunEnded,
+  startRun,
+  updateRun,
+} from './runs.js';
 
 /** A run takes minutes, and mail and notifications need workers too. */
 const MAX_RUNS_AT_ONCE = 2;
@@ -12,7 +20,10 @@ const WAIT_FOR_TURN_MS = 5000;
 /** Ends the loop if a recording is itself what stops the server. */
 const MAX_RUNS_OF_A_JOB = 5;
 
-export const schedule = ['* * * * * resumeStalledDrafts', '41 * * * * deleteExpiredRecordings'];
+export const schedule = [
+  '* * * * * resumeStalledDrafts',
+  '41 * * * * deleteExpiredRecordings',
+];
 
 export default function scribeJobs(adapters) {
   const { database, clock, logger } = adapters;
@@ -21,7 +32,9 @@ export default function scribeJobs(adapters) {
   async function withHeartbeat(run, work) {
     const ended = new AbortController();
     const timer = setInterval(() => {
-      updateRun(database.db, run, { heartbeatAt: clock.now() }).catch(() => ended.abort());
+      updateRun(database.db, run, { heartbeatAt: clock.now() }).catch(() =>
+        ended.abort(),
+      );
     }, HEARTBEAT_MS);
     try {
       await work(ended.signal);
@@ -30,7 +43,8 @@ export default function scribeJobs(adapters) {
     }
   }
 
-  const fail = (run, reason) => database.transaction(tx => failRun(tx, run, reason, clock.now()));
+  const fail = (run, reason) =>
+    database.transaction(tx => failRun(tx, run, reason, clock.now()));
 
   async function carryOut(run, signal) {
     try {
@@ -53,25 +67,39 @@ export default function scribeJobs(adapters) {
   return {
     async draftFromRecording({ id }, { abortSignal: shutdown }) {
       if (activeRunCount === MAX_RUNS_AT_ONCE) {
-        await queueRun(database.db, id, new Date(Date.now() + WAIT_FOR_TURN_MS));
+        await queueRun(
+          database.db,
+          id,
+          new Date(Date.now() + WAIT_FOR_TURN_MS),
+        );
         return;
       }
       activeRunCount += 1;
       try {
         const run = await startRun(database.db, id, clock.now());
         if (run) {
-          await withHeartbeat(run, ended => carryOut(run, AbortSignal.any([ended, shutdown])));
+          await withHeartbeat(run, ended =>
+            carryOut(run, AbortSignal.any([ended, shutdown])),
+          );
         }
       } finally {
         activeRunCount -= 1;
       }
     },
 
-    resumeStalledDrafts: () => database.transaction(tx => requeueStalled(tx, clock.now())),
+    resumeStalledDrafts: () =>
+      database.transaction(tx => requeueStalled(tx, clock.now())),
 
     async deleteExpiredRecordings() {
-      for (const note of await listNotesPastRetention(database.db, clock.now())) {
-        const actor = await loadPlatformActor(database.db, note.practiceId, clock.now());
+      for (const note of await listNotesPastRetention(
+        database.db,
+        clock.now(),
+      )) {
+        const actor = await loadPlatformActor(
+          database.db,
+          note.practiceId,
+          clock.now(),
+        );
         await database.transaction(tx => discardRecordings(tx, actor, note.id));
       }
     },

@@ -8,7 +8,9 @@ function describeFailure({ code, response }) {
   if (response) {
     return `answered with an error (${response.status})`;
   }
-  return code === 'ECONNABORTED' ? 'took too long to answer' : 'could not be reached';
+  return code === 'ECONNABORTED'
+    ? 'took too long to answer'
+    : 'could not be reached';
 }
 
 /** A self-hosted server with OpenAI-style routes. Its `url` may end in /v1 or not. */
@@ -30,7 +32,9 @@ export function createModelServer({ name, url, apiKey }) {
       });
       const reply = replySchema.safeParse(response.data);
       if (!reply.success) {
-        throw new ScribeFailure(`The ${name} sent a reply that could not be used.`);
+        throw new ScribeFailure(
+          `The ${name} sent a reply that could not be used.`,
+        );
       }
       return reply.data;
     },

@@ -24,7 +24,10 @@ export async function createJob(tx, actor, input) {
   }
   requireScribe(actor);
   if (!input.consentAt) {
-    throw refused('consent_missing', 'The client must consent before a visit is recorded.');
+    throw refused(
+      'consent_missing',
+      'The client must consent before a visit is recorded.',
+    );
   }
   // A phone's clock can run ahead.
   const consentAt = new Date(Math.min(Date.parse(input.consentAt), actor.now));
@@ -52,14 +55,23 @@ export async function retryJob(tx, actor, id) {
   requireScribe(actor);
   const { rowCount } = await tx
     .update(scribeJobs)
-    .set({ state: 'drafting', stage: 'waiting', error: null, runCount: 0, heartbeatAt: actor.now })
+    .set({
+      state: 'drafting',
+      stage: 'waiting',
+      error: null,
+      runCount: 0,
+      heartbeatAt: actor.now,
+    })
     .where(and(eq(scribeJobs.id, id), eq(scribeJobs.state, 'failed')));
   if (rowCount === 0) {
     return requireJob(tx, actor, id);
   }
   if (job.noteStatus === 'signed') {
     const note = await startScribeNote(tx, actor, job);
-    await tx.update(scribeJobs).set({ noteId: note.id }).where(eq(scribeJobs.id, id));
+    await tx
+      .update(scribeJobs)
+      .set({ noteId: note.id })
+      .where(eq(scribeJobs.id, id));
   }
   await closeTask(tx, actor, id);
   return sendToQueue(tx, actor, 'scribeJob.retry', id);
@@ -70,7 +82,10 @@ export async function discardJob(tx, actor, id) {
   if (!job) {
     return;
   }
-  const recordingCount = await tx.$count(scribeJobs, eq(scribeJobs.noteId, job.noteId));
+  const recordingCount = await tx.$count(
+    scribeJobs,
+    eq(scribeJobs.noteId, job.noteId),
+  );
   if (recordingCount === 1) {
     await dropEmptyScribeNote(tx, actor, job.noteId);
   }
@@ -81,7 +96,11 @@ export async function discardJob(tx, actor, id) {
 export function discardAudio(tx, actor, audioKeys) {
   return deleteMediaWhere(
     tx,
-    and(inArray(media.key, audioKeys), eq(media.uploadedBy, actor.id), isNull(media.ownerId)),
+    and(
+      inArray(media.key, audioKeys),
+      eq(media.uploadedBy, actor.id),
+      isNull(media.ownerId),
+    ),
   );
 }
 

@@ -28,33 +28,54 @@ function createProgressReporter(run, database) {
 }
 
 /** Saves each passage as it is heard, so a later run goes on from the last one. */
-async function listen(run, { database, mediaStore, transcriber }, { signal, report }) {
-  const heardUntilMs = (await listPassages(database.db, run.id)).at(-1)?.endMs ?? 0;
+async function listen(
+  run,
+  { database, mediaStore, transcriber },
+  { signal, report },
+) {
+  const heardUntilMs =
+    (await listPassages(database.db, run.id)).at(-1)?.endMs ?? 0;
 
   async function savePassage(passage) {
     const heardSec = passage.endMs / 1000;
     if (heardSec > MAX_RECORDING_SEC[run.kind] + OVERRUN_SEC) {
-      throw new ScribeFailure('This recording is longer than the scribe allows.');
+      throw new ScribeFailure(
+        'This recording is longer than the scribe allows.',
+      );
     }
     await database.transaction(async tx => {
       await updateRun(tx, run, { stage: 'listening' });
       await tx.insert(scribePassages).values({ ...passage, jobId: run.id });
     });
-    await report('listening', LISTENING_PERCENT * Math.min(1, heardSec / run.durationSec));
+    await report(
+      'listening',
+      LISTENING_PERCENT * Math.min(1, heardSec / run.durationSec),
+    );
   }
 
   let totalMs = 0;
   for (const audioKey of run.audioKeys) {
     const fileStartMs = totalMs;
-    const { durationMs } = await transcriber.transcribe(mediaStore.pathOf(audioKey), {
-      signal,
-      fromMs: heardUntilMs - fileStartMs,
-      onPassage: ({ startMs, endMs, text }) =>
-        savePassage({ audioKey, fileStartMs, startMs: fileStartMs + startMs, endMs: fileStartMs + endMs, text }),
-    });
+    const { durationMs } = await transcriber.transcribe(
+      mediaStore.pathOf(audioKey),
+      {
+        signal,
+        fromMs: heardUntilMs - fileStartMs,
+        onPassage: ({ startMs, endMs, text }) =>
+          savePassage({
+            audioKey,
+            fileStartMs,
+            startMs: fileStartMs + startMs,
+            endMs: fileStartMs + endMs,
+            text,
+          }),
+      },
+    );
     totalMs += durationMs;
   }
-  await updateRun(database.db, run, { durationSec: Math.round(totalMs / 1000) });
+  await updateRun(database.db, run, {
+    durationSec: Math.round(totalMs / 1000),
+  });
 }
 
 async function write(run, { database, drafter }, { signal, report }) {
@@ -63,13 +84,17 @@ async function write(run, { database, drafter }, { signal, report }) {
     throw new ScribeFailure('No speech was heard.');
   }
   await report('writing', LISTENING_PERCENT);
-  const passages = heard.map(({ text }, index) => ({ number: index + 1, text }));
+  const passages = heard.map(({ text }, index) => ({
+    number: index + 1,
+    text,
+  }));
   const drafted = await drafter.draft({
     kind: run.kind,
     sections: await sectionsToDraft(database.db, run.noteId),
     passages,
     signal,
-    onProgress: share => report('writing', LISTENING_PERCENT + WRITING_PERCENT * share),
+    onProgress: share =>
+      report('writing', LISTENING_PERCENT + WRITING_PERCENT * share),
   });
   const statements = checkStatements(drafted, passages);
   if (statements.length === 0) {
@@ -87,9 +112,16 @@ async function deliver(tx, run, statements) {
     statements: section.statements.map(({ text }) => text),
   }));
   if (!(await applyAiDraft(tx, run.noteId, sections))) {
-    throw new ScribeFailure('The note was signed before the draft was ready. Retry to draft a new note.');
+    throw new ScribeFailure(
+      'The note was signed before the draft was ready. Retry to draft a new note.',
+    );
   }
-  await updateRun(tx, run, { state: 'ready', progress: 100, statements, runId: null });
+  await updateRun(tx, run, {
+    state: 'ready',
+    progress: 100,
+    statements,
+    runId: null,
+  });
   announceJob(tx, run);
 }
 

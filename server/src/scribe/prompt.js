@@ -27,9 +27,15 @@ Answer with one JSON object. Its keys are the section titles. Each value is a li
 
 /** As JSON, nothing that is said can pass for the end of the transcript. */
 export const transcriptOf = passages =>
-  JSON.stringify(passages.map(({ number, text }) => ({ passage: number, said: text })));
+  JSON.stringify(
+    passages.map(({ number, text }) => ({ passage: number, said: text })),
+  );
 
 export function draftSchemaFor(sections) {
-  const statements = z.array(z.object({ text: z.string(), passages: z.array(z.number()) }));
-  return z.object(Object.fromEntries(sections.map(({ title }) => [title, statements])));
+  const statements = z.array(
+    z.object({ text: z.string(), passages: z.array(z.number()) }),
+  );
+  return z.object(
+    Object.fromEntries(sections.map(({ title }) => [title, statements])),
+  );
 }

@@ -21,7 +21,11 @@ function ownJobs(db, memberId, condition) {
 }
 
 const selectJob = prepared('select_scribe_job', db =>
-  ownJobs(db, sql.placeholder('memberId'), eq(scribeJobs.id, sql.placeholder('id'))),
+  ownJobs(
+    db,
+    sql.placeholder('memberId'),
+    eq(scribeJobs.id, sql.placeholder('id')),
+  ),
 );
 
 export async function findJob(db, actor, id) {
@@ -37,7 +41,11 @@ export async function requireJob(db, actor, id) {
   return job;
 }
 
-export async function listUnfinishedJobs(db, actor, { appointmentId, cursor, limit }) {
+export async function listUnfinishedJobs(
+  db,
+  actor,
+  { appointmentId, cursor, limit },
+) {
   const rows = await ownJobs(
     db,
     actor.id,
@@ -53,5 +61,9 @@ export async function listUnfinishedJobs(db, actor, { appointmentId, cursor, lim
 }
 
 export function listPassages(db, jobId) {
-  return db.select().from(scribePassages).where(eq(scribePassages.jobId, jobId)).orderBy(scribePassages.startMs);
+  return db
+    .select()
+    .from(scribePassages)
+    .where(eq(scribePassages.jobId, jobId))
+    .orderBy(scribePassages.startMs);
 }

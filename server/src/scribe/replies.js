@@ -20,11 +20,25 @@ export const scribeJobReply = z.object({
 
 const statement = z.object({
   text: z.string(),
-  flags: z.array(z.object({ kind: z.enum(['unsupported', 'number', 'side']), message: z.string() })),
+  flags: z.array(
+    z.object({
+      kind: z.enum(['unsupported', 'number', 'side']),
+      message: z.string(),
+    }),
+  ),
   passageIds: z.array(z.string()),
 });
 
 export const evidenceReply = z.object({
-  sections: z.array(z.object({ title: z.string(), statements: z.array(statement) })),
-  passages: z.array(z.object({ id: z.string(), startMs: z.number(), endMs: z.number(), text: z.string() })),
+  sections: z.array(
+    z.object({ title: z.string(), statements: z.array(statement) }),
+  ),
+  passages: z.array(
+    z.object({
+      id: z.string(),
+      startMs: z.number(),
+      endMs: z.number(),
+      text: z.string(),
+    }),
+  ),
 });

@@ -25,9 +25,16 @@ export function discardRecordings(tx, actor, noteId) {
 }
 
 export function listNotesPastRetention(db, now) {
-  const hasRecording = exists(db.select().from(scribeJobs).where(eq(scribeJobs.noteId, notes.id)));
+  const hasRecording = exists(
+    db.select().from(scribeJobs).where(eq(scribeJobs.noteId, notes.id)),
+  );
   return db
     .select({ id: notes.id, practiceId: notes.practiceId })
     .from(notes)
-    .where(and(hasRecording, lte(notes.signedAt, new Date(now - KEPT_AFTER_SIGNING_MS))));
+    .where(
+      and(
+        hasRecording,
+        lte(notes.signedAt, new Date(now - KEPT_AFTER_SIGNING_MS)),
+      ),
+    );
 }

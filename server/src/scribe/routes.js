@@ -1,16 +1,26 @@
 import { idParams } from '@chicory/domain/schemas/common';
-import { discardedAudio, newScribeJob, scribeJobQuery } from '@chicory/domain/schemas/scribe';
+import {
+  discardedAudio,
+  newScribeJob,
+  scribeJobQuery,
+} from '@chicory/domain/schemas/scribe';
 import { noContent, pageOf } from '../http/replies.js';
 import { openEvidence, playPassage } from './evidence.js';
 import { createJob, discardAudio, discardJob, retryJob } from './operations.js';
 import { listUnfinishedJobs, requireJob } from './queries.js';
 import { evidenceReply, scribeJobReply } from './replies.js';
 
-export default async function scribeRoutes(app, { database, mediaStore, transcriber }) {
+export default async function scribeRoutes(
+  app,
+  { database, mediaStore, transcriber },
+) {
   app.get(
     '/scribe-jobs',
     {
-      schema: { querystring: scribeJobQuery, response: { 200: pageOf(scribeJobReply) } },
+      schema: {
+        querystring: scribeJobQuery,
+        response: { 200: pageOf(scribeJobReply) },
+      },
       config: { access: 'chart' },
     },
     ({ actor, query }) => listUnfinishedJobs(database.db, actor, query),
@@ -55,7 +65,8 @@ export default async function scribeRoutes(app, { database, mediaStore, transcri
       schema: { params: idParams, response: { 200: scribeJobReply } },
       config: { access: 'chart' },
     },
-    ({ actor, params }) => database.transaction(tx => retryJob(tx, actor, params.id)),
+    ({ actor, params }) =>
+      database.transaction(tx => retryJob(tx, actor, params.id)),
   );
 
   app.delete(
@@ -83,7 +94,10 @@ export default async function scribeRoutes(app, { database, mediaStore, transcri
     '/scribe-passages/:id/audio',
     { schema: { params: idParams }, config: { access: 'chart' } },
     async ({ actor, params }, reply) => {
-      const wav = await playPassage(database.db, actor, params.id, { mediaStore, transcriber });
+      const wav = await playPassage(database.db, actor, params.id, {
+        mediaStore,
+        transcriber,
+      });
       return reply.type('audio/wav').send(wav);
     },
   );

@@ -14,20 +14,34 @@ const STALLED_AFTER_MS = 60_000;
 /** The job was discarded, or given to another run. */
 export class RunEnded extends Error {}
 
-const isHeldBy = run => and(eq(scribeJobs.id, run.id), eq(scribeJobs.runId, run.runId));
+const isHeldBy = run =>
+  and(eq(scribeJobs.id, run.id), eq(scribeJobs.runId, run.runId));
 
 /** The job with a new `runId`, or nothing if it needs no run. */
 export async function startRun(db, id, now) {
   const [run] = await db
     .update(scribeJobs)
-    .set({ runId: randomUUID(), runCount: sql`${scribeJobs.runCount} + 1`, heartbeatAt: now })
-    .where(and(eq(scribeJobs.id, id), eq(scribeJobs.state, 'drafting'), isNull(scribeJobs.runId)))
+    .set({
+      runId: randomUUID(),
+      runCount: sql`${scribeJobs.runCount} + 1`,
+      heartbeatAt: now,
+    })
+    .where(
+      and(
+        eq(scribeJobs.id, id),
+        eq(scribeJobs.state, 'drafting'),
+        isNull(scribeJobs.runId),
+      ),
+    )
     .returning();
   return run;
 }
 
 export async function updateRun(db, run, changes) {
-  const { rowCount } = await db.update(scribeJobs).set(changes).where(isHeldBy(run));
+  const { rowCount } = await db
+    .update(scribeJobs)
+    .set(changes)
+    .where(isHeldBy(run));
   if (rowCount === 0) {
     throw new RunEnded();
   }

@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { clientId } from '../clients/tables.js';
 import { instant, primaryId } from '../database/columns.js';
 import { members } from '../members/tables.js';
@@ -9,9 +18,19 @@ import { practiceId } from '../practices/tables.js';
 export const scribeKind = pgEnum('scribe_kind', ['session', 'summary']);
 
 /** A recording reaches the server once it is whole, so its job starts as 'drafting'. */
-export const scribeState = pgEnum('scribe_state', ['recording', 'uploading', 'drafting', 'ready', 'failed']);
+export const scribeState = pgEnum('scribe_state', [
+  'recording',
+  'uploading',
+  'drafting',
+  'ready',
+  'failed',
+]);
 
-export const scribeStage = pgEnum('scribe_stage', ['waiting', 'listening', 'writing']);
+export const scribeStage = pgEnum('scribe_stage', [
+  'waiting',
+  'listening',
+  'writing',
+]);
 
 export const scribeJobs = pgTable(
   'scribe_jobs',
@@ -19,9 +38,13 @@ export const scribeJobs = pgTable(
     id: primaryId(),
     practiceId: practiceId(),
     clientId: clientId(),
-    noteId: uuid().notNull().references(() => notes.id),
+    noteId: uuid()
+      .notNull()
+      .references(() => notes.id),
     /** Who took the client's consent and made the recording. */
-    memberId: uuid().notNull().references(() => members.id),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id),
     consentAt: instant().notNull(),
     kind: scribeKind().notNull(),
     /** One file for each unbroken run of the recorder, in order. */
@@ -43,7 +66,9 @@ export const scribeJobs = pgTable(
   table => [
     index('scribe_jobs_by_note').on(table.noteId),
     index('scribe_jobs_by_client').on(table.clientId),
-    index('scribe_jobs_unfinished').on(table.memberId, table.createdAt, table.id).where(sql`state <> 'ready'`),
+    index('scribe_jobs_unfinished')
+      .on(table.memberId, table.createdAt, table.id)
+      .where(sql`state <> 'ready'`),
   ],
 );
 
@@ -51,7 +76,9 @@ export const scribePassages = pgTable(
   'scribe_passages',
   {
     id: primaryId(),
-    jobId: uuid().notNull().references(() => scribeJobs.id, { onDelete: 'cascade' }),
+    jobId: uuid()
+      .notNull()
+      .references(() => scribeJobs.id, { onDelete: 'cascade' }),
     audioKey: uuid().notNull(),
     /** All three count from the start of the whole recording. */
     fileStartMs: integer().notNull(),
@@ -59,5 +86,7 @@ export const scribePassages = pgTable(
     endMs: integer().notNull(),
     text: text().notNull(),
   },
-  table => [uniqueIndex('scribe_passages_in_order').on(table.jobId, table.startMs)],
+  table => [
+    uniqueIndex('scribe_passages_in_order').on(table.jobId, table.startMs),
+  ],
 );

@@ -27,9 +27,16 @@ export function createTranscriber({ url, model, apiKey }) {
   async function hear(pcm, signal) {
     // Some servers refuse any other field, and some report no times.
     const form = new FormData();
-    form.set('file', new Blob([toWav(pcm)], { type: 'audio/wav' }), 'speech.wav');
+    form.set(
+      'file',
+      new Blob([toWav(pcm)], { type: 'audio/wav' }),
+      'speech.wav',
+    );
     form.set('model', model);
-    const { text } = await server.post('/audio/transcriptions', form, { replySchema, signal });
+    const { text } = await server.post('/audio/transcriptions', form, {
+      replySchema,
+      signal,
+    });
     return spokenWordsOf(text);
   }
 

@@ -1,10 +1,5 @@
 import loadFvad from '@echogarden/fvad-wasm';
-import {
-  FRAME_BYTES,
-  FRAME_MS,
-  FRAME_SAMPLES,
-  SAMPLE_RATE_HZ,
-} from './pcm.js';
+import { FRAME_BYTES, FRAME_MS, FRAME_SAMPLES, SAMPLE_RATE_HZ } from './pcm.js';
 
 /** About a second, in which any speaker dips between words. */
 const CONTEXT_FRAMES = 32;
@@ -64,7 +59,12 @@ export async function* markSpeech(pcmFrames) {
 
   let startMs = 0;
   for await (const pcm of pcmFrames) {
-    waiting.push({ startMs, pcm, power: powerOf(pcm), isVoiceLike: isVoiceLike(pcm) });
+    waiting.push({
+      startMs,
+      pcm,
+      power: powerOf(pcm),
+      isVoiceLike: isVoiceLike(pcm),
+    });
     startMs += FRAME_MS;
     if (waiting.length > CONTEXT_FRAMES) {
       yield judgeNext();

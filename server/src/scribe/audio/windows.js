@@ -8,7 +8,7 @@ const EARLIEST_CUT_FRAME = framesIn(20_000);
 /** Whisper makes up words to fill a long silence. */
 const MAX_PAUSE_FRAMES = framesIn(4000);
 /** Words begin and end too softly to be detected. */
-const MARGIN_FRAMES = framesIn(450);
+const MARGIN_FRAMES = framesIn(400);
 
 function middleOfLongestPause(frames) {
   let longest = { length: 0, end: frames.length };

@@ -1,6 +1,8 @@
 const UNITS = 'one two three four five six seven eight nine'.split(' ');
 const TEENS =
-  'ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
+  'ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
+    ' ',
+  );
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
 const VALUES = new Map([
@@ -25,7 +27,10 @@ const WHOLE = anyOf([
 
 /** As in a blood pressure of "one twenty over eighty". */
 const IMPLIED_HUNDRED = new RegExp(`(?<!ty )\\b(one|two) (${TWO_DIGITS})`, 'g');
-const SPOKEN_DECIMALS = new RegExp(`\\bpoint((?: ${anyOf([UNIT, 'zero'])})+)`, 'g');
+const SPOKEN_DECIMALS = new RegExp(
+  `\\bpoint((?: ${anyOf([UNIT, 'zero'])})+)`,
+  'g',
+);
 const SPOKEN_NUMBER = new RegExp(
   `\\b${anyOf([`${WHOLE}(?: and a half)?`, 'half', 'once', 'twice'])}`,
   'g',
@@ -55,6 +60,7 @@ export function numbersIn(text) {
     .toLowerCase()
     .replaceAll('-', ' ')
     .replace(/(?<=\d),(?=\d{3}(?!\d))/g, '')
+    .replace(/\b(?:this|that|some) point\b/g, '')
     .replace(IMPLIED_HUNDRED, '$1 hundred $2')
     .replace(SPOKEN_DECIMALS, (phrase, words) => `point ${digitsOf(words)}`)
     .replace(SPOKEN_NUMBER, valueOf)

@@ -5,9 +5,11 @@ import { gistOf, sidesIn, stemsIn } from './words.js';
 const MIN_SHARE_OF_WORDS_CITED = 0.5;
 
 /** What models write under a section in place of leaving it empty. */
-const FILLER = /^(?:n|none|nothing|not)(?: (?:discussed|mentioned|applicable|provided|stated))?$/;
+const FILLER =
+  /^(?:n|none|nothing|not)(?: (?:discussed|mentioned|applicable|provided|stated))?$/;
 
-const missingFrom = (found, claimed) => claimed.filter(item => !found.includes(item));
+const missingFrom = (found, claimed) =>
+  claimed.filter(item => !found.includes(item));
 
 function isAbout(source, text) {
   const stems = stemsIn(text);
@@ -17,7 +19,12 @@ function isAbout(source, text) {
 
 function flagsFor(text, cited) {
   if (cited.length === 0) {
-    return [{ kind: 'unsupported', message: 'No part of the recording is cited for this.' }];
+    return [
+      {
+        kind: 'unsupported',
+        message: 'No part of the recording is cited for this.',
+      },
+    ];
   }
   const source = cited.map(passage => passage.text).join('\n');
   const flags = [
@@ -31,7 +38,10 @@ function flagsFor(text, cited) {
     })),
   ];
   if (!isAbout(source, text)) {
-    flags.push({ kind: 'unsupported', message: 'The cited passages do not seem to say this.' });
+    flags.push({
+      kind: 'unsupported',
+      message: 'The cited passages do not seem to say this.',
+    });
   }
   return flags;
 }
@@ -43,9 +53,14 @@ function flagsFor(text, cited) {
 export function checkStatements(statements, passages) {
   const byGist = new Map();
   for (const statement of statements) {
-    const text = statement.text.toWellFormed().replace(/[\s\p{Cc}]+/gu, ' ').trim();
+    const text = statement.text
+      .toWellFormed()
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim();
     const gist = gistOf(text);
-    const cited = passages.filter(({ number }) => statement.citations.includes(number));
+    const cited = passages.filter(({ number }) =>
+      statement.citations.includes(number),
+    );
     const flags = flagsFor(text, cited);
     const earlier = byGist.get(gist);
     const isBestSoFar = !earlier || flags.length < earlier.flags.length;

@@ -30,7 +30,10 @@ export const gistOf = text =>
 /** The stems of the words that carry a text's meaning. */
 export function stemsIn(text) {
   const stems = wordsIn(text)
-    .filter(word => /^\p{L}{3}/u.test(word) && !PADDING.has(word) && !COMMON.has(word))
+    .filter(
+      word =>
+        /^\p{L}{3}/u.test(word) && !PADDING.has(word) && !COMMON.has(word),
+    )
     .map(word => word.replace(/s$/, '').slice(0, STEM_LETTERS));
   return [...new Set(stems)];
 }
