@@ -1,6 +1,8 @@
 import { create } from '../testing/records.js';
+import seedTeam from './team.js';
 
-export default async function seedSettings({ members: { owner } }) {
+export default async function seedSettings(demo) {
+  const { owner } = demo.members;
   const taxRates = {
     hst: await create(owner, '/tax-rates', { name: 'HST', percent: '13' }),
   };
@@ -29,5 +31,6 @@ export default async function seedSettings({ members: { owner } }) {
       isVirtual: true,
     }),
   };
+  await seedTeam(demo, locations);
   return { taxRates, services, locations };
 }

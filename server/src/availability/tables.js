@@ -7,7 +7,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { locations } from '../catalog/tables.js';
-import { clockTime, primaryId } from '../database/columns.js';
+import { clockTime, primaryId, version } from '../database/columns.js';
 import { members } from '../members/tables.js';
 import { practiceId } from '../practices/tables.js';
 
@@ -25,6 +25,7 @@ export const availability = pgTable(
     end: clockTime().notNull(),
     /** Null means any location. */
     locationId: uuid().references(() => locations.id),
+    version: version(),
   },
   table => [
     index('availability_by_member').on(table.practiceId, table.memberId),
@@ -39,6 +40,8 @@ export const availabilityExceptions = pgTable(
     memberId: uuid()
       .notNull()
       .references(() => members.id),
+    /** Shared by dates that were added together, as a vacation is. */
+    groupId: uuid().notNull().defaultRandom(),
     date: date().notNull(),
     available: boolean().notNull(),
     /** Both null for the whole day. */

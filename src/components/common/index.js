@@ -47,11 +47,13 @@ export { default as Sheet } from './sheets/Sheet';
 
 export { default as ChipsField } from './forms/ChipsField';
 export { default as DateField } from './forms/DateField';
+export { default as FieldPair } from './forms/FieldPair';
 export { default as Form } from './forms/Form';
 export { default as FormError } from './forms/FormError';
 export { default as FormScreen } from './forms/FormScreen';
 export { default as FormSheet } from './forms/FormSheet';
 export { default as Input } from './forms/Input';
+export { default as ManyChipsField } from './forms/ManyChipsField';
 export { default as PickerField } from './forms/PickerField';
 export { default as SelectField } from './forms/SelectField';
 export { default as SwitchField } from './forms/SwitchField';

@@ -36,6 +36,7 @@ export default function FormSheet({
         <Form form={form}>
           {children}
           <FormError />
+          {footer}
           <Button
             variant={danger ? 'danger' : 'main'}
             label={submitLabel}
@@ -43,7 +44,6 @@ export default function FormSheet({
             needsNetwork
             onPress={form.submit}
           />
-          {footer}
         </Form>
       </Sheet>
       <DiscardSheet

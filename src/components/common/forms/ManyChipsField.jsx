@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import Chip from '../Chip';
+import Row from '../Row';
+import FieldFrame from './FieldFrame';
+import useField from './useField';
+
+/** Holds an array: the values of the chips that are on. */
+export default function ManyChipsField({ name, options, ...frame }) {
+  const { value: chosen, error, onChange } = useField(name);
+
+  function toggle(value) {
+    onChange(chosen.includes(value) ? chosen.filter(other => other !== value) : [...chosen, value]);
+  }
+
+  return (
+    <FieldFrame error={error} {...frame}>
+      <Row gap="sm" wrap style={styles.chips}>
+        {options.map(({ value, label }) => (
+          <Chip key={value} role="checkbox" label={label} selected={chosen.includes(value)} onPress={() => toggle(value)} />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

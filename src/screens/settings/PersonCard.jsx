@@ -1,0 +1,21 @@
+import { Avatar, Card, Column, Row, Text } from '../../components/common';
+import { colors } from '../../theme';
+
+export default function PersonCard({ id, name, email, line }) {
+  return (
+    <Card>
+      <Row>
+        <Avatar id={id} name={name} size={56} />
+        <Column gap="none" grow>
+          <Text variant="header">{name}</Text>
+          {Boolean(line) && (
+            <Text variant="label" color={colors.brand}>
+              {line}
+            </Text>
+          )}
+          <Text variant="supporting">{email}</Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
