@@ -3,10 +3,22 @@ import { bodyOf } from '../testing/caller.js';
 import { create } from '../testing/records.js';
 
 const PROFILES = {
-  owner: { title: 'Registered Physiotherapist', registrationNumber: 'PT-14208' },
-  admin: { title: 'Registered Massage Therapist', registrationNumber: 'RMT-6631' },
-  physio: { title: 'Registered Physiotherapist', registrationNumber: 'PT-19754' },
-  counsellor: { title: 'Registered Psychotherapist', registrationNumber: 'RP-008412' },
+  owner: {
+    title: 'Registered Physiotherapist',
+    registrationNumber: 'PT-14208',
+  },
+  admin: {
+    title: 'Registered Massage Therapist',
+    registrationNumber: 'RMT-6631',
+  },
+  physio: {
+    title: 'Registered Physiotherapist',
+    registrationNumber: 'PT-19754',
+  },
+  counsellor: {
+    title: 'Registered Psychotherapist',
+    registrationNumber: 'RP-008412',
+  },
 };
 
 const WEEKDAYS = [1, 2, 3, 4, 5];
@@ -19,9 +31,18 @@ const WORKING_DAY = [
 export default async function seedTeam({ members, today }, locations) {
   for (const [key, profile] of Object.entries(PROFILES)) {
     const member = members[key];
-    await bodyOf(member.patch(`/members/${member.id}`, { ...profile, version: member.version }));
+    await bodyOf(
+      member.patch(`/members/${member.id}`, {
+        ...profile,
+        version: member.version,
+      }),
+    );
     for (const span of WORKING_DAY) {
-      await create(member, '/availability/hours', { ...span, weekdays: WEEKDAYS, locationId: locations.clinic.id });
+      await create(member, '/availability/hours', {
+        ...span,
+        weekdays: WEEKDAYS,
+        locationId: locations.clinic.id,
+      });
     }
   }
 

@@ -12,6 +12,18 @@ const SETTLE_MS = 500;
 // A development bundle looks for its bundler, which has already exited.
 const BUNDLER_SOCKET = /\/(hot|message)' failed/;
 
+/** Saves the page as build/pictures/<name>.<width>.png, once for each phone. */
+export async function snapPage(page, name) {
+  await expect(
+    page.getByLabel('Loading', { exact: true }).filter({ visible: true }),
+  ).toHaveCount(0);
+  for (const phone of PHONES) {
+    await page.setViewportSize(phone);
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: join(OUTPUT, `${name}.${phone.width}.png`) });
+  }
+}
+
 export const test = previewTest.extend({
   async app({ app, page }, provide) {
     page.on('console', message => {
@@ -19,21 +31,6 @@ export const test = previewTest.extend({
         console.error(message.text().slice(0, 600));
       }
     });
-
-    /** Saves the screen as build/pictures/<name>.<width>.png, once for each phone. */
-    async function snap(name) {
-      await expect(
-        page.getByLabel('Loading', { exact: true }).filter({ visible: true }),
-      ).toHaveCount(0);
-      for (const phone of PHONES) {
-        await page.setViewportSize(phone);
-        await page.waitForTimeout(SETTLE_MS);
-        await page.screenshot({
-          path: join(OUTPUT, `${name}.${phone.width}.png`),
-        });
-      }
-    }
-
-    await provide({ ...app, snap });
+    await provide({ ...app, snap: name => snapPage(page, name) });
   },
 });

@@ -66,7 +66,10 @@ test('practice settings', async ({ app }) => {
 });
 
 test('team', async ({ app, demo }) => {
-  await create(demo.members.owner, '/members', { email: 'amelie.fortin-macdonald@example.com', role: 'practitioner' });
+  await create(demo.members.owner, '/members', {
+    email: 'amelie.fortin-macdonald@example.com',
+    role: 'practitioner',
+  });
   await app.signIn('owner');
   await app.openTab('Settings');
   await app.press('Team');

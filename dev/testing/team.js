@@ -13,7 +13,10 @@ export async function invite(api, manager, details) {
 
 export async function latestInviteLink(api, email) {
   await api.runJobs();
-  return api.mailbox.sentTo(email).at(-1)?.text.match(/http\S+/)[0];
+  return api.mailbox
+    .sentTo(email)
+    .at(-1)
+    ?.text.match(/http\S+/)[0];
 }
 
 /** Sends `changes` to a member's record, at its current version. */

@@ -7,12 +7,17 @@ const LONGEST_EXCEPTION_DAYS = 92;
 const weekday = z.int().min(0).max(6);
 
 /** A time picker has no 24:00, so an end at midnight arrives as 00:00. */
-const endTime = clockTime.overwrite(time => (time === '00:00' ? '24:00' : time));
+const endTime = clockTime.overwrite(time =>
+  time === '00:00' ? '24:00' : time,
+);
 
-const endsAfterStart = z.refine(({ start, end }) => !start || !end || start < end, {
-  path: ['end'],
-  error: 'Choose an end after the start',
-});
+const endsAfterStart = z.refine(
+  ({ start, end }) => !start || !end || start < end,
+  {
+    path: ['end'],
+    error: 'Choose an end after the start',
+  },
+);
 
 const span = z.object({
   start: clockTime,
@@ -46,12 +51,19 @@ export const newException = z
     path: ['start'],
     error: 'Choose a time',
   })
-  .refine(({ start, end }) => end || !start, { path: ['end'], error: 'Choose a time' })
+  .refine(({ start, end }) => end || !start, {
+    path: ['end'],
+    error: 'Choose a time',
+  })
   .refine(({ date, lastDate }) => !lastDate || lastDate >= date, {
     path: ['lastDate'],
     error: 'Choose a last day on or after the first',
   })
-  .refine(({ date, lastDate }) => !lastDate || daysBetween(date, lastDate) < LONGEST_EXCEPTION_DAYS, {
-    path: ['lastDate'],
-    error: `Add at most ${LONGEST_EXCEPTION_DAYS} days at a time`,
-  });
+  .refine(
+    ({ date, lastDate }) =>
+      !lastDate || daysBetween(date, lastDate) < LONGEST_EXCEPTION_DAYS,
+    {
+      path: ['lastDate'],
+      error: `Add at most ${LONGEST_EXCEPTION_DAYS} days at a time`,
+    },
+  );

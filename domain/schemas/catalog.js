@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { blankable, id, plainDate, requiredText, text, version } from './common.js';
+import {
+  blankable,
+  id,
+  plainDate,
+  requiredText,
+  text,
+  version,
+} from './common.js';
 import { amount } from './money.js';
 
 const SHORTEST_SERVICE_MIN = 5;
@@ -12,7 +19,12 @@ const name = requiredText(100, 'Enter a name');
 const durationMin = z
   .union([z.number(), z.string().max(10)], DURATION_RULE)
   .transform(Number)
-  .pipe(z.int(DURATION_RULE).min(SHORTEST_SERVICE_MIN, DURATION_RULE).max(LONGEST_SERVICE_MIN, DURATION_RULE));
+  .pipe(
+    z
+      .int(DURATION_RULE)
+      .min(SHORTEST_SERVICE_MIN, DURATION_RULE)
+      .max(LONGEST_SERVICE_MIN, DURATION_RULE),
+  );
 
 /** As typed: `13`, `13%`, `9.975` or `9,975`. Below 100, a comma can only be a decimal one. */
 const percent = z

@@ -10,11 +10,19 @@ export const profileFields = z.object({
 });
 
 export const memberChanges = profileFields
-  .extend({ role: z.enum(ROLES), seesAllClients: z.boolean(), active: z.boolean() })
+  .extend({
+    role: z.enum(ROLES),
+    seesAllClients: z.boolean(),
+    active: z.boolean(),
+  })
   .partial()
   .extend({ version });
 
-export const newInvite = z.object({ id, email, role: z.enum(INVITED_ROLES, 'Choose a role') });
+export const newInvite = z.object({
+  id,
+  email,
+  role: z.enum(INVITED_ROLES, 'Choose a role'),
+});
 
 export const newAccount = z
   .object({

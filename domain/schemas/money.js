@@ -24,7 +24,9 @@ export const amount = z
 
     const bare = typed.replace(SYMBOLS_AND_SPACES, '');
     if (AMBIGUOUS.test(bare)) {
-      return refuse(`${bare} could mean two things. Type it with two decimals, like ${bare.replace(/\D/, '')}.00`);
+      return refuse(
+        `${bare} could mean two things. Type it with two decimals, like ${bare.replace(/\D/, '')}.00`,
+      );
     }
     const parts = FORMS.map(form => form.exec(bare)).find(Boolean)?.groups;
     if (!parts) {

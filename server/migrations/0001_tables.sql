@@ -1,6 +1,7 @@
 CREATE TYPE "public"."appointment_source" AS ENUM('app', 'web', 'client');--> statement-breakpoint
 CREATE TYPE "public"."appointment_status" AS ENUM('booked', 'confirmed', 'completed', 'cancelled', 'noshow');--> statement-breakpoint
 CREATE TYPE "public"."media_owner" AS ENUM('message', 'scribeJob');--> statement-breakpoint
+CREATE TYPE "public"."invite_delivery" AS ENUM('sending', 'sent', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'admin', 'practitioner', 'frontdesk');--> statement-breakpoint
 CREATE TYPE "public"."sender_type" AS ENUM('member', 'client');--> statement-breakpoint
 CREATE TYPE "public"."note_status" AS ENUM('draft', 'aiDraft', 'signed');--> statement-breakpoint
@@ -89,13 +90,15 @@ CREATE TABLE "availability" (
 	"weekday" integer NOT NULL,
 	"start" time NOT NULL,
 	"end" time NOT NULL,
-	"location_id" uuid
+	"location_id" uuid,
+	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "availability_exceptions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"practice_id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
+	"group_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"date" date NOT NULL,
 	"available" boolean NOT NULL,
 	"start" time,
@@ -197,6 +200,17 @@ CREATE TABLE "media" (
 	"owner_type" "media_owner",
 	"owner_id" uuid,
 	"client_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" "member_role" NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"key_digest" text,
+	"delivery" "invite_delivery" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "members" (
@@ -396,6 +410,8 @@ ALTER TABLE "intake_forms" ADD CONSTRAINT "intake_forms_reviewed_by_members_id_f
 ALTER TABLE "media" ADD CONSTRAINT "media_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_members_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -448,6 +464,8 @@ CREATE INDEX "clients_by_search_text" ON "clients" USING gin ("search_text" gin_
 CREATE INDEX "intake_forms_by_client" ON "intake_forms" USING btree ("client_id","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "media_unclaimed" ON "media" USING btree ("last_chunk_at") WHERE "media"."owner_id" is null;--> statement-breakpoint
 CREATE INDEX "media_by_client" ON "media" USING btree ("client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_by_email" ON "invites" USING btree ("practice_id","email");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_by_key" ON "invites" USING btree ("key_digest");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_by_user" ON "members" USING btree ("user_id","practice_id");--> statement-breakpoint
 CREATE INDEX "members_by_practice" ON "members" USING btree ("practice_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_thread" ON "messages" USING btree ("thread_client_id","position");--> statement-breakpoint

@@ -9,7 +9,11 @@ const availabilityApi = api.injectEndpoints({
       invalidatesTags,
     }),
     updateHours: build.mutation({
-      query: ({ id, ...data }) => ({ url: `/availability/hours/${id}`, method: 'PATCH', data }),
+      query: ({ id, ...data }) => ({
+        url: `/availability/hours/${id}`,
+        method: 'PATCH',
+        data,
+      }),
       invalidatesTags,
     }),
     removeHours: build.mutation({
@@ -17,11 +21,18 @@ const availabilityApi = api.injectEndpoints({
       invalidatesTags,
     }),
     addException: build.mutation({
-      query: data => ({ url: '/availability/exceptions', method: 'POST', data }),
+      query: data => ({
+        url: '/availability/exceptions',
+        method: 'POST',
+        data,
+      }),
       invalidatesTags,
     }),
     removeException: build.mutation({
-      query: groupId => ({ url: `/availability/exceptions/${groupId}`, method: 'DELETE' }),
+      query: groupId => ({
+        url: `/availability/exceptions/${groupId}`,
+        method: 'DELETE',
+      }),
       invalidatesTags,
     }),
   }),

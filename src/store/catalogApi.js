@@ -22,7 +22,9 @@ const catalogApi = api.injectEndpoints({
   endpoints: build => ({
     saveService: build.mutation(save('/services', ['Service', 'Appointment'])),
     removeService: build.mutation(remove('/services', ['Service'])),
-    saveLocation: build.mutation(save('/locations', ['Location', 'Appointment'])),
+    saveLocation: build.mutation(
+      save('/locations', ['Location', 'Appointment']),
+    ),
     removeLocation: build.mutation(remove('/locations', ['Location'])),
     saveHoliday: build.mutation(save('/holidays', ['Holiday'])),
     removeHoliday: build.mutation(remove('/holidays', ['Holiday'])),

@@ -5,7 +5,11 @@ const invalidatesTags = ['Member'];
 const teamApi = api.injectEndpoints({
   endpoints: build => ({
     updateMember: build.mutation({
-      query: ({ id, ...data }) => ({ url: `/members/${id}`, method: 'PATCH', data }),
+      query: ({ id, ...data }) => ({
+        url: `/members/${id}`,
+        method: 'PATCH',
+        data,
+      }),
       invalidatesTags,
     }),
     getOpenWork: build.query({

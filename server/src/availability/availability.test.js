@@ -12,17 +12,31 @@ async function newTeam(...roles) {
 }
 
 const addHours = (member, details) =>
-  member.post('/availability/hours', { id: randomUUID(), weekdays: [1], start: '09:00', end: '12:00', ...details });
+  member.post('/availability/hours', {
+    id: randomUUID(),
+    weekdays: [1],
+    start: '09:00',
+    end: '12:00',
+    ...details,
+  });
 
 const addException = (member, details) =>
-  member.post('/availability/exceptions', { id: randomUUID(), date: '2027-02-11', available: false, ...details });
+  member.post('/availability/exceptions', {
+    id: randomUUID(),
+    date: '2027-02-11',
+    available: false,
+    ...details,
+  });
 
 const availabilityOf = async member => (await member.get('/availability')).body;
 
 test('adds the same hours to each chosen day', async () => {
   const [member] = await newTeam('practitioner');
   const { body } = await addHours(member, { weekdays: [5, 1, 3] });
-  assert.deepEqual(body.hours.map(span => span.weekday), [1, 3, 5]);
+  assert.deepEqual(
+    body.hours.map(span => span.weekday),
+    [1, 3, 5],
+  );
 });
 
 test('takes a second span that starts as the first ends', async () => {
@@ -35,7 +49,11 @@ test('takes a second span that starts as the first ends', async () => {
 test('names the span that new hours overlap', async () => {
   const [member] = await newTeam('practitioner');
   await addHours(member);
-  const { body } = await addHours(member, { weekdays: [1, 2], start: '11:59', end: '17:00' });
+  const { body } = await addHours(member, {
+    weekdays: [1, 2],
+    start: '11:59',
+    end: '17:00',
+  });
   assert.equal(body.message, 'These hours overlap 09:00–12:00 on Monday.');
 });
 
@@ -62,15 +80,24 @@ test('reads an end of 00:00 as midnight', async () => {
 test('lets a span grow over its own old hours', async () => {
   const [member] = await newTeam('practitioner');
   const [span] = (await addHours(member)).body.hours;
-  const { body } = await member.patch(`/availability/hours/${span.id}`, { ...span, end: '13:00' });
+  const { body } = await member.patch(`/availability/hours/${span.id}`, {
+    ...span,
+    end: '13:00',
+  });
   assert.equal(body.end, '13:00');
 });
 
 test('refuses a change to a span that was changed meanwhile', async () => {
   const [member] = await newTeam('practitioner');
   const [span] = (await addHours(member)).body.hours;
-  await member.patch(`/availability/hours/${span.id}`, { ...span, end: '13:00' });
-  const { status } = await member.patch(`/availability/hours/${span.id}`, { ...span, end: '14:00' });
+  await member.patch(`/availability/hours/${span.id}`, {
+    ...span,
+    end: '13:00',
+  });
+  const { status } = await member.patch(`/availability/hours/${span.id}`, {
+    ...span,
+    end: '14:00',
+  });
   assert.equal(status, 409);
 });
 
@@ -82,25 +109,40 @@ test('lets an admin set a colleague’s hours', async () => {
 
 test('refuses a practitioner who sets a colleague’s hours', async () => {
   const [member, colleague] = await newTeam('practitioner', 'practitioner');
-  assert.equal((await addHours(member, { memberId: colleague.id })).status, 403);
+  assert.equal(
+    (await addHours(member, { memberId: colleague.id })).status,
+    403,
+  );
 });
 
 test('refuses a practitioner who removes a colleague’s hours', async () => {
   const [member, colleague] = await newTeam('practitioner', 'practitioner');
   const [span] = (await addHours(colleague)).body.hours;
-  assert.equal((await member.delete(`/availability/hours/${span.id}`)).status, 403);
+  assert.equal(
+    (await member.delete(`/availability/hours/${span.id}`)).status,
+    403,
+  );
 });
 
 test('does not find a member of another practice', async () => {
   const [admin] = await newTeam('admin');
   const [stranger] = await newTeam('practitioner');
-  assert.equal((await addException(admin, { memberId: stranger.id })).status, 404);
+  assert.equal(
+    (await addException(admin, { memberId: stranger.id })).status,
+    404,
+  );
 });
 
 test('adds an exception for each day of a vacation', async () => {
   const [member] = await newTeam('practitioner');
-  const { body } = await addException(member, { date: '2027-02-27', lastDate: '2027-03-01' });
-  assert.deepEqual(body.exceptions.map(({ date }) => date), ['2027-02-27', '2027-02-28', '2027-03-01']);
+  const { body } = await addException(member, {
+    date: '2027-02-27',
+    lastDate: '2027-03-01',
+  });
+  assert.deepEqual(
+    body.exceptions.map(({ date }) => date),
+    ['2027-02-27', '2027-02-28', '2027-03-01'],
+  );
 });
 
 test('removes a whole vacation at once', async () => {

@@ -6,7 +6,12 @@ import { audit } from '../access/audit.js';
 import { checkChoice, LOCATION } from '../catalog/queries.js';
 import { claimId } from '../database/claimId.js';
 import { announce } from '../database/database.js';
-import { forbidden, notFound, refused, requireVersion } from '../http/errors.js';
+import {
+  forbidden,
+  notFound,
+  refused,
+  requireVersion,
+} from '../http/errors.js';
 import { lockMember } from '../members/queries.js';
 import { availability, availabilityExceptions } from './tables.js';
 
@@ -22,7 +27,14 @@ export async function addHours(tx, actor, input) {
   const { practiceId } = actor;
   await tx
     .insert(availability)
-    .values([...new Set(weekdays)].map(weekday => ({ ...span, practiceId, memberId, weekday })));
+    .values(
+      [...new Set(weekdays)].map(weekday => ({
+        ...span,
+        practiceId,
+        memberId,
+        weekday,
+      })),
+    );
   await recordChange(tx, actor, 'availability.addHours', memberId);
 }
 
@@ -31,9 +43,18 @@ export async function updateHours(tx, actor, id, { version, ...span }) {
   const { memberId, weekday } = hours;
   requireVersion(hours, version);
   await checkChoice(tx, actor, LOCATION, span.locationId, hours.locationId);
-  await checkNoOverlap(tx, actor, { ...span, id, memberId, weekdays: [weekday] });
+  await checkNoOverlap(tx, actor, {
+    ...span,
+    id,
+    memberId,
+    weekdays: [weekday],
+  });
 
-  const [updated] = await tx.update(availability).set(span).where(eq(availability.id, id)).returning();
+  const [updated] = await tx
+    .update(availability)
+    .set(span)
+    .where(eq(availability.id, id))
+    .returning();
   await recordChange(tx, actor, 'availability.updateHours', memberId);
   return updated;
 }
@@ -69,13 +90,22 @@ export async function removeException(tx, actor, groupId) {
     eq(availabilityExceptions.practiceId, actor.practiceId),
     eq(availabilityExceptions.groupId, groupId),
   );
-  const [exception] = await tx.select().from(availabilityExceptions).where(inGroup).limit(1);
+  const [exception] = await tx
+    .select()
+    .from(availabilityExceptions)
+    .where(inGroup)
+    .limit(1);
   if (!exception) {
     throw notFound('exception');
   }
   await lockSchedule(tx, actor, exception.memberId);
   await tx.delete(availabilityExceptions).where(inGroup);
-  await recordChange(tx, actor, 'availability.removeException', exception.memberId);
+  await recordChange(
+    tx,
+    actor,
+    'availability.removeException',
+    exception.memberId,
+  );
 }
 
 /** Everyone keeps their own schedule, and an admin anyone's. */
@@ -90,7 +120,12 @@ async function lockHours(tx, actor, id) {
   const [hours] = await tx
     .select()
     .from(availability)
-    .where(and(eq(availability.id, id), eq(availability.practiceId, actor.practiceId)))
+    .where(
+      and(
+        eq(availability.id, id),
+        eq(availability.practiceId, actor.practiceId),
+      ),
+    )
     .for('update');
   if (!hours) {
     throw notFound('span of hours');
@@ -99,13 +134,26 @@ async function lockHours(tx, actor, id) {
   return hours;
 }
 
-async function checkNoOverlap(tx, actor, { id, memberId, weekdays, start, end }) {
+async function checkNoOverlap(
+  tx,
+  actor,
+  { id, memberId, weekdays, start, end },
+) {
   const week = await tx
     .select()
     .from(availability)
-    .where(and(eq(availability.practiceId, actor.practiceId), eq(availability.memberId, memberId)));
+    .where(
+      and(
+        eq(availability.practiceId, actor.practiceId),
+        eq(availability.memberId, memberId),
+      ),
+    );
   const other = week.find(
-    hours => hours.id !== id && weekdays.includes(hours.weekday) && hours.start < end && start < hours.end,
+    hours =>
+      hours.id !== id &&
+      weekdays.includes(hours.weekday) &&
+      hours.start < end &&
+      start < hours.end,
   );
   if (other) {
     throw refused(

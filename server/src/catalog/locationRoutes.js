@@ -8,13 +8,22 @@ import { removalReply, locationReply } from './replies.js';
 export default async function locationRoutes(app, { database }) {
   app.get(
     '/locations',
-    { schema: { querystring: pageQuery, response: { 200: pageOf(locationReply) } }, config: { access: 'member' } },
+    {
+      schema: {
+        querystring: pageQuery,
+        response: { 200: pageOf(locationReply) },
+      },
+      config: { access: 'member' },
+    },
     ({ actor, query }) => listEntries(database.db, actor, LOCATION, query),
   );
 
   app.post(
     '/locations',
-    { schema: { body: newLocation, response: { 201: locationReply } }, config: { access: 'managePractice' } },
+    {
+      schema: { body: newLocation, response: { 201: locationReply } },
+      config: { access: 'managePractice' },
+    },
     ({ actor, body }, reply) => {
       reply.code(201);
       return database.transaction(tx => createEntry(tx, actor, LOCATION, body));
@@ -23,19 +32,37 @@ export default async function locationRoutes(app, { database }) {
 
   app.get(
     '/locations/:id',
-    { schema: { params: idParams, response: { 200: locationReply } }, config: { access: 'member' } },
-    ({ actor, params }) => requireEntry(database.db, actor, LOCATION, params.id),
+    {
+      schema: { params: idParams, response: { 200: locationReply } },
+      config: { access: 'member' },
+    },
+    ({ actor, params }) =>
+      requireEntry(database.db, actor, LOCATION, params.id),
   );
 
   app.patch(
     '/locations/:id',
-    { schema: { params: idParams, body: locationChanges, response: { 200: locationReply } }, config: { access: 'managePractice' } },
-    ({ actor, params, body }) => database.transaction(tx => updateEntry(tx, actor, LOCATION, params.id, body)),
+    {
+      schema: {
+        params: idParams,
+        body: locationChanges,
+        response: { 200: locationReply },
+      },
+      config: { access: 'managePractice' },
+    },
+    ({ actor, params, body }) =>
+      database.transaction(tx =>
+        updateEntry(tx, actor, LOCATION, params.id, body),
+      ),
   );
 
   app.delete(
     '/locations/:id',
-    { schema: { params: idParams, response: { 200: removalReply } }, config: { access: 'managePractice' } },
-    ({ actor, params }) => database.transaction(tx => removeEntry(tx, actor, LOCATION, params.id)),
+    {
+      schema: { params: idParams, response: { 200: removalReply } },
+      config: { access: 'managePractice' },
+    },
+    ({ actor, params }) =>
+      database.transaction(tx => removeEntry(tx, actor, LOCATION, params.id)),
   );
 }

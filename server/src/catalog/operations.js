@@ -21,8 +21,16 @@ export async function createEntry(tx, actor, kind, input) {
   return entry;
 }
 
-export async function updateEntry(tx, actor, kind, id, { version, ...changes }) {
-  const entry = await requireEntry(tx, actor, kind, id, { lock: 'no key update' });
+export async function updateEntry(
+  tx,
+  actor,
+  kind,
+  id,
+  { version, ...changes },
+) {
+  const entry = await requireEntry(tx, actor, kind, id, {
+    lock: 'no key update',
+  });
   requireVersion(entry, version);
   if (Object.keys(changes).length === 0) {
     return entry;
@@ -32,7 +40,11 @@ export async function updateEntry(tx, actor, kind, id, { version, ...changes }) 
     await checkHasNoVisits(tx, id);
   }
 
-  const [updated] = await tx.update(kind.table).set(changes).where(eq(kind.table.id, id)).returning();
+  const [updated] = await tx
+    .update(kind.table)
+    .set(changes)
+    .where(eq(kind.table.id, id))
+    .returning();
   await recordChange(tx, actor, kind, 'update', id);
   return updated;
 }
@@ -42,7 +54,10 @@ export async function removeEntry(tx, actor, kind, id) {
   await requireEntry(tx, actor, kind, id, { lock: 'update' });
   const retired = !(await deleteIfUnused(tx, kind, id));
   if (retired) {
-    await tx.update(kind.table).set({ active: false }).where(eq(kind.table.id, id));
+    await tx
+      .update(kind.table)
+      .set({ active: false })
+      .where(eq(kind.table.id, id));
   }
   await recordChange(tx, actor, kind, retired ? 'retire' : 'delete', id);
   return { retired };
@@ -74,7 +89,9 @@ async function checkHasNoVisits(tx, locationId) {
     .where(eq(appointments.locationId, locationId))
     .limit(1);
   if (visit) {
-    throw invalid({ isVirtual: 'Visits are already booked here. Add a new location instead' });
+    throw invalid({
+      isVirtual: 'Visits are already booked here. Add a new location instead',
+    });
   }
 }
 

@@ -9,7 +9,11 @@ import { invites, members } from './tables.js';
 
 async function findInvite(db, condition) {
   const [invite] = await db
-    .select({ ...getTableColumns(invites), practiceName: practices.name, inviterName: users.name })
+    .select({
+      ...getTableColumns(invites),
+      practiceName: practices.name,
+      inviterName: users.name,
+    })
     .from(invites)
     .innerJoin(practices, eq(practices.id, invites.practiceId))
     .innerJoin(members, eq(members.id, invites.invitedBy))
@@ -21,26 +25,35 @@ async function findInvite(db, condition) {
 /** Gives an invitation a new `key`. Only its digest is stored, so only the email holds the link. */
 export async function issueLink(db, id) {
   const key = newSecret();
-  await db.update(invites).set({ keyDigest: digestOf(key) }).where(eq(invites.id, id));
+  await db
+    .update(invites)
+    .set({ keyDigest: digestOf(key) })
+    .where(eq(invites.id, id));
   const invite = await findInvite(db, eq(invites.id, id));
   return invite && { ...invite, key };
 }
 
 /** The invitation that a link opens, with the `user` who already has its email, if any. */
 export async function openLink(db, key, now) {
-  const invite = await findInvite(db, and(eq(invites.keyDigest, digestOf(key)), gt(invites.expiresAt, now)));
+  const invite = await findInvite(
+    db,
+    and(eq(invites.keyDigest, digestOf(key)), gt(invites.expiresAt, now)),
+  );
   return invite && { ...invite, user: await findUser(db, invite.email) };
 }
 
 /** Uses up the link. False if it was used or withdrawn since it was opened. */
 export async function acceptInvite(tx, invite, account, now) {
   const { practiceId, email, role } = invite;
-  const { rowCount } = await tx.delete(invites).where(eq(invites.keyDigest, invite.keyDigest));
+  const { rowCount } = await tx
+    .delete(invites)
+    .where(eq(invites.keyDigest, invite.keyDigest));
   if (rowCount === 0) {
     return false;
   }
 
-  const user = invite.user ?? (await findOrCreateUser(tx, { ...account, email }));
+  const user =
+    invite.user ?? (await findOrCreateUser(tx, { ...account, email }));
   // The web platform may have added them meanwhile, and that membership stands.
   const [member] = await tx
     .insert(members)

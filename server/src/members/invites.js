@@ -11,7 +11,10 @@ import { findMemberByEmail } from './queries.js';
 import { invites } from './tables.js';
 
 function withStatus(invite, now) {
-  return { ...invite, status: invite.expiresAt <= now ? 'expired' : invite.delivery };
+  return {
+    ...invite,
+    status: invite.expiresAt <= now ? 'expired' : invite.delivery,
+  };
 }
 
 /** An invitation about to be mailed. Any earlier link to it stops working. */
@@ -28,7 +31,12 @@ export async function listInvites(db, actor, { cursor, limit }) {
   const rows = await db
     .select()
     .from(invites)
-    .where(and(eq(invites.practiceId, actor.practiceId), afterCursor(cursor, [invites.email])))
+    .where(
+      and(
+        eq(invites.practiceId, actor.practiceId),
+        afterCursor(cursor, [invites.email]),
+      ),
+    )
     .orderBy(invites.email)
     .limit(limit + 1);
   return toPage(
@@ -51,14 +59,20 @@ export async function createInvite(tx, actor, input) {
     .onConflictDoNothing()
     .returning();
   if (!invite) {
-    throw invalid({ email: 'This person is already invited. Resend it from the team list' });
+    throw invalid({
+      email: 'This person is already invited. Resend it from the team list',
+    });
   }
   return send(tx, actor, 'invite.create', invite);
 }
 
 export async function resendInvite(tx, actor, id) {
   await lockInvite(tx, actor, id);
-  const [invite] = await tx.update(invites).set(unsent(actor)).where(eq(invites.id, id)).returning();
+  const [invite] = await tx
+    .update(invites)
+    .set(unsent(actor))
+    .where(eq(invites.id, id))
+    .returning();
   return send(tx, actor, 'invite.resend', invite);
 }
 
@@ -74,7 +88,12 @@ export function announceInvite(tx, actor, id) {
 }
 
 async function send(tx, actor, action, invite) {
-  await queueJob(tx, 'sendInvite', { inviteId: invite.id }, { key: `invite:${invite.id}` });
+  await queueJob(
+    tx,
+    'sendInvite',
+    { inviteId: invite.id },
+    { key: `invite:${invite.id}` },
+  );
   await audit(tx, actor, action, invite.id);
   announceInvite(tx, actor, invite.id);
   return withStatus(invite, actor.now);

@@ -8,16 +8,25 @@ import { invite } from '../../../dev/testing/team.js';
 const api = await apiForTests();
 const apiWithoutMail = await apiForTests({ adapters: { mailer: null } });
 
-const newManager = async (role, { url } = api) => (await createPractice(url)).addMember(role);
+const newManager = async (role, { url } = api) =>
+  (await createPractice(url)).addMember(role);
 
 const sendInvite = (manager, details) =>
-  manager.post('/members', { id: randomUUID(), email: 'new@example.com', role: 'practitioner', ...details });
+  manager.post('/members', {
+    id: randomUUID(),
+    email: 'new@example.com',
+    role: 'practitioner',
+    ...details,
+  });
 
-const statusesFor = async manager => (await manager.get('/invites')).body.items.map(({ status }) => status);
+const statusesFor = async manager =>
+  (await manager.get('/invites')).body.items.map(({ status }) => status);
 
 test('mails the invitation to the address that was typed', async () => {
   await invite(api, await newManager('admin'), { email: ' Noor@Example.com ' });
-  const subjects = api.mailbox.sentTo('noor@example.com').map(({ subject }) => subject);
+  const subjects = api.mailbox
+    .sentTo('noor@example.com')
+    .map(({ subject }) => subject);
   assert.deepEqual(subjects, ['Join Birchwood Clinic on Chicory']);
 });
 
@@ -42,17 +51,25 @@ test('lists an invitation as failed when the mail is refused', async () => {
 });
 
 test('lets the owner invite an admin', async () => {
-  assert.equal((await sendInvite(await newManager('owner'), { role: 'admin' })).status, 201);
+  assert.equal(
+    (await sendInvite(await newManager('owner'), { role: 'admin' })).status,
+    201,
+  );
 });
 
 test('refuses an admin who invites an admin', async () => {
-  assert.equal((await sendInvite(await newManager('admin'), { role: 'admin' })).status, 403);
+  assert.equal(
+    (await sendInvite(await newManager('admin'), { role: 'admin' })).status,
+    403,
+  );
 });
 
 test('refuses to invite someone who is on the team', async () => {
   const admin = await newManager('admin');
   const { body } = await sendInvite(admin, { email: admin.email });
-  assert.deepEqual(body.fields, { email: 'This person is already on the team' });
+  assert.deepEqual(body.fields, {
+    email: 'This person is already on the team',
+  });
 });
 
 test('refuses a second invitation to one address', async () => {

@@ -19,7 +19,10 @@ function inviteMail({ email, inviterName, practiceName, key }, publicUrl) {
 export default function memberJobs({ database, mailer, settings }) {
   function setDelivery(invite, delivery) {
     return database.transaction(async tx => {
-      await tx.update(invites).set({ delivery }).where(eq(invites.id, invite.id));
+      await tx
+        .update(invites)
+        .set({ delivery })
+        .where(eq(invites.id, invite.id));
       announceInvite(tx, invite, invite.id);
     });
   }

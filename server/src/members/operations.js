@@ -11,7 +11,9 @@ import { members } from './tables.js';
 export async function updateMember(tx, actor, id, { version, ...wanted }) {
   await lockTeam(tx, actor);
   const member = await lockMember(tx, actor, id);
-  const changes = Object.fromEntries(Object.entries(wanted).filter(([field, value]) => value !== member[field]));
+  const changes = Object.fromEntries(
+    Object.entries(wanted).filter(([field, value]) => value !== member[field]),
+  );
   checkAllowed(actor, member, changes);
   requireVersion(member, version);
   if (Object.keys(changes).length === 0) {
@@ -21,7 +23,11 @@ export async function updateMember(tx, actor, id, { version, ...wanted }) {
     await checkAnotherOwner(tx, member);
   }
 
-  const [updated] = await tx.update(members).set(changes).where(eq(members.id, id)).returning();
+  const [updated] = await tx
+    .update(members)
+    .set(changes)
+    .where(eq(members.id, id))
+    .returning();
   for (const action of actionsIn(changes)) {
     await audit(tx, actor, action, id);
   }
@@ -31,7 +37,11 @@ export async function updateMember(tx, actor, id, { version, ...wanted }) {
 
 /** One change to a team at a time, or two owners could each remove the other. */
 function lockTeam(tx, actor) {
-  return tx.select().from(practices).where(eq(practices.id, actor.practiceId)).for('no key update');
+  return tx
+    .select()
+    .from(practices)
+    .where(eq(practices.id, actor.practiceId))
+    .for('no key update');
 }
 
 function checkAllowed(actor, member, changes) {
@@ -50,10 +60,18 @@ function checkAllowed(actor, member, changes) {
 async function checkAnotherOwner(tx, { id, practiceId }) {
   const others = await tx.$count(
     members,
-    and(eq(members.practiceId, practiceId), eq(members.role, 'owner'), members.active, ne(members.id, id)),
+    and(
+      eq(members.practiceId, practiceId),
+      eq(members.role, 'owner'),
+      members.active,
+      ne(members.id, id),
+    ),
   );
   if (others === 0) {
-    throw refused('last_owner', 'A practice needs an owner. Make someone else an owner first.');
+    throw refused(
+      'last_owner',
+      'A practice needs an owner. Make someone else an owner first.',
+    );
   }
 }
 

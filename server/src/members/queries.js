@@ -13,7 +13,11 @@ const OPEN_ITEMS_SHOWN = 20;
 
 function selectMembers(db, actor, condition) {
   return db
-    .select({ ...getTableColumns(members), name: users.name, email: users.email })
+    .select({
+      ...getTableColumns(members),
+      name: users.name,
+      email: users.email,
+    })
     .from(members)
     .innerJoin(users, eq(users.id, members.userId))
     .where(and(eq(members.practiceId, actor.practiceId), condition));
@@ -39,7 +43,11 @@ export async function requireMember(db, actor, id) {
 }
 
 export async function lockMember(tx, actor, id) {
-  return found(await selectMembers(tx, actor, eq(members.id, id)).for('no key update', { of: members }));
+  return found(
+    await selectMembers(tx, actor, eq(members.id, id)).for('no key update', {
+      of: members,
+    }),
+  );
 }
 
 export async function findMemberByEmail(db, actor, email) {
@@ -49,7 +57,12 @@ export async function findMemberByEmail(db, actor, email) {
 
 async function firstOpenItems(db, table, at, condition) {
   const first = await db
-    .select({ id: table.id, clientName, at, total: sql`count(*) over ()`.mapWith(Number) })
+    .select({
+      id: table.id,
+      clientName,
+      at,
+      total: sql`count(*) over ()`.mapWith(Number),
+    })
     .from(table)
     .innerJoin(clients, eq(clients.id, table.clientId))
     .where(condition)
@@ -67,7 +80,17 @@ export async function getOpenWork(db, actor, id) {
     inArray(appointments.status, OPEN_STATUSES),
   );
   return {
-    visits: await firstOpenItems(db, appointments, appointments.start, isToCome),
-    unsignedNotes: await firstOpenItems(db, notes, notes.createdAt, isDraftBy(id)),
+    visits: await firstOpenItems(
+      db,
+      appointments,
+      appointments.start,
+      isToCome,
+    ),
+    unsignedNotes: await firstOpenItems(
+      db,
+      notes,
+      notes.createdAt,
+      isDraftBy(id),
+    ),
   };
 }

@@ -17,10 +17,15 @@ export const teamMemberReply = z.object({
 
 const openItems = z.object({
   total: z.int(),
-  first: z.array(z.object({ id: z.string(), clientName: z.string(), at: z.date() })),
+  first: z.array(
+    z.object({ id: z.string(), clientName: z.string(), at: z.date() }),
+  ),
 });
 
-export const openWorkReply = z.object({ visits: openItems, unsignedNotes: openItems });
+export const openWorkReply = z.object({
+  visits: openItems,
+  unsignedNotes: openItems,
+});
 
 export const inviteReply = z.object({
   id: z.string(),

@@ -36,7 +36,11 @@ export const members = pgTable(
   ],
 );
 
-export const inviteDelivery = pgEnum('invite_delivery', ['sending', 'sent', 'failed']);
+export const inviteDelivery = pgEnum('invite_delivery', [
+  'sending',
+  'sent',
+  'failed',
+]);
 
 /** Invitations that are still open. Accepting or withdrawing one deletes it. */
 export const invites = pgTable(

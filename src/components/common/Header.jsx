@@ -56,6 +56,11 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
   },
   firstInRow: { paddingLeft: space.md },
-  iconAction: { marginRight: space.sm },
+  // The white rim makes the circle look smaller than its target.
+  iconAction: {
+    marginRight: space.sm,
+    borderWidth: space.xs,
+    borderColor: colors.card,
+  },
   textAction: { paddingHorizontal: space.md },
 });

@@ -1,6 +1,10 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { radii, shadows, tones, type } from '../../theme';
 import Icon from './Icon';
+
+// Below the header, so that a toast never blocks the way back.
+const HEADER_CLEARANCE = 66;
 
 const tinted = tone => ({ backgroundColor: tone.fill, borderColor: tone.text });
 
@@ -19,8 +23,10 @@ const ICONS = {
 };
 
 export default function Toasts() {
+  const { top } = useSafeAreaInsets();
   return (
     <Toaster
+      offset={top + HEADER_CLEARANCE}
       position="top-center"
       theme="light"
       visibleToasts={1}

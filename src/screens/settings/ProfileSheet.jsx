@@ -12,7 +12,10 @@ export default function ProfileSheet({ visible, onClose }) {
 
   const form = useAppForm({
     schema: profileFields,
-    values: { title: title ?? '', registrationNumber: registrationNumber ?? '' },
+    values: {
+      title: title ?? '',
+      registrationNumber: registrationNumber ?? '',
+    },
     async onSubmit(profile) {
       // Reloaded after a conflict too, so that saving again names the new version.
       await updateMember({ id, version, ...profile })
@@ -24,10 +27,30 @@ export default function ProfileSheet({ visible, onClose }) {
   });
 
   return (
-    <FormSheet visible={visible} title="Professional details" form={form} submitLabel="Save details" onClose={onClose}>
-      <Text>These appear with your name on the notes you sign and on receipts.</Text>
-      <TextField name="title" label="Professional title" placeholder="Registered Physiotherapist" autoCapitalize="words" optional />
-      <TextField name="registrationNumber" label="Registration number" autoCapitalize="characters" autoCorrect={false} optional />
+    <FormSheet
+      visible={visible}
+      title="Professional details"
+      form={form}
+      submitLabel="Save details"
+      onClose={onClose}
+    >
+      <Text>
+        These appear with your name on the notes you sign and on receipts.
+      </Text>
+      <TextField
+        name="title"
+        label="Professional title"
+        placeholder="Registered Physiotherapist"
+        autoCapitalize="words"
+        optional
+      />
+      <TextField
+        name="registrationNumber"
+        label="Registration number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        optional
+      />
     </FormSheet>
   );
 }

@@ -1,4 +1,6 @@
-main { overflow-wrap: anywhere; }
+main {
+  overflow-wrap: anywhere;
+}
 
 dl {
   display: grid;
@@ -10,13 +12,27 @@ dl {
   text-align: left;
 }
 
-dd { color: var(--heading); text-align: right; }
+dd {
+  color: var(--heading);
+  text-align: right;
+}
 
-form { display: grid; gap: 16px; }
+form {
+  display: grid;
+  gap: 16px;
+}
 
-.field { display: grid; gap: 6px; font-size: 0.8125rem; text-align: left; }
+.field {
+  display: grid;
+  gap: 6px;
+  font-size: 0.8125rem;
+  text-align: left;
+}
 
-.field label { color: var(--heading); font-weight: 800; }
+.field label {
+  color: var(--heading);
+  font-weight: 800;
+}
 
 .field input {
   width: 100%;
@@ -30,11 +46,17 @@ form { display: grid; gap: 16px; }
   font-size: 1rem;
 }
 
-.field input[aria-invalid='true'] { border-color: var(--danger); }
+.field input[aria-invalid='true'] {
+  border-color: var(--danger);
+}
 
-.field [role='alert'] { color: var(--danger); }
+.field [role='alert'] {
+  color: var(--danger);
+}
 
-.field p:empty { display: none; }
+.field p:empty {
+  display: none;
+}
 
 form button {
   min-height: 48px;

@@ -9,13 +9,21 @@ import { invite, latestInviteLink } from '../../../../dev/testing/team.js';
 
 const api = await apiForTests();
 
-const newOwner = async details => (await createPractice(api.url, details)).addMember('owner');
+const newOwner = async details =>
+  (await createPractice(api.url, details)).addMember('owner');
 
-function accept(link, { name = 'Noor Haddad', password = PASSWORD, passwordAgain = password } = {}) {
-  return fetch(link, { method: 'POST', body: new URLSearchParams({ name, password, passwordAgain }) });
+function accept(
+  link,
+  { name = 'Noor Haddad', password = PASSWORD, passwordAgain = password } = {},
+) {
+  return fetch(link, {
+    method: 'POST',
+    body: new URLSearchParams({ name, password, passwordAgain }),
+  });
 }
 
-const signIn = email => createCaller(api.url).post('/auth/login', { email, password: PASSWORD });
+const signIn = email =>
+  createCaller(api.url).post('/auth/login', { email, password: PASSWORD });
 
 test('lets a new person sign in with the password they chose', async () => {
   const { link, email } = await invite(api, await newOwner());
@@ -28,7 +36,10 @@ test('puts them on the team in the role they were invited to', async () => {
   const { link } = await invite(api, owner, { role: 'frontdesk' });
   await accept(link);
   const { items } = (await owner.get('/members')).body;
-  assert.equal(items.find(({ name }) => name === 'Noor Haddad').role, 'frontdesk');
+  assert.equal(
+    items.find(({ name }) => name === 'Noor Haddad').role,
+    'frontdesk',
+  );
 });
 
 test('lets someone who has an account join with no password', async () => {
@@ -76,7 +87,10 @@ test('replaces the link when the invitation is sent again', async () => {
   const { id, email, link } = await invite(api, owner);
   await owner.post(`/invites/${id}/resend`);
   const newLink = await latestInviteLink(api, email);
-  assert.deepEqual([(await fetch(link)).status, (await fetch(newLink)).status], [404, 200]);
+  assert.deepEqual(
+    [(await fetch(link)).status, (await fetch(newLink)).status],
+    [404, 200],
+  );
 });
 
 test('says when the two passwords differ', async () => {
@@ -86,6 +100,12 @@ test('says when the two passwords differ', async () => {
 });
 
 test('shows a practice’s name as text', async () => {
-  const { link } = await invite(api, await newOwner({ name: '<b>Mind & Body</b>' }));
-  assert.match(await (await fetch(link)).text(), /<h1>Join &lt;b&gt;Mind &amp; Body/);
+  const { link } = await invite(
+    api,
+    await newOwner({ name: '<b>Mind & Body</b>' }),
+  );
+  assert.match(
+    await (await fetch(link)).text(),
+    /<h1>Join &lt;b&gt;Mind &amp; Body/,
+  );
 });

@@ -27,7 +27,10 @@ function page(title, message, content = '') {
 </html>`;
 }
 
-function field({ name, label, type, autocomplete, value = '', hint = '' }, fieldErrors) {
+function field(
+  { name, label, type, autocomplete, value = '', hint = '' },
+  fieldErrors,
+) {
   const [error] = fieldErrors[name] ?? [];
   return `<div class="field">
     <label for="${name}">${label}</label>
@@ -41,8 +44,19 @@ function field({ name, label, type, autocomplete, value = '', hint = '' }, field
 function accountFields({ name, fieldErrors = {} }) {
   const password = { type: 'password', autocomplete: 'new-password' };
   return [
-    { name: 'name', label: 'Your full name', type: 'text', autocomplete: 'name', value: name },
-    { ...password, name: 'password', label: 'Choose a password', hint: 'At least 8 characters' },
+    {
+      name: 'name',
+      label: 'Your full name',
+      type: 'text',
+      autocomplete: 'name',
+      value: name,
+    },
+    {
+      ...password,
+      name: 'password',
+      label: 'Choose a password',
+      hint: 'At least 8 characters',
+    },
     { ...password, name: 'passwordAgain', label: 'Type it again' },
   ]
     .map(each => field(each, fieldErrors))
@@ -50,7 +64,10 @@ function accountFields({ name, fieldErrors = {} }) {
 }
 
 /** `attempt` holds what was typed last, and what was wrong with it. */
-export function invitePage({ practiceName, inviterName, email, role, user }, attempt = {}) {
+export function invitePage(
+  { practiceName, inviterName, email, role, user },
+  attempt = {},
+) {
   return page(
     `Join ${practiceName}`,
     `${inviterName} has invited you to the team.`,
@@ -67,7 +84,10 @@ export function invitePage({ practiceName, inviterName, email, role, user }, att
 }
 
 export function welcomePage({ practiceName, email }) {
-  return page(`Welcome to ${practiceName}`, `Open the Chicory app on your phone and sign in as ${email}.`);
+  return page(
+    `Welcome to ${practiceName}`,
+    `Open the Chicory app on your phone and sign in as ${email}.`,
+  );
 }
 
 export function closedPage() {

@@ -10,7 +10,11 @@ export default function FieldPair({ children }) {
   return (
     <View style={styles.pair}>
       {Children.map(children, field => (
-        <View style={[styles.field, { flexBasis: NARROWEST_FIELD * fontScale }]}>{field}</View>
+        <View
+          style={[styles.field, { flexBasis: NARROWEST_FIELD * fontScale }]}
+        >
+          {field}
+        </View>
       ))}
     </View>
   );

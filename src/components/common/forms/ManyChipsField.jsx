@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../../theme';
 import Chip from '../Chip';
-import Row from '../Row';
 import FieldFrame from './FieldFrame';
 import useField from './useField';
 
@@ -9,20 +9,30 @@ export default function ManyChipsField({ name, options, ...frame }) {
   const { value: chosen, error, onChange } = useField(name);
 
   function toggle(value) {
-    onChange(chosen.includes(value) ? chosen.filter(other => other !== value) : [...chosen, value]);
+    onChange(
+      chosen.includes(value)
+        ? chosen.filter(other => other !== value)
+        : [...chosen, value],
+    );
   }
 
   return (
     <FieldFrame error={error} {...frame}>
-      <Row gap="sm" wrap style={styles.chips}>
+      <View style={styles.chips}>
         {options.map(({ value, label }) => (
-          <Chip key={value} role="checkbox" label={label} selected={chosen.includes(value)} onPress={() => toggle(value)} />
+          <Chip
+            key={value}
+            role="checkbox"
+            label={label}
+            selected={chosen.includes(value)}
+            onPress={() => toggle(value)}
+          />
         ))}
-      </Row>
+      </View>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

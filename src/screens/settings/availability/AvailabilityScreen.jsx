@@ -1,6 +1,9 @@
 import { QueryView, Screen } from '../../../components/common';
 import useSession from '../../../hooks/useSession';
-import { useGetAvailabilityQuery, useGetMembersQuery } from '../../../store/practiceApi';
+import {
+  useGetAvailabilityQuery,
+  useGetMembersQuery,
+} from '../../../store/practiceApi';
 import Exceptions from './Exceptions';
 import WeeklyHours from './WeeklyHours';
 
@@ -9,16 +12,25 @@ export default function AvailabilityScreen({ route }) {
   const { member } = useSession();
   const memberId = route.params?.memberId ?? member.id;
   const availability = useGetAvailabilityQuery();
-  const name = useGetMembersQuery().data?.find(({ id }) => id === memberId)?.name;
+  const name = useGetMembersQuery().data?.find(
+    ({ id }) => id === memberId,
+  )?.name;
   const isTheirs = row => row.memberId === memberId;
 
   return (
-    <Screen title="Availability" subtitle={memberId !== member.id && name} onRefresh={availability.refetch}>
+    <Screen
+      title="Availability"
+      subtitle={memberId !== member.id && name}
+      onRefresh={availability.refetch}
+    >
       <QueryView query={availability}>
         {({ hours, exceptions }) => (
           <>
             <WeeklyHours memberId={memberId} hours={hours.filter(isTheirs)} />
-            <Exceptions memberId={memberId} exceptions={exceptions.filter(isTheirs)} />
+            <Exceptions
+              memberId={memberId}
+              exceptions={exceptions.filter(isTheirs)}
+            />
           </>
         )}
       </QueryView>

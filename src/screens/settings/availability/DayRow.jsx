@@ -7,7 +7,8 @@ import { colors, radii, space } from '../../../theme';
 export default function DayRow({ weekday, spans, onAdd, onEdit }) {
   const { data: locations = [] } = useGetLocationsQuery();
   const day = WEEKDAY_NAMES[weekday];
-  const placeOf = span => locations.find(({ id }) => id === span.locationId)?.name ?? 'Any location';
+  const placeOf = span =>
+    locations.find(({ id }) => id === span.locationId)?.name ?? 'Any location';
 
   return (
     <Row gap="xs" style={styles.row}>
@@ -32,7 +33,13 @@ export default function DayRow({ weekday, spans, onAdd, onEdit }) {
           </Touchable>
         ))}
       </Row>
-      <IconButton icon="plus" label={`Add hours on ${day}`} color={colors.brand} needsNetwork onPress={onAdd} />
+      <IconButton
+        icon="plus"
+        label={`Add hours on ${day}`}
+        color={colors.brand}
+        needsNetwork
+        onPress={onAdd}
+      />
     </Row>
   );
 }

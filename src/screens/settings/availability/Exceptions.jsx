@@ -1,6 +1,11 @@
 import { formatDate } from '@chicory/domain/dates';
 import { useState } from 'react';
-import { ConfirmSheet, IconButton, Section, SettingsRow } from '../../../components/common';
+import {
+  ConfirmSheet,
+  IconButton,
+  Section,
+  SettingsRow,
+} from '../../../components/common';
 import useToday from '../../../hooks/useToday';
 import { useRemoveExceptionMutation } from '../../../store/availabilityApi';
 import { colors } from '../../../theme';
@@ -17,7 +22,9 @@ function runsOf(exceptions) {
 }
 
 function datesOf({ date, lastDate }) {
-  return date === lastDate ? formatDate(date, 'ddd, MMM D, YYYY') : `${formatDate(date, 'MMM D')} – ${formatDate(lastDate)}`;
+  return date === lastDate
+    ? formatDate(date, 'ddd, MMM D, YYYY')
+    : `${formatDate(date, 'MMM D')} – ${formatDate(lastDate)}`;
 }
 
 function changeOf({ available, start, end }) {
@@ -33,14 +40,28 @@ export default function Exceptions({ memberId, exceptions }) {
 
   return (
     <>
-      <Section title="Date exceptions" action={{ label: 'Add exception', needsNetwork: true, onPress: () => setAdding(true) }}>
+      <Section
+        title="Date exceptions"
+        action={{
+          label: 'Add exception',
+          needsNetwork: true,
+          onPress: () => setAdding(true),
+        }}
+      >
         {runs.length === 0 && (
-          <SettingsRow icon="calendar-blank-outline" tone="grey" label="None coming up" hint="Add a vacation, an afternoon off or an extra evening." />
+          <SettingsRow
+            icon="calendar-blank-outline"
+            tone="grey"
+            label="None coming up"
+            hint="Add a vacation, an afternoon off or an extra evening."
+          />
         )}
         {runs.map(run => (
           <SettingsRow
             key={run.groupId}
-            icon={run.available ? 'calendar-plus-outline' : 'calendar-minus-outline'}
+            icon={
+              run.available ? 'calendar-plus-outline' : 'calendar-minus-outline'
+            }
             tone={run.available ? 'green' : 'amber'}
             label={datesOf(run)}
             hint={changeOf(run)}
@@ -56,7 +77,9 @@ export default function Exceptions({ memberId, exceptions }) {
           />
         ))}
       </Section>
-      {isAdding && <ExceptionSheet memberId={memberId} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <ExceptionSheet memberId={memberId} onClose={() => setAdding(false)} />
+      )}
       {toRemove && (
         <ConfirmSheet
           visible

@@ -2,13 +2,28 @@ import { hoursFields } from '@chicory/domain/schemas/availability';
 import { MONDAY_TO_SUNDAY, WEEKDAY_NAMES } from '@chicory/domain/weekdays';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { Button, FieldPair, FormSheet, ManyChipsField, SelectField, TimeField, toast } from '../../../components/common';
+import {
+  Button,
+  FieldPair,
+  FormSheet,
+  ManyChipsField,
+  SelectField,
+  TimeField,
+  toast,
+} from '../../../components/common';
 import useAppForm from '../../../hooks/useAppForm';
-import { useAddHoursMutation, useRemoveHoursMutation, useUpdateHoursMutation } from '../../../store/availabilityApi';
+import {
+  useAddHoursMutation,
+  useRemoveHoursMutation,
+  useUpdateHoursMutation,
+} from '../../../store/availabilityApi';
 import { useGetLocationsQuery } from '../../../store/practiceApi';
 import choicesOf from '../choicesOf';
 
-const DAYS = MONDAY_TO_SUNDAY.map(weekday => ({ value: weekday, label: WEEKDAY_NAMES[weekday].slice(0, 3) }));
+const DAYS = MONDAY_TO_SUNDAY.map(weekday => ({
+  value: weekday,
+  label: WEEKDAY_NAMES[weekday].slice(0, 3),
+}));
 
 /** Adds the hours in `draft`, or changes the `stored` span that it came from. */
 export default function HoursSheet({ memberId, draft, stored, onClose }) {
@@ -43,15 +58,30 @@ export default function HoursSheet({ memberId, draft, stored, onClose }) {
       title={stored ? `${WEEKDAY_NAMES[stored.weekday]} hours` : 'Add hours'}
       form={form}
       submitLabel="Save hours"
-      footer={stored && <Button variant="softDanger" label="Remove these hours" needsNetwork onPress={remove} />}
+      footer={
+        stored && (
+          <Button
+            variant="softDanger"
+            label="Remove these hours"
+            needsNetwork
+            onPress={remove}
+          />
+        )
+      }
       onClose={onClose}
     >
-      {!stored && <ManyChipsField name="weekdays" label="Days" options={DAYS} />}
+      {!stored && (
+        <ManyChipsField name="weekdays" label="Days" options={DAYS} />
+      )}
       <FieldPair>
         <TimeField name="start" label="From" />
         <TimeField name="end" label="Until" openAt={form.watch('start')} />
       </FieldPair>
-      <SelectField name="locationId" label="Location" options={choicesOf(locations, draft.locationId, 'Any location')} />
+      <SelectField
+        name="locationId"
+        label="Location"
+        options={choicesOf(locations, draft.locationId, 'Any location')}
+      />
     </FormSheet>
   );
 }

@@ -20,8 +20,12 @@ function rangeOf(hours) {
 /** The week at a glance. The rows beneath say the same to screen readers. */
 export default function WeekGrid({ hours }) {
   const { from, to } = rangeOf(hours);
-  const heightAt = time => ((toMinutes(time) - from) / (to - from)) * GRID_HEIGHT;
-  const placeOf = ({ start, end }) => ({ top: heightAt(start), height: heightAt(end) - heightAt(start) });
+  const heightAt = time =>
+    ((toMinutes(time) - from) / (to - from)) * GRID_HEIGHT;
+  const placeOf = ({ start, end }) => ({
+    top: heightAt(start),
+    height: heightAt(end) - heightAt(start),
+  });
 
   return (
     <View aria-hidden style={styles.grid}>
@@ -51,8 +55,17 @@ export default function WeekGrid({ hours }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, padding: space.lg },
-  axis: { height: GRID_HEIGHT, justifyContent: 'space-between', marginRight: space.xs },
+  grid: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 6,
+    padding: space.lg,
+  },
+  axis: {
+    height: GRID_HEIGHT,
+    justifyContent: 'space-between',
+    marginRight: space.xs,
+  },
   day: { height: GRID_HEIGHT, borderRadius: 6, backgroundColor: colors.inset },
   span: {
     position: 'absolute',

@@ -14,7 +14,9 @@ export default function WeeklyHours({ memberId, hours }) {
 
   function addTo(weekday) {
     const last = spansOn(weekday).at(-1);
-    const span = last ? { start: last.end, end: null, locationId: last.locationId } : USUAL_DAY;
+    const span = last
+      ? { start: last.end, end: null, locationId: last.locationId }
+      : USUAL_DAY;
     setDraft({ ...span, weekdays: [weekday] });
   }
 
@@ -29,7 +31,8 @@ export default function WeeklyHours({ memberId, hours }) {
             action={{
               label: 'Set weekly hours',
               needsNetwork: true,
-              onPress: () => setDraft({ ...USUAL_DAY, weekdays: MONDAY_TO_FRIDAY }),
+              onPress: () =>
+                setDraft({ ...USUAL_DAY, weekdays: MONDAY_TO_FRIDAY }),
             }}
           />
         </Card>

@@ -5,17 +5,26 @@ import VisitCard from '../../appointments/VisitCard';
 
 /** The visits that a holiday falls on. Saving it cancels none of them. */
 export default function HolidayVisits({ date, locationId }) {
-  const { currentData, error, refetch } = useListAppointmentsQuery({ from: date, to: date });
+  const { currentData, error, refetch } = useListAppointmentsQuery({
+    from: date,
+    to: date,
+  });
 
   if (!currentData) {
     return error ? (
-      <Notice tone="red" message="This day’s visits did not load." action={{ label: 'Try again', onPress: refetch }} />
+      <Notice
+        tone="red"
+        message="This day’s visits did not load."
+        action={{ label: 'Try again', onPress: refetch }}
+      />
     ) : (
       <SkeletonCards count={1} />
     );
   }
 
-  const visits = currentData.filter(visit => isOpen(visit) && (!locationId || visit.locationId === locationId));
+  const visits = currentData.filter(
+    visit => isOpen(visit) && (!locationId || visit.locationId === locationId),
+  );
   if (visits.length === 0) {
     return <Notice tone="green" message="No visits fall on this holiday." />;
   }
@@ -23,7 +32,11 @@ export default function HolidayVisits({ date, locationId }) {
     <Column>
       <Notice
         tone="amber"
-        title={visits.length === 1 ? '1 visit falls on this holiday' : `${visits.length} visits fall on this holiday`}
+        title={
+          visits.length === 1
+            ? '1 visit falls on this holiday'
+            : `${visits.length} visits fall on this holiday`
+        }
         message="Saving cancels nothing. Open a visit to move or cancel it."
       />
       {visits.map(visit => (

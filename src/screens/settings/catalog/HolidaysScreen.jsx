@@ -1,6 +1,9 @@
 import { formatDate } from '@chicory/domain/dates';
 import useToday from '../../../hooks/useToday';
-import { useGetHolidaysQuery, useGetLocationsQuery } from '../../../store/practiceApi';
+import {
+  useGetHolidaysQuery,
+  useGetLocationsQuery,
+} from '../../../store/practiceApi';
 import CatalogList from './CatalogList';
 
 export default function HolidaysScreen() {
@@ -10,13 +13,21 @@ export default function HolidaysScreen() {
 
   const groupsOf = entries => [
     { title: 'Upcoming', entries: entries.filter(({ date }) => date >= today) },
-    { title: 'Past', entries: entries.filter(({ date }) => date < today).reverse(), tone: 'grey' },
+    {
+      title: 'Past',
+      entries: entries.filter(({ date }) => date < today).reverse(),
+      tone: 'grey',
+    },
   ];
 
   function rowOf({ label, date, locationId }) {
     const day = formatDate(date, 'ddd, MMM D, YYYY');
     const location = locations.find(({ id }) => id === locationId);
-    return { icon: 'calendar-remove-outline', label, hint: location ? `${day} · ${location.name}` : day };
+    return {
+      icon: 'calendar-remove-outline',
+      label,
+      hint: location ? `${day} · ${location.name}` : day,
+    };
   }
 
   return (
@@ -27,7 +38,11 @@ export default function HolidaysScreen() {
       formRoute="HolidayForm"
       groupsOf={groupsOf}
       rowOf={rowOf}
-      empty={{ icon: 'calendar-remove-outline', title: 'No holidays yet', message: 'Add the days you are closed, so that they are not booked.' }}
+      empty={{
+        icon: 'calendar-remove-outline',
+        title: 'No holidays yet',
+        message: 'Add the days you are closed, so that they are not booked.',
+      }}
     />
   );
 }

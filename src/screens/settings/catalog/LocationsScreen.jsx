@@ -15,7 +15,11 @@ export default function LocationsScreen() {
       query={useGetLocationsQuery()}
       formRoute="LocationForm"
       rowOf={rowOf}
-      empty={{ icon: 'map-marker-outline', title: 'No locations yet', message: 'Add where you see clients, in person or by video.' }}
+      empty={{
+        icon: 'map-marker-outline',
+        title: 'No locations yet',
+        message: 'Add where you see clients, in person or by video.',
+      }}
     />
   );
 }

@@ -1,9 +1,20 @@
 import { formatPercent } from '@chicory/domain/money';
 import { serviceFields } from '@chicory/domain/schemas/catalog';
-import { Card, FieldPair, SelectField, TextField } from '../../../components/common';
+import {
+  Card,
+  FieldPair,
+  SelectField,
+  TextField,
+} from '../../../components/common';
 import useSession from '../../../hooks/useSession';
-import { useRemoveServiceMutation, useSaveServiceMutation } from '../../../store/catalogApi';
-import { useGetServicesQuery, useGetTaxRatesQuery } from '../../../store/practiceApi';
+import {
+  useRemoveServiceMutation,
+  useSaveServiceMutation,
+} from '../../../store/catalogApi';
+import {
+  useGetServicesQuery,
+  useGetTaxRatesQuery,
+} from '../../../store/practiceApi';
 import choicesOf from '../choicesOf';
 import EntryForm from './EntryForm';
 import useEntryForm from './useEntryForm';
@@ -12,7 +23,9 @@ const taxLabel = ({ name, percent }) => `${name} ${formatPercent(percent)}`;
 
 export default function ServiceFormScreen({ route }) {
   const { currency } = useSession().practice;
-  const service = useGetServicesQuery().data?.find(({ id }) => id === route.params?.id);
+  const service = useGetServicesQuery().data?.find(
+    ({ id }) => id === route.params?.id,
+  );
   const { data: taxRates } = useGetTaxRatesQuery();
   const [save] = useSaveServiceMutation();
   const [remove] = useRemoveServiceMutation();
@@ -42,10 +55,24 @@ export default function ServiceFormScreen({ route }) {
       <Card>
         <TextField name="name" label="Name" placeholder="Initial assessment" />
         <FieldPair>
-          <TextField name="durationMin" label="Length" suffix="min" inputMode="numeric" />
-          <TextField name="price" label="Price" suffix={currency} inputMode="decimal" />
+          <TextField
+            name="durationMin"
+            label="Length"
+            suffix="min"
+            inputMode="numeric"
+          />
+          <TextField
+            name="price"
+            label="Price"
+            suffix={currency}
+            inputMode="decimal"
+          />
         </FieldPair>
-        <SelectField name="taxRateId" label="Tax" options={choicesOf(taxRates, service?.taxRateId, 'No tax', taxLabel)} />
+        <SelectField
+          name="taxRateId"
+          label="Tax"
+          options={choicesOf(taxRates, service?.taxRateId, 'No tax', taxLabel)}
+        />
       </Card>
     </EntryForm>
   );

@@ -1,6 +1,9 @@
 import { formatMoney } from '@chicory/domain/money';
 import useSession from '../../../hooks/useSession';
-import { useGetServicesQuery, useGetTaxRatesQuery } from '../../../store/practiceApi';
+import {
+  useGetServicesQuery,
+  useGetTaxRatesQuery,
+} from '../../../store/practiceApi';
 import CatalogList from './CatalogList';
 
 export default function ServicesScreen() {
@@ -11,7 +14,11 @@ export default function ServicesScreen() {
   function rowOf({ name, durationMin, price, taxRateId }) {
     const taxRate = taxRates.find(({ id }) => id === taxRateId);
     const tax = taxRate ? ` + ${taxRate.name}` : '';
-    return { icon: 'medical-bag', label: name, hint: `${durationMin} min · ${formatMoney(price, currency)}${tax}` };
+    return {
+      icon: 'medical-bag',
+      label: name,
+      hint: `${durationMin} min · ${formatMoney(price, currency)}${tax}`,
+    };
   }
 
   return (
@@ -21,7 +28,11 @@ export default function ServicesScreen() {
       query={services}
       formRoute="ServiceForm"
       rowOf={rowOf}
-      empty={{ icon: 'medical-bag', title: 'No services yet', message: 'A service gives each visit its length and price.' }}
+      empty={{
+        icon: 'medical-bag',
+        title: 'No services yet',
+        message: 'A service gives each visit its length and price.',
+      }}
     />
   );
 }

@@ -1,12 +1,17 @@
 import { taxRateFields } from '@chicory/domain/schemas/catalog';
 import { Card, TextField } from '../../../components/common';
-import { useRemoveTaxRateMutation, useSaveTaxRateMutation } from '../../../store/catalogApi';
+import {
+  useRemoveTaxRateMutation,
+  useSaveTaxRateMutation,
+} from '../../../store/catalogApi';
 import { useGetTaxRatesQuery } from '../../../store/practiceApi';
 import EntryForm from './EntryForm';
 import useEntryForm from './useEntryForm';
 
 export default function TaxRateFormScreen({ route }) {
-  const taxRate = useGetTaxRatesQuery().data?.find(({ id }) => id === route.params?.id);
+  const taxRate = useGetTaxRatesQuery().data?.find(
+    ({ id }) => id === route.params?.id,
+  );
   const [save] = useSaveTaxRateMutation();
   const [remove] = useRemoveTaxRateMutation();
 
@@ -31,7 +36,12 @@ export default function TaxRateFormScreen({ route }) {
       removalMessage="It is no longer offered. Services and invoices that already have it keep it."
     >
       <Card>
-        <TextField name="name" label="Name" placeholder="HST" autoCapitalize="characters" />
+        <TextField
+          name="name"
+          label="Name"
+          placeholder="HST"
+          autoCapitalize="characters"
+        />
         <TextField
           name="percent"
           label="Rate"

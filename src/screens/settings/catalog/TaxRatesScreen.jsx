@@ -3,7 +3,11 @@ import { useGetTaxRatesQuery } from '../../../store/practiceApi';
 import CatalogList from './CatalogList';
 
 function rowOf({ name, percent }) {
-  return { icon: 'percent-outline', label: name, value: formatPercent(percent) };
+  return {
+    icon: 'percent-outline',
+    label: name,
+    value: formatPercent(percent),
+  };
 }
 
 export default function TaxRatesScreen() {
@@ -14,7 +18,11 @@ export default function TaxRatesScreen() {
       query={useGetTaxRatesQuery()}
       formRoute="TaxRateForm"
       rowOf={rowOf}
-      empty={{ icon: 'percent-outline', title: 'No tax rates yet', message: 'Add one if any of your services is taxed.' }}
+      empty={{
+        icon: 'percent-outline',
+        title: 'No tax rates yet',
+        message: 'Add one if any of your services is taxed.',
+      }}
     />
   );
 }

@@ -5,7 +5,13 @@ import { toast } from '../../../components/common';
 import useAppForm from '../../../hooks/useAppForm';
 
 /** A form that edits `entry`, or adds one when there is none, and then goes back. */
-export default function useEntryForm({ entry, schema, values, save, savedMessage }) {
+export default function useEntryForm({
+  entry,
+  schema,
+  values,
+  save,
+  savedMessage,
+}) {
   const navigation = useNavigation();
   const [newId] = useState(() => uuid());
 
@@ -13,7 +19,11 @@ export default function useEntryForm({ entry, schema, values, save, savedMessage
     schema,
     values,
     async onSubmit(fields) {
-      await save({ id: entry?.id ?? newId, version: entry?.version, ...fields }).unwrap();
+      await save({
+        id: entry?.id ?? newId,
+        version: entry?.version,
+        ...fields,
+      }).unwrap();
       toast.success(savedMessage);
       navigation.goBack();
     },

@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, Notice, QueryView, Screen, Section, SettingsRow } from '../../../components/common';
+import {
+  Button,
+  Notice,
+  QueryView,
+  Screen,
+  Section,
+  SettingsRow,
+} from '../../../components/common';
 import usePracticeTime from '../../../hooks/usePracticeTime';
 import { useGetOpenWorkQuery } from '../../../store/teamApi';
 import useChangeMember from './useChangeMember';
@@ -21,7 +28,13 @@ function OpenItems({ title, icon, items: { total, first }, advice, onOpen }) {
           onPress={() => onOpen(id)}
         />
       ))}
-      {total > first.length && <SettingsRow icon="dots-horizontal" tone="grey" label={`${total - first.length} more`} />}
+      {total > first.length && (
+        <SettingsRow
+          icon="dots-horizontal"
+          tone="grey"
+          label={`${total - first.length} more`}
+        />
+      )}
     </Section>
   );
 }
@@ -31,13 +44,23 @@ function DeactivateButton({ member }) {
   const { change } = useChangeMember(member);
 
   async function deactivate() {
-    const { ok } = await change({ active: false }, { confirm: 'Deactivate this member', success: 'Member deactivated' });
+    const { ok } = await change(
+      { active: false },
+      { confirm: 'Deactivate this member', success: 'Member deactivated' },
+    );
     if (ok) {
       navigation.goBack();
     }
   }
 
-  return <Button variant="danger" label="Deactivate now" needsNetwork onPress={deactivate} />;
+  return (
+    <Button
+      variant="danger"
+      label="Deactivate now"
+      needsNetwork
+      onPress={deactivate}
+    />
+  );
 }
 
 export default function DeactivateMemberScreen({ route, navigation }) {
@@ -46,7 +69,11 @@ export default function DeactivateMemberScreen({ route, navigation }) {
   const openWork = useGetOpenWorkQuery(memberId);
 
   return (
-    <Screen title="Deactivate" subtitle={member?.name} footer={member && openWork.data && <DeactivateButton member={member} />}>
+    <Screen
+      title="Deactivate"
+      subtitle={member?.name}
+      footer={member && openWork.data && <DeactivateButton member={member} />}
+    >
       <QueryView query={openWork}>
         {({ visits, unsignedNotes }) => (
           <>
@@ -67,7 +94,9 @@ export default function DeactivateMemberScreen({ route, navigation }) {
               icon="calendar-blank-outline"
               items={visits}
               advice="These stay booked. Open one to move it to a colleague or cancel it."
-              onOpen={appointmentId => navigation.navigate('Appointment', { appointmentId })}
+              onOpen={appointmentId =>
+                navigation.navigate('Appointment', { appointmentId })
+              }
             />
           </>
         )}

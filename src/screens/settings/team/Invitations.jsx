@@ -1,8 +1,21 @@
 import { canAdmit, ROLE_NAMES } from '@chicory/domain/team';
 import { useState } from 'react';
-import { Button, Notice, Pill, Section, SettingsRow, Sheet, Text, toast } from '../../../components/common';
+import {
+  Button,
+  Notice,
+  Pill,
+  Section,
+  SettingsRow,
+  Sheet,
+  Text,
+  toast,
+} from '../../../components/common';
 import useSession from '../../../hooks/useSession';
-import { useGetInvitesQuery, useResendInviteMutation, useWithdrawInviteMutation } from '../../../store/teamApi';
+import {
+  useGetInvitesQuery,
+  useResendInviteMutation,
+  useWithdrawInviteMutation,
+} from '../../../store/teamApi';
 
 const PILLS = {
   sending: { label: 'Sending', tone: 'amber' },
@@ -23,10 +36,27 @@ function InvitationSheet({ invite, onClose }) {
 
   return (
     <Sheet visible title="Invitation" onClose={onClose}>
-      {invite.status === 'failed' && <Notice tone="red" message="The email could not be delivered. Check the address." />}
-      <Text>{invite.email} has not joined yet. Sending it again replaces the earlier link.</Text>
-      <Button variant="softDanger" label="Withdraw" needsNetwork onPress={() => act(withdraw, 'Invitation withdrawn')} />
-      <Button label="Send again" needsNetwork onPress={() => act(resend, 'The invitation is on its way')} />
+      {invite.status === 'failed' && (
+        <Notice
+          tone="red"
+          message="The email could not be delivered. Check the address."
+        />
+      )}
+      <Text>
+        {invite.email} has not joined yet. Sending it again replaces the earlier
+        link.
+      </Text>
+      <Button
+        variant="softDanger"
+        label="Withdraw"
+        needsNetwork
+        onPress={() => act(withdraw, 'Invitation withdrawn')}
+      />
+      <Button
+        label="Send again"
+        needsNetwork
+        onPress={() => act(resend, 'The invitation is on its way')}
+      />
     </Sheet>
   );
 }
@@ -37,7 +67,13 @@ export default function Invitations() {
   const [chosen, setChosen] = useState(null);
 
   if (error && error.kind !== 'offline') {
-    return <Notice tone="red" message="Invitations did not load." action={{ label: 'Try again', onPress: refetch }} />;
+    return (
+      <Notice
+        tone="red"
+        message="Invitations did not load."
+        action={{ label: 'Try again', onPress: refetch }}
+      />
+    );
   }
   return (
     <>
@@ -50,12 +86,18 @@ export default function Invitations() {
               hint={ROLE_NAMES[invite.role]}
               aria-label={`${invite.email}, ${PILLS[invite.status].label}`}
               right={<Pill {...PILLS[invite.status]} />}
-              onPress={canAdmit(member, invite.role) ? () => setChosen(invite) : undefined}
+              onPress={
+                canAdmit(member, invite.role)
+                  ? () => setChosen(invite)
+                  : undefined
+              }
             />
           ))}
         </Section>
       )}
-      {chosen && <InvitationSheet invite={chosen} onClose={() => setChosen(null)} />}
+      {chosen && (
+        <InvitationSheet invite={chosen} onClose={() => setChosen(null)} />
+      )}
     </>
   );
 }

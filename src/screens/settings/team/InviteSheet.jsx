@@ -1,7 +1,16 @@
 import { newInvite } from '@chicory/domain/schemas/members';
-import { canAdmit, INVITE_LIFE_DAYS, INVITED_ROLES } from '@chicory/domain/team';
+import {
+  canAdmit,
+  INVITE_LIFE_DAYS,
+  INVITED_ROLES,
+} from '@chicory/domain/team';
 import { v4 as uuid } from 'uuid';
-import { ChipsField, FormSheet, TextField, toast } from '../../../components/common';
+import {
+  ChipsField,
+  FormSheet,
+  TextField,
+  toast,
+} from '../../../components/common';
 import useAppForm from '../../../hooks/useAppForm';
 import useSession from '../../../hooks/useSession';
 import { useInviteMemberMutation } from '../../../store/teamApi';
@@ -10,7 +19,9 @@ import roleOptions from './roleOptions';
 export default function InviteSheet({ onClose }) {
   const { member } = useSession();
   const [inviteMember] = useInviteMemberMutation();
-  const roles = roleOptions(INVITED_ROLES.filter(role => canAdmit(member, role)));
+  const roles = roleOptions(
+    INVITED_ROLES.filter(role => canAdmit(member, role)),
+  );
 
   const form = useAppForm({
     schema: newInvite,
@@ -24,7 +35,13 @@ export default function InviteSheet({ onClose }) {
   const chosenRole = roles.find(({ value }) => value === form.watch('role'));
 
   return (
-    <FormSheet visible title="Invite to the team" form={form} submitLabel="Send invitation" onClose={onClose}>
+    <FormSheet
+      visible
+      title="Invite to the team"
+      form={form}
+      submitLabel="Send invitation"
+      onClose={onClose}
+    >
       <TextField
         name="email"
         label="Email"
@@ -33,7 +50,12 @@ export default function InviteSheet({ onClose }) {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <ChipsField name="role" label="Role" options={roles} hint={chosenRole?.hint} />
+      <ChipsField
+        name="role"
+        label="Role"
+        options={roles}
+        hint={chosenRole?.hint}
+      />
     </FormSheet>
   );
 }

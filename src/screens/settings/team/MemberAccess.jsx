@@ -2,7 +2,12 @@ import { can, ROLES } from '@chicory/domain/permissions';
 import { ROLE_NAMES } from '@chicory/domain/team';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { OptionSheet, Section, SettingsRow, ToggleRow } from '../../../components/common';
+import {
+  OptionSheet,
+  Section,
+  SettingsRow,
+  ToggleRow,
+} from '../../../components/common';
 import useCan from '../../../hooks/useCan';
 import useOnline from '../../../hooks/useOnline';
 import roleOptions from './roleOptions';
@@ -17,12 +22,18 @@ export default function MemberAccess({ member }) {
 
   function changeRole(role) {
     if (role !== member.role) {
-      change({ role }, { confirm: 'Change this role', success: 'Role changed' });
+      change(
+        { role },
+        { confirm: 'Change this role', success: 'Role changed' },
+      );
     }
   }
 
   function changeScope(seesAllClients) {
-    change({ seesAllClients }, { confirm: 'Change which clients they see', success: 'Access changed' });
+    change(
+      { seesAllClients },
+      { confirm: 'Change which clients they see', success: 'Access changed' },
+    );
   }
 
   return (
@@ -59,7 +70,9 @@ export default function MemberAccess({ member }) {
           icon="clock-outline"
           label="Availability"
           hint="Weekly hours and time off"
-          onPress={() => navigation.navigate('Availability', { memberId: member.id })}
+          onPress={() =>
+            navigation.navigate('Availability', { memberId: member.id })
+          }
         />
       </Section>
       <OptionSheet

@@ -21,7 +21,9 @@ function Membership({ member }) {
             variant="softDanger"
             label="Deactivate"
             needsNetwork
-            onPress={() => navigation.navigate('DeactivateMember', { memberId: member.id })}
+            onPress={() =>
+              navigation.navigate('DeactivateMember', { memberId: member.id })
+            }
           />
         )}
       </>
@@ -39,7 +41,15 @@ function Membership({ member }) {
         <Button
           label="Reactivate"
           needsNetwork
-          onPress={() => change({ active: true }, { confirm: 'Reactivate this member', success: 'Member reactivated' })}
+          onPress={() =>
+            change(
+              { active: true },
+              {
+                confirm: 'Reactivate this member',
+                success: 'Member reactivated',
+              },
+            )
+          }
         />
       )}
     </>
@@ -52,7 +62,12 @@ export default function MemberScreen({ route }) {
       <QueryView query={useMemberQuery(route.params.memberId)}>
         {member => (
           <>
-            <PersonCard id={member.id} name={member.name} email={member.email} line={member.title} />
+            <PersonCard
+              id={member.id}
+              name={member.name}
+              email={member.email}
+              line={member.title}
+            />
             <Membership member={member} />
           </>
         )}

@@ -1,7 +1,13 @@
 import { ROLE_NAMES } from '@chicory/domain/team';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Avatar, QueryView, Screen, Section, SettingsRow } from '../../../components/common';
+import {
+  Avatar,
+  QueryView,
+  Screen,
+  Section,
+  SettingsRow,
+} from '../../../components/common';
 import { useGetMembersQuery } from '../../../store/practiceApi';
 import Invitations from './Invitations';
 import InviteSheet from './InviteSheet';
@@ -31,13 +37,27 @@ export default function TeamScreen() {
   const [isInviting, setInviting] = useState(false);
 
   return (
-    <Screen title="Team" action={{ label: 'Invite', needsNetwork: true, onPress: () => setInviting(true) }} onRefresh={team.refetch}>
+    <Screen
+      title="Team"
+      action={{
+        label: 'Invite',
+        needsNetwork: true,
+        onPress: () => setInviting(true),
+      }}
+      onRefresh={team.refetch}
+    >
       <QueryView query={team}>
         {members => (
           <>
             <Invitations />
-            <Members title="Members" members={members.filter(member => member.active)} />
-            <Members title="Deactivated" members={members.filter(member => !member.active)} />
+            <Members
+              title="Members"
+              members={members.filter(member => member.active)}
+            />
+            <Members
+              title="Deactivated"
+              members={members.filter(member => !member.active)}
+            />
           </>
         )}
       </QueryView>

@@ -8,5 +8,9 @@ const HINTS = {
 };
 
 export default function roleOptions(roles) {
-  return roles.map(role => ({ value: role, label: ROLE_NAMES[role], hint: HINTS[role] }));
+  return roles.map(role => ({
+    value: role,
+    label: ROLE_NAMES[role],
+    hint: HINTS[role],
+  }));
 }

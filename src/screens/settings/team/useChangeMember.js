@@ -5,6 +5,7 @@ import { useUpdateMemberMutation } from '../../../store/teamApi';
 export default function useChangeMember({ id, version }) {
   const [updateMember] = useUpdateMemberMutation();
   const { run, busy } = useWrite();
-  const change = (changes, options) => run(() => updateMember({ id, version, ...changes }), options);
+  const change = (changes, options) =>
+    run(() => updateMember({ id, version, ...changes }), options);
   return { change, busy };
 }
