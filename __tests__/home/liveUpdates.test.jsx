@@ -21,6 +21,7 @@ test('returns to sign-in when the server ends the sign-in', async () => {
   const { owner } = await createClinic();
   const app = await openApp(owner);
   await socketBecomes(app, true);
-  await owner.post('/auth/logout', owner.tokens);
+  const tokens = JSON.parse(await app.device.keystore.get('tokens'));
+  await owner.post('/auth/logout', tokens);
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
 });

@@ -1,22 +1,17 @@
 import { z } from 'zod';
-import { dialLinkOf } from '../dialLink.js';
 import {
   blankable,
   email,
   id,
   pageQuery,
+  phone,
   plainDate,
   requiredText,
   text,
   version,
 } from './common.js';
 
-const phone = text(40).refine(
-  value => dialLinkOf(value) !== null,
-  'Enter a phone number of 7 to 15 digits',
-);
-
-export const clientFields = z.object({
+const clientFields = z.object({
   firstName: requiredText(100, 'Enter a first name'),
   lastName: requiredText(100, 'Enter a last name'),
   dob: blankable(plainDate).optional(),

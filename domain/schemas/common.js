@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { dialLinkOf } from '../dialLink.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 1000;
@@ -37,6 +38,11 @@ export const email = text(254)
     /^[^\s@<>(),;:"]+@[^\s@<>(),;:".]+(\.[^\s@<>(),;:".]+)+$/,
     'Enter an email like name@example.com',
   );
+
+export const phone = text(40).refine(
+  value => dialLinkOf(value) !== null,
+  'Enter a phone number of 7 to 15 digits',
+);
 
 export const plainDate = z.iso
   .date('Enter a date that exists')

@@ -5,6 +5,7 @@ CREATE TYPE "public"."invite_delivery" AS ENUM('sending', 'sent', 'failed');--> 
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'admin', 'practitioner', 'frontdesk');--> statement-breakpoint
 CREATE TYPE "public"."sender_type" AS ENUM('member', 'client');--> statement-breakpoint
 CREATE TYPE "public"."note_status" AS ENUM('draft', 'aiDraft', 'signed');--> statement-breakpoint
+CREATE TYPE "public"."notification_event" AS ENUM('booking_new', 'booking_cancelled', 'booking_rescheduled', 'message', 'video_waiting');--> statement-breakpoint
 CREATE TYPE "public"."scribe_kind" AS ENUM('session', 'summary');--> statement-breakpoint
 CREATE TYPE "public"."scribe_stage" AS ENUM('waiting', 'listening', 'writing');--> statement-breakpoint
 CREATE TYPE "public"."scribe_state" AS ENUM('recording', 'uploading', 'drafting', 'ready', 'failed');--> statement-breakpoint
@@ -293,6 +294,26 @@ CREATE TABLE "notes" (
 	CONSTRAINT "notes_signed_at" CHECK ((status = 'signed') = (signed_at is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"member_id" uuid NOT NULL,
+	"event" "notification_event" NOT NULL,
+	"push" boolean DEFAULT true NOT NULL,
+	"email" boolean DEFAULT true NOT NULL,
+	"sms" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "notification_preferences_member_id_event_pk" PRIMARY KEY("member_id","event")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"sign_in_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "text_numbers" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"phone" text
+);
+--> statement-breakpoint
 CREATE TABLE "practices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -430,6 +451,9 @@ ALTER TABLE "notes" ADD CONSTRAINT "notes_appointment_id_appointments_id_fk" FOR
 ALTER TABLE "notes" ADD CONSTRAINT "notes_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_template_id_note_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."note_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_consent_by_members_id_fk" FOREIGN KEY ("consent_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "text_numbers" ADD CONSTRAINT "text_numbers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scribe_jobs" ADD CONSTRAINT "scribe_jobs_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scribe_jobs" ADD CONSTRAINT "scribe_jobs_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scribe_jobs" ADD CONSTRAINT "scribe_jobs_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -446,13 +470,14 @@ ALTER TABLE "video_rooms" ADD CONSTRAINT "video_rooms_opened_by_members_id_fk" F
 ALTER TABLE "video_rooms" ADD CONSTRAINT "video_rooms_admitted_by_members_id_fk" FOREIGN KEY ("admitted_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "video_seats" ADD CONSTRAINT "video_seats_room_id_video_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."video_rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "client_ties_by_client" ON "client_ties" USING btree ("client_id");--> statement-breakpoint
-CREATE INDEX "activity_by_practice" ON "activity" USING btree ("practice_id","id");--> statement-breakpoint
-CREATE INDEX "activity_by_client" ON "activity" USING btree ("client_id","id");--> statement-breakpoint
-CREATE INDEX "activity_by_member" ON "activity" USING btree ("member_id","id");--> statement-breakpoint
+CREATE INDEX "activity_by_practice" ON "activity" USING btree ("practice_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "activity_by_client" ON "activity" USING btree ("client_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "activity_by_member" ON "activity" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "appointments_by_start" ON "appointments" USING btree ("practice_id","start","id");--> statement-breakpoint
 CREATE INDEX "appointments_by_member" ON "appointments" USING btree ("member_id","start","id");--> statement-breakpoint
 CREATE INDEX "appointments_by_client" ON "appointments" USING btree ("client_id","start","id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_sign_in" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
+CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "availability_by_member" ON "availability" USING btree ("practice_id","member_id");--> statement-breakpoint
 CREATE INDEX "availability_exceptions_by_member" ON "availability_exceptions" USING btree ("practice_id","member_id","date");--> statement-breakpoint
 CREATE INDEX "holidays_by_date" ON "holidays" USING btree ("practice_id","date");--> statement-breakpoint

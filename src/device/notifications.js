@@ -1,2 +1,64 @@
-// STARTER(notify)
-export default {};
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { colors } from '../theme';
+
+const CHANNELS = {
+  updates: {
+    name: 'Bookings, messages and video',
+    importance: AndroidImportance.HIGH,
+  },
+};
+
+const allows = ({ authorizationStatus }) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+async function toNotifee({ channel, ...notification }) {
+  await notifee.createChannel({
+    id: channel,
+    sound: 'default',
+    ...CHANNELS[channel],
+  });
+  return {
+    ...notification,
+    android: {
+      channelId: channel,
+      smallIcon: 'ic_notification',
+      color: colors.brand,
+      // Without it a tap does not open the app.
+      pressAction: { id: 'default' },
+    },
+    ios: { sound: 'default' },
+  };
+}
+
+export default {
+  isAllowed: () => notifee.getNotificationSettings().then(allows),
+  requestPermission: () => notifee.requestPermission().then(allows),
+
+  /** Takes `{id, channel, title, data}`. One with the same id is replaced. */
+  show: async notification =>
+    notifee.displayNotification(await toNotifee(notification)),
+
+  clear: () => notifee.cancelAllNotifications(),
+
+  /** Hears the `data` of each one tapped, and of the one that launched the app. */
+  onPress(handler) {
+    async function hear({ type, detail }) {
+      if (type === EventType.PRESS) {
+        handler(detail.notification.data);
+      }
+    }
+    // iOS reports the launching tap as an ordinary event.
+    if (Platform.OS === 'android') {
+      notifee
+        .getInitialNotification()
+        .then(launch => launch && handler(launch.notification.data));
+    }
+    notifee.onBackgroundEvent(hear);
+    return notifee.onForegroundEvent(hear);
+  },
+};

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, lt, or, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { preparedInScope, seesClient } from '../access/scope.js';
 import { users } from '../auth/tables.js';
 import { clientName, clients } from '../clients/tables.js';
@@ -16,19 +16,23 @@ const selectActivity = preparedInScope('select_activity', (db, actor) =>
     .where(
       and(
         eq(activity.practiceId, actor.practiceId),
-        lt(activity.id, sql.placeholder('beforeId')),
+        sql`(${activity.createdAt}, ${activity.id}) < (${sql.placeholder('before')}, ${sql.placeholder('beforeId')})`,
         or(
           eq(activity.memberId, actor.id),
           seesClient(actor, activity.clientId),
         ),
       ),
     )
-    .orderBy(desc(activity.id))
+    .orderBy(desc(activity.createdAt), desc(activity.id))
     .limit(sql.placeholder('limit')),
 );
 
 export async function listActivity(db, actor, { cursor, limit }) {
-  const [beforeId] = cursor ? readCursor(cursor, 1) : [Number.MAX_SAFE_INTEGER];
-  const rows = await selectActivity(db, actor, { beforeId, limit: limit + 1 });
-  return toPage(rows, limit, entry => [entry.id]);
+  const [before, beforeId] = cursor ? readCursor(cursor, 2) : ['infinity', 0];
+  const rows = await selectActivity(db, actor, {
+    before,
+    beforeId,
+    limit: limit + 1,
+  });
+  return toPage(rows, limit, entry => [entry.createdAt, entry.id]);
 }

@@ -17,8 +17,12 @@ export const activity = pgTable(
     createdAt: instant().notNull(),
   },
   table => [
-    index('activity_by_practice').on(table.practiceId, table.id),
-    index('activity_by_client').on(table.clientId, table.id),
-    index('activity_by_member').on(table.memberId, table.id),
+    index('activity_by_practice').on(
+      table.practiceId,
+      table.createdAt,
+      table.id,
+    ),
+    index('activity_by_client').on(table.clientId, table.createdAt, table.id),
+    index('activity_by_member').on(table.memberId, table.createdAt, table.id),
   ],
 );

@@ -10,14 +10,18 @@ export const users = pgTable('users', {
 });
 
 /** One phone's stay, from signing in until signing out. */
-export const signIns = pgTable('sign_ins', {
-  id: primaryId(),
-  userId: uuid()
-    .notNull()
-    .references(() => users.id),
-  lastUsedDigest: text(),
-  expiresAt: instant().notNull(),
-});
+export const signIns = pgTable(
+  'sign_ins',
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    lastUsedDigest: text(),
+    expiresAt: instant().notNull(),
+  },
+  table => [index('sign_ins_by_user').on(table.userId)],
+);
 
 export const refreshTokens = pgTable(
   'refresh_tokens',

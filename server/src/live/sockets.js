@@ -8,7 +8,7 @@ import { listAudience } from './audience.js';
 const MAX_EVENT_BYTES = 100_000;
 
 export const memberRoom = memberId => `member:${memberId}`;
-const signInRoom = signInId => `signIn:${signInId}`;
+export const signInRoom = signInId => `signIn:${signInId}`;
 
 export function disconnectMember(io, memberId) {
   for (const namespace of ['/', '/calls']) {

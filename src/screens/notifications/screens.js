@@ -1,2 +1,3 @@
-// STARTER(notify)
-export default {};
+import NotificationSettingsScreen from './NotificationSettingsScreen';
+
+export default { NotificationSettings: NotificationSettingsScreen };

@@ -1,4 +1,70 @@
-// STARTER(notify)
-export default function createPush() {
-  return {};
+import { NOTIFICATION_EVENTS } from '@chicory/domain/notifications';
+import createState from '../../utils/createState';
+import shareCall from '../../utils/shareCall';
+import { tolerateFailure } from '../core/failures';
+
+const KEYSTORE_NAME = 'pushToken';
+
+/** Shows each push, and holds the one that was tapped until it can be opened. */
+export default function createPush(services) {
+  const { device, session, socket, lock, crashes } = services;
+  const pushService = device.pushService.create(services);
+  const state = createState({ tapped: null });
+  let hasAsked = false;
+  const reportBug = error => crashes.report('push_failed', error);
+
+  async function installToken() {
+    const saved = await device.keystore.get(KEYSTORE_NAME);
+    if (saved) {
+      return saved;
+    }
+    const token = device.cipher.randomText();
+    await device.keystore.set(KEYSTORE_NAME, token);
+    return token;
+  }
+
+  const register = shareCall(async () => {
+    await pushService.register(await installToken()).catch(tolerateFailure);
+  });
+
+  /** Asked once a launch, and never over the unlock prompt. */
+  function askPermission() {
+    if (!hasAsked && session.state.get().member && !lock.state.get().locked) {
+      hasAsked = true;
+      device.notifications.requestPermission().catch(reportBug);
+    }
+  }
+
+  function show({ id, text, event, refId, practiceId }) {
+    return device.notifications.show({
+      id,
+      channel: 'updates',
+      title: text,
+      data: { event, refId, practiceId },
+    });
+  }
+
+  function remember(message) {
+    if (NOTIFICATION_EVENTS.includes(message?.event)) {
+      state.set({ tapped: message });
+    }
+  }
+
+  return {
+    state,
+    markOpened: () => state.set({ tapped: null }),
+
+    start() {
+      const stops = [
+        // A socket that connects shows that someone is signed in and online.
+        socket.on('connect', () => register().catch(reportBug)),
+        pushService.onMessage(message => show(message).catch(reportBug)),
+        session.state.subscribe(askPermission),
+        lock.state.subscribe(askPermission),
+        pushService.onOpen(remember),
+        session.onSignOut(() => device.notifications.clear()),
+      ];
+      return () => stops.forEach(stop => stop());
+    },
+  };
 }
