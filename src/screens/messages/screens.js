@@ -1,2 +1,3 @@
-// STARTER(messages)
-export default {};
+import ThreadScreen from './ThreadScreen';
+
+export default { Thread: ThreadScreen };

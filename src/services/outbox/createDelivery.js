@@ -2,6 +2,10 @@ import { isTemporary } from '../core/failures';
 
 const keysOf = message => message.attachments.map(({ key }) => key);
 
+// The server clears files that wait a week, but the phone can send them again.
+const isWorthRetrying = error =>
+  isTemporary(error) || error.code === 'media_missing';
+
 /**
  * Sends each thread's messages in the order they were written. A row's key is
  * the message's id, so the server knows a second try for what it is.
@@ -42,7 +46,10 @@ export default function createDelivery({ http, uploads, rows, onDelivered }) {
         await discard(id);
       }
     } catch (error) {
-      const failure = { reason: error.message, willRetry: isTemporary(error) };
+      const failure = {
+        reason: error.message,
+        willRetry: isWorthRetrying(error),
+      };
       await rows.change(id, { failure });
     }
   }
@@ -62,16 +69,18 @@ export default function createDelivery({ http, uploads, rows, onDelivered }) {
     }
   }
 
-  function retry(id) {
-    const message = rows.get(id);
-    rows.change(id, { failure: null });
+  function requeue(message) {
+    rows.change(message.key, { failure: null });
     uploads.retry(keysOf(message));
-    deliverThread(message);
   }
 
   return {
-    retry,
     discard,
+
+    retry(id) {
+      requeue(rows.get(id));
+      deliverThread(rows.get(id));
+    },
 
     async add(message) {
       const order = Math.max(0, ...rows.all().map(row => row.order)) + 1;
@@ -83,7 +92,7 @@ export default function createDelivery({ http, uploads, rows, onDelivered }) {
       rows
         .all()
         .filter(message => message.failure?.willRetry)
-        .forEach(message => rows.change(message.key, { failure: null }));
+        .forEach(requeue);
       rows.all().forEach(deliverThread);
     },
   };

@@ -42,6 +42,15 @@ export default function createMessageDrafts({ files, uploads, rows }) {
   return {
     setBody: (clientId, body) => change(clientId, { body }),
 
+    /** Puts a message back, ahead of anything typed since. */
+    restore({ clientId, body, attachments }) {
+      const draft = draftFor(clientId);
+      return change(clientId, {
+        body: [body, draft.body].filter(Boolean).join('\n'),
+        attachments: [...attachments, ...draft.attachments],
+      });
+    },
+
     /** Attaches the files that pass, and gives the reasons that others did not. */
     async attach(clientId, picked) {
       const refusals = new Set();

@@ -12,6 +12,11 @@ export default function createOutbox(services) {
   // A thread shows these until its own reload brings them.
   const delivered = createState({ messages: [] });
 
+  const composer = createMessageDrafts({
+    files: device.files,
+    uploads,
+    rows: drafts,
+  });
   const delivery = createDelivery({
     http,
     uploads,
@@ -39,6 +44,11 @@ export default function createOutbox(services) {
     ]);
   }
 
+  /** Only for a refused message: any other may have reached the server. */
+  function edit(id) {
+    return Promise.all([composer.restore(unsent.get(id)), unsent.remove(id)]);
+  }
+
   function close() {
     drafts.close();
     unsent.close();
@@ -60,13 +70,11 @@ export default function createOutbox(services) {
   }
 
   return {
-    drafts: {
-      state: drafts.state,
-      ...createMessageDrafts({ files: device.files, uploads, rows: drafts }),
-    },
+    drafts: { state: drafts.state, ...composer },
     unsent: { state: unsent.state },
     delivered: { state: delivered },
     send,
+    edit,
     retry: delivery.retry,
     discard: delivery.discard,
     countUnsent: () => drafts.all().length + unsent.all().length,

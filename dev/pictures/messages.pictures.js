@@ -1,0 +1,73 @@
+import { deskPhoto, handout } from '../demo/attachments.js';
+import { test } from './fixtures.js';
+
+async function attach({ app, page }, source, { name, bytes }) {
+  await page.evaluate(
+    file =>
+      window.device.attachments.pickNext([
+        { ...file, bytes: Uint8Array.from(file.bytes) },
+      ]),
+    { name, bytes: [...bytes] },
+  );
+  await app.press('Attach');
+  await app.press(source);
+}
+
+test('messages', async ({ app }) => {
+  await app.signIn('owner');
+  await app.openTab('Messages');
+  await app.snap('messages-list');
+  await app.press(/^Maëlle Côté, 2 unread/);
+  await app.snap('messages-thread');
+  await app.press('Open Photo');
+  await app.snap('messages-photo');
+  await app.press('Back');
+  await app.press(/^Open Neck and shoulder/);
+  await app.snap('messages-pdf');
+  await app.press('Back');
+  await app.press('Open client');
+  await app.press('Messages');
+  await app.snap('messages-client-tab');
+});
+
+test('writing a message', async ({ app, page }) => {
+  await app.signIn('physio');
+  await app.openTab('Messages');
+  await app.press('New message');
+  await app.type('Search clients', 'Isaac');
+  await app.press(/^Isaac Whitecloud/);
+  await app.snap('messages-new-thread');
+  await app.press('Back');
+
+  await app.press(/^Alexandria-Josephine.*four free spaces/);
+  await page.evaluate(() => window.device.attachments.setCameraAllowed(false));
+  await app.press('Attach');
+  await app.snap('messages-attach');
+  await app.press(/^Take a photo/);
+  await app.snap('messages-camera-denied');
+  await app.press('Close');
+
+  const plan = await handout('Return to running after an ankle sprain', [
+    'Walk',
+  ]);
+  await attach({ app, page }, /^Choose photos/, await deskPhoto());
+  await attach({ app, page }, /^Choose a PDF/, plan);
+  await app.type(
+    'Message',
+    'Here is the plan, and the desk set-up we talked about.',
+  );
+  await app.snap('messages-composing');
+
+  await page.route('**/messages', route =>
+    route.request().method() === 'POST'
+      ? route.fulfill({ status: 500 })
+      : route.continue(),
+  );
+  await app.press('Send');
+  await app.snap('messages-not-sent');
+  await page.evaluate(() => window.device.network.setConnected(false));
+  await app.type('Message', 'Too long. '.repeat(502));
+  await app.snap('messages-offline');
+  await app.press('Back');
+  await app.snap('messages-list-not-sent');
+});

@@ -1,0 +1,109 @@
+import { isPhoto } from '@chicory/domain/media';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, ConfirmSheet, Icon, Row, Text } from '../../components/common';
+import useOnline from '../../hooks/useOnline';
+import useServices from '../../hooks/useServices';
+import { colors, tones } from '../../theme';
+import MessageLayout from './MessageLayout';
+import PdfBubble from './PdfBubble';
+import PhotoTile from './PhotoTile';
+import useUpload from './useUpload';
+
+function UnsentAttachment({ attachment }) {
+  const { path } = useUpload([attachment]);
+  return isPhoto(attachment.mime) ? (
+    <PhotoTile path={path} />
+  ) : (
+    <PdfBubble attachment={attachment} isOurs />
+  );
+}
+
+function describeStatus({ failure }, upload, isOnline) {
+  if (!isOnline && (!failure || failure.willRetry)) {
+    return 'Sends when you’re back online';
+  }
+  if (failure) {
+    return failure.willRetry ? 'Not sent' : `Not sent. ${failure.reason}`;
+  }
+  if (upload.isStalled) {
+    return 'Not sent yet. Trying again…';
+  }
+  return upload.isStored
+    ? 'Sending…'
+    : `Sending… ${Math.floor(upload.progress * 100)}%`;
+}
+
+export default function UnsentMessage({ message }) {
+  const { key, body, attachments, failure } = message;
+  const { outbox } = useServices();
+  const isOnline = useOnline();
+  const upload = useUpload(attachments);
+  const [keyToDelete, setKeyToDelete] = useState(null);
+  const color = failure ? tones.red.text : colors.muted;
+
+  return (
+    <View>
+      <MessageLayout
+        isOurs
+        body={body}
+        attachments={attachments.map(attachment => (
+          <UnsentAttachment key={attachment.key} attachment={attachment} />
+        ))}
+      >
+        <Text
+          variant="caption"
+          color={color}
+          aria-live={failure ? 'polite' : 'off'}
+          style={styles.status}
+        >
+          {describeStatus(message, upload, isOnline)}
+        </Text>
+        <Icon
+          name={failure ? 'alert-circle-outline' : 'clock-outline'}
+          color={color}
+          size={14}
+        />
+      </MessageLayout>
+      {(failure || upload.isStalled) && (
+        <Row gap="sm" wrap style={styles.actions}>
+          <Button
+            label="Delete"
+            variant="quiet"
+            onPress={() => setKeyToDelete(key)}
+          />
+          {failure?.willRetry === false ? (
+            <Button
+              label="Edit"
+              icon="pencil-outline"
+              variant="outlined"
+              onPress={() => outbox.edit(key)}
+            />
+          ) : (
+            <Button
+              label="Send again"
+              icon="refresh"
+              variant="outlined"
+              needsNetwork
+              onPress={() => outbox.retry(key)}
+            />
+          )}
+        </Row>
+      )}
+      <ConfirmSheet
+        visible={keyToDelete === key}
+        title="Delete this message?"
+        message="Its text and attachments will be removed from this phone."
+        confirmLabel="Delete message"
+        danger
+        onConfirm={() => outbox.discard(key)}
+        onClose={() => setKeyToDelete(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexShrink: 1, textAlign: 'right' },
+  actions: { justifyContent: 'flex-end' },
+});
