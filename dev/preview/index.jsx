@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import App from '../../App.jsx';
-import RichTextInput from '../../src/device/RichTextInput.jsx';
 import createDevice from '../device/index.js';
+import RichTextInput from './BrowserRichTextInput.jsx';
 import showControls from './ControlPanel.jsx';
 import openDisk from './disk.js';
 import loadFonts from './fonts.js';

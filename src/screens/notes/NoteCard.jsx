@@ -33,14 +33,18 @@ export default function NoteCard({ note, showClient }) {
           <IconTile icon="file-document-outline" />
         )}
         <Column gap="none" grow>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {showClient ? note.clientName : note.templateName}
-          </Text>
+          <Row gap="sm">
+            <Column grow>
+              <Text variant="cardTitle" numberOfLines={2}>
+                {showClient ? note.clientName : dayOf(note)}
+              </Text>
+            </Column>
+            <StatusPill status={note.status} />
+          </Row>
           <Text variant="supporting" numberOfLines={2}>
-            {dayOf(note)} · {showClient ? note.templateName : note.authorName}
+            {note.templateName} · {showClient ? dayOf(note) : note.authorName}
           </Text>
         </Column>
-        <StatusPill status={note.status} />
       </Row>
       {preview ? <Text numberOfLines={2}>{preview}</Text> : null}
       <SaveStatus noteId={note.id} onlyUnsent />

@@ -16,13 +16,15 @@ export default function NoteHeading({ note }) {
         <Avatar name={note.clientName} id={note.clientId} />
         <Column gap="none" grow>
           <Text variant="cardTitle">{note.clientName}</Text>
-          <Text variant="supporting">
-            {note.visitStart
-              ? momentOf(note.visitStart)
-              : 'Not part of a visit'}
-          </Text>
+          <Row gap="xs" spread wrap>
+            <Text variant="supporting">
+              {note.visitStart
+                ? momentOf(note.visitStart)
+                : 'Not part of a visit'}
+            </Text>
+            {note.status && <StatusPill status={note.status} />}
+          </Row>
         </Column>
-        {note.status && <StatusPill status={note.status} />}
       </Row>
     </Card>
   );

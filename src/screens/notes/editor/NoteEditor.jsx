@@ -1,23 +1,31 @@
 import { findSection } from '@chicory/domain/noteBody';
-import { useEffect, useRef, useState } from 'react';
-import { Notice, Screen, toast } from '../../../components/common';
+import { useEffect, useState } from 'react';
+import {
+  Column,
+  Notice,
+  Row,
+  Screen,
+  StatusPill,
+} from '../../../components/common';
 import {
   useGetNoteQuery,
   useGetNoteTemplatesQuery,
 } from '../../../store/notesApi';
-import NoteHeading from '../NoteHeading';
 import SaveStatus from '../SaveStatus';
 import { useDraft, useDrafts } from '../useDrafts';
+import useNoteDates from '../useNoteDates';
 import DiscardDraftButton from './DiscardDraftButton';
 import EarlierNotesSheet from './EarlierNotesSheet';
 import FormatBar from './FormatBar';
 import SectionEditor from './SectionEditor';
 import SignBar from './SignBar';
+import useOutsideChangeToast from './useOutsideChangeToast';
 import useReadThrough from './useReadThrough';
 import useSigning from './useSigning';
 
 export default function NoteEditor({ noteId }) {
   const drafts = useDrafts();
+  const { dayOf } = useNoteDates();
   const note = useDraft(noteId, draft => draft.note);
   const refusal = useDraft(noteId, draft => draft.refusal);
   const outsideChanges = useDraft(noteId, draft => draft.outsideChanges);
@@ -45,13 +53,21 @@ export default function NoteEditor({ noteId }) {
 
   return (
     <Screen
-      title={note.templateName}
+      title={note.clientName}
+      subtitle={`${note.templateName} · ${dayOf(note)}`}
       action={{
         label: 'Earlier notes',
         icon: 'history',
         onPress: () => setBrowsing(true),
       }}
-      toolbar={<SaveStatus noteId={noteId} />}
+      toolbar={
+        <Row>
+          <Column grow>
+            <SaveStatus noteId={noteId} />
+          </Column>
+          <StatusPill status={note.status} />
+        </Row>
+      }
       scrollProps={scrollProps}
       footer={
         focused ? (
@@ -61,7 +77,6 @@ export default function NoteEditor({ noteId }) {
         )
       }
     >
-      <NoteHeading note={note} />
       {refusal && (
         <Notice tone="red" title="Not saved on the server" message={refusal} />
       )}
@@ -97,15 +112,4 @@ export default function NoteEditor({ noteId }) {
 function useTemplateSections(templateId) {
   const { data: templates } = useGetNoteTemplatesQuery();
   return templates?.find(({ id }) => id === templateId)?.sections ?? [];
-}
-
-function useOutsideChangeToast(outsideChanges, status) {
-  const before = useRef({ outsideChanges, status });
-  useEffect(() => {
-    if (outsideChanges !== before.current.outsideChanges) {
-      const isFromScribe = status !== before.current.status;
-      toast.info(isFromScribe ? 'The AI draft is ready' : 'Updated elsewhere');
-    }
-    before.current = { outsideChanges, status };
-  }, [outsideChanges, status]);
 }

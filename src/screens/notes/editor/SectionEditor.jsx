@@ -1,4 +1,5 @@
 import { findSection } from '@chicory/domain/noteBody';
+import { cleanHtml } from '@chicory/domain/richText';
 import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../../components/common';
@@ -48,6 +49,13 @@ function TextBox({ section, hint, editable, setFocused, onChangeHtml }) {
     return () => setFocused(now => (now?.input === input ? null : now));
   }, [hasFocus, formats, setFocused]);
 
+  function change(html) {
+    // An editor can report that it is empty just before it loads its text.
+    if (hasFocus || cleanHtml(html)) {
+      onChangeHtml(html);
+    }
+  }
+
   return (
     <View style={[styles.box, hasFocus && styles.focusedBox]}>
       <RichTextInput
@@ -60,7 +68,7 @@ function TextBox({ section, hint, editable, setFocused, onChangeHtml }) {
         markerColor={colors.body}
         editable={editable}
         style={styles.input}
-        onChangeHtml={onChangeHtml}
+        onChangeHtml={change}
         onChangeFormats={setFormats}
         onFocus={() => setHasFocus(true)}
         onBlur={() => setHasFocus(false)}
