@@ -3,12 +3,13 @@ import { z } from 'zod';
 const AMOUNT_RULE = 'Enter an amount like 50.00';
 const MAX_WHOLE_DIGITS = 7;
 
-const SYMBOLS_AND_SPACES = /^[$€£]|[$€£]$|\s/g;
+const SYMBOL = /^[$€£]\s*|\s*[$€£]$/g;
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const FORMS = [
   /^(?=.*\d)(?<whole>\d*)([.,](?<cents>\d{0,2}))?$/,
-  /^(?<whole>\d{1,3}(,\d{3})+)(\.(?<cents>\d{0,2}))?$/,
+  /^(?<whole>[1-9]\d{0,2}(,\d{3})+)(\.(?<cents>\d{0,2}))?$/,
   /^(?<whole>\d{1,3}(\.\d{3})+),(?<cents>\d{1,2})$/,
+  /^(?<whole>\d{1,3}(\s\d{3})+)([.,](?<cents>\d{0,2}))?$/,
 ];
 
 /** An amount as people type it (`50`, `50,5`, `$1,250.00`), as a decimal string like '1250.00'. */
@@ -22,7 +23,7 @@ export const amount = z
       return z.NEVER;
     };
 
-    const bare = typed.replace(SYMBOLS_AND_SPACES, '');
+    const bare = typed.replace(SYMBOL, '');
     if (AMBIGUOUS.test(bare)) {
       return refuse(
         `${bare} could mean two things. Type it with two decimals, like ${bare.replace(/\D/, '')}.00`,

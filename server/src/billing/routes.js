@@ -1,2 +1,9 @@
-// STARTER(billing)
-export default async function routes() {}
+import documentRoutes from './documentRoutes.js';
+import invoiceRoutes from './invoiceRoutes.js';
+import paymentRoutes from './paymentRoutes.js';
+
+export default async function billingRoutes(app, adapters) {
+  app.register(invoiceRoutes, adapters);
+  app.register(paymentRoutes, adapters);
+  app.register(documentRoutes, adapters);
+}
