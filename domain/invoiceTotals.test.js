@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { totalsOf } from './invoiceTotals.js';
 
-const line = (qty, unitPrice, taxPercent = null, taxName = 'Tax') => ({ qty, unitPrice, taxPercent, taxName });
+const line = (qty, unitPrice, taxPercent = null, taxName = 'Tax') => ({
+  qty,
+  unitPrice,
+  taxPercent,
+  taxName,
+});
 
 test('rounds the tax on 180.00 at 9.975% up to 17.96', () => {
   assert.equal(totalsOf([line('1', '180.00', '9.975')]).tax, '17.96');

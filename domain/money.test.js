@@ -27,7 +27,17 @@ for (const typed of ['1,250', '1.250']) {
   });
 }
 
-for (const typed of ['', '-5', '1e3', 'fifty', '1.2.3', '0.005', '0,005', '10000000', '50 50']) {
+for (const typed of [
+  '',
+  '-5',
+  '1e3',
+  'fifty',
+  '1.2.3',
+  '0.005',
+  '0,005',
+  '10000000',
+  '50 50',
+]) {
   test(`refuses "${typed}" as an amount`, () => {
     assert.equal(amount.safeParse(typed).success, false);
   });

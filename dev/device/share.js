@@ -1,4 +1,10 @@
-// STARTER(billing)
-export default function create() {
-  return {};
+export default function createShare() {
+  const shared = [];
+
+  return {
+    async file(details) {
+      shared.push(details);
+    },
+    shared,
+  };
 }

@@ -38,7 +38,8 @@ export async function createBillingClinic(apiUrl, clientDetails) {
   });
 
   /** Gives the whole answer, refused or not. `step` is the end of the path. */
-  const attempt = (invoice, step, body) => owner.post(`/invoices/${invoice.id}/${step}`, body);
+  const attempt = (invoice, step, body) =>
+    owner.post(`/invoices/${invoice.id}/${step}`, body);
   const take = (invoice, step, body) => bodyOf(attempt(invoice, step, body));
 
   return {
@@ -50,8 +51,11 @@ export async function createBillingClinic(apiUrl, clientDetails) {
     take,
     addInvoice: details => create(owner, '/invoices', newInvoice(details)),
     reload: invoice => bodyOf(owner.get(`/invoices/${invoice.id}`)),
-    pay: (invoice, amount, details) => take(invoice, 'payments', paymentOf(amount, details)),
+    pay: (invoice, amount, details) =>
+      take(invoice, 'payments', paymentOf(amount, details)),
     reverse: (invoice, payment) =>
-      take(invoice, `payments/${payment.id}/reverse`, { reason: 'Wrong amount' }),
+      take(invoice, `payments/${payment.id}/reverse`, {
+        reason: 'Wrong amount',
+      }),
   };
 }

@@ -3,7 +3,15 @@ import { z } from 'zod';
 import { INVOICE_STATUSES, PAYMENT_METHODS } from '../invoices.js';
 import { exceeds } from '../invoiceTotals.js';
 import { formatMoney } from '../money.js';
-import { blankable, id, pageQuery, plainDate, requiredText, text, version } from './common.js';
+import {
+  blankable,
+  id,
+  pageQuery,
+  plainDate,
+  requiredText,
+  text,
+  version,
+} from './common.js';
 import { amount } from './money.js';
 
 export const MAX_LINES = 100;
@@ -44,7 +52,9 @@ export const newInvoice = invoiceFields.extend({
 export const invoiceChanges = invoiceFields.partial().extend({ version });
 
 export const invoiceQuery = pageQuery.extend({
-  status: z.enum(['all', 'unpaid', 'overdue', ...INVOICE_STATUSES]).default('all'),
+  status: z
+    .enum(['all', 'unpaid', 'overdue', ...INVOICE_STATUSES])
+    .default('all'),
   clientId: id.optional(),
   appointmentId: id.optional(),
 });

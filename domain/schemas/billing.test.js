@@ -4,7 +4,13 @@ import { invoiceLine } from './billing.js';
 
 const quantity = invoiceLine.shape.qty;
 
-for (const [typed, expected] of [['2', '2'], ['1,75', '1.75'], ['.5', '0.5'], [' 01.50 ', '1.5'], ['3.', '3']]) {
+for (const [typed, expected] of [
+  ['2', '2'],
+  ['1,75', '1.75'],
+  ['.5', '0.5'],
+  [' 01.50 ', '1.5'],
+  ['3.', '3'],
+]) {
   test(`reads the quantity "${typed}" as ${expected}`, () => {
     assert.equal(quantity.parse(typed), expected);
   });

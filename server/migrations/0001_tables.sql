@@ -1,5 +1,9 @@
 CREATE TYPE "public"."appointment_source" AS ENUM('app', 'web', 'client');--> statement-breakpoint
 CREATE TYPE "public"."appointment_status" AS ENUM('booked', 'confirmed', 'completed', 'cancelled', 'noshow');--> statement-breakpoint
+CREATE TYPE "public"."invoice_email_kind" AS ENUM('invoice', 'reminder', 'receipt');--> statement-breakpoint
+CREATE TYPE "public"."invoice_email_state" AS ENUM('queued', 'sent', 'failed', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."invoice_status" AS ENUM('draft', 'sent', 'partial', 'paid', 'void');--> statement-breakpoint
+CREATE TYPE "public"."payment_method" AS ENUM('cash', 'etransfer', 'cheque', 'terminal');--> statement-breakpoint
 CREATE TYPE "public"."media_owner" AS ENUM('message', 'scribeJob');--> statement-breakpoint
 CREATE TYPE "public"."invite_delivery" AS ENUM('sending', 'sent', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'admin', 'practitioner', 'frontdesk');--> statement-breakpoint
@@ -104,6 +108,57 @@ CREATE TABLE "availability_exceptions" (
 	"available" boolean NOT NULL,
 	"start" time,
 	"end" time
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_counters" (
+	"practice_id" uuid PRIMARY KEY NOT NULL,
+	"last_number" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_emails" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "invoice_emails_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" "invoice_email_kind" NOT NULL,
+	"state" "invoice_email_state" DEFAULT 'queued' NOT NULL,
+	"queued_by" uuid NOT NULL,
+	"queued_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"practice_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"client_id" uuid NOT NULL,
+	"appointment_id" uuid,
+	"member_id" uuid,
+	"service_date" date NOT NULL,
+	"lines" jsonb NOT NULL,
+	"subtotal" numeric(12, 2) NOT NULL,
+	"tax" numeric(12, 2) NOT NULL,
+	"total" numeric(12, 2) NOT NULL,
+	"paid" numeric(12, 2) DEFAULT '0' NOT NULL,
+	"status" "invoice_status" DEFAULT 'draft' NOT NULL,
+	"due_date" date NOT NULL,
+	"issued_on" date,
+	"sent_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "invoices_paid_up_to_total" CHECK ("invoices"."paid" between 0 and "invoices"."total")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"method" "payment_method" NOT NULL,
+	"amount" numeric(12, 2) NOT NULL,
+	"received_on" date NOT NULL,
+	"reference" text,
+	"recorded_by" uuid NOT NULL,
+	"reversed_at" timestamp (3) with time zone,
+	"reversed_by" uuid,
+	"reversal_reason" text,
+	CONSTRAINT "payments_above_zero" CHECK ("payments"."amount" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "holidays" (
@@ -416,6 +471,16 @@ ALTER TABLE "availability" ADD CONSTRAINT "availability_member_id_members_id_fk"
 ALTER TABLE "availability" ADD CONSTRAINT "availability_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availability_exceptions" ADD CONSTRAINT "availability_exceptions_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availability_exceptions" ADD CONSTRAINT "availability_exceptions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_emails" ADD CONSTRAINT "invoice_emails_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_emails" ADD CONSTRAINT "invoice_emails_queued_by_members_id_fk" FOREIGN KEY ("queued_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_recorded_by_members_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_reversed_by_members_id_fk" FOREIGN KEY ("reversed_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_practice_id_practices_id_fk" FOREIGN KEY ("practice_id") REFERENCES "public"."practices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -480,6 +545,14 @@ CREATE INDEX "refresh_tokens_by_sign_in" ON "refresh_tokens" USING btree ("sign_
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "availability_by_member" ON "availability" USING btree ("practice_id","member_id");--> statement-breakpoint
 CREATE INDEX "availability_exceptions_by_member" ON "availability_exceptions" USING btree ("practice_id","member_id","date");--> statement-breakpoint
+CREATE INDEX "invoice_emails_by_invoice" ON "invoice_emails" USING btree ("invoice_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_by_number" ON "invoices" USING btree ("practice_id","number");--> statement-breakpoint
+CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("practice_id","status","number");--> statement-breakpoint
+CREATE INDEX "invoices_by_client" ON "invoices" USING btree ("client_id","number");--> statement-breakpoint
+CREATE INDEX "invoices_by_line" ON "invoices" USING gin ("lines" jsonb_path_ops);--> statement-breakpoint
+CREATE INDEX "unpaid_invoices" ON "invoices" USING btree ("practice_id","number","issued_on","client_id") WHERE "invoices"."status" in ('sent', 'partial');--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_invoice_a_visit" ON "invoices" USING btree ("appointment_id") WHERE "invoices"."status" <> 'void';--> statement-breakpoint
+CREATE INDEX "payments_by_invoice" ON "payments" USING btree ("invoice_id","position");--> statement-breakpoint
 CREATE INDEX "holidays_by_date" ON "holidays" USING btree ("practice_id","date");--> statement-breakpoint
 CREATE INDEX "locations_by_practice" ON "locations" USING btree ("practice_id");--> statement-breakpoint
 CREATE INDEX "services_by_practice" ON "services" USING btree ("practice_id");--> statement-breakpoint

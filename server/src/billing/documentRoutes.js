@@ -14,13 +14,19 @@ const pdfOptions = {
 };
 
 const emailOptions = {
-  schema: { params: idParams, body: newEmail.nullish(), response: { 200: invoiceReply } },
+  schema: {
+    params: idParams,
+    body: newEmail.nullish(),
+    response: { 200: invoiceReply },
+  },
   config: { access: 'member' },
 };
 
 export default async function documentRoutes(app, { database, mailer }) {
   async function servePdf(document, { actor, params }, reply) {
-    const paperwork = await database.transaction(tx => gatherPaperwork(tx, actor, params.id));
+    const paperwork = await database.transaction(tx =>
+      gatherPaperwork(tx, actor, params.id),
+    );
     if (document === 'receipt' && !hasPayments(paperwork.invoice)) {
       throw notFound('receipt');
     }
@@ -32,13 +38,25 @@ export default async function documentRoutes(app, { database, mailer }) {
     if (!mailer) {
       throw notSetUp('Email');
     }
-    return database.transaction(tx => queueEmail(tx, actor, params.id, kind, body));
+    return database.transaction(tx =>
+      queueEmail(tx, actor, params.id, kind, body),
+    );
   }
 
-  app.get('/invoices/:id/pdf', pdfOptions, (request, reply) => servePdf('invoice', request, reply));
-  app.get('/invoices/:id/receipt', pdfOptions, (request, reply) => servePdf('receipt', request, reply));
+  app.get('/invoices/:id/pdf', pdfOptions, (request, reply) =>
+    servePdf('invoice', request, reply),
+  );
+  app.get('/invoices/:id/receipt', pdfOptions, (request, reply) =>
+    servePdf('receipt', request, reply),
+  );
 
-  app.post('/invoices/:id/send', emailOptions, request => email('invoice', request));
-  app.post('/invoices/:id/remind', emailOptions, request => email('reminder', request));
-  app.post('/invoices/:id/send-receipt', emailOptions, request => email('receipt', request));
+  app.post('/invoices/:id/send', emailOptions, request =>
+    email('invoice', request),
+  );
+  app.post('/invoices/:id/remind', emailOptions, request =>
+    email('reminder', request),
+  );
+  app.post('/invoices/:id/send-receipt', emailOptions, request =>
+    email('receipt', request),
+  );
 }

@@ -3,7 +3,13 @@ import { and, eq, sql } from 'drizzle-orm';
 import { getAppointment } from '../appointments/queries.js';
 import { requireClient } from '../clients/queries.js';
 import { claimId } from '../database/claimId.js';
-import { forbidden, invalid, notFound, refused, requireVersion } from '../http/errors.js';
+import {
+  forbidden,
+  invalid,
+  notFound,
+  refused,
+  requireVersion,
+} from '../http/errors.js';
 import { members } from '../members/tables.js';
 import { priceLines } from './lines.js';
 import { getInvoice, lockInvoice } from './queries.js';
@@ -86,7 +92,9 @@ async function checkPractitioner(tx, actor, memberId) {
   const [member] = await tx
     .select()
     .from(members)
-    .where(and(eq(members.id, memberId), eq(members.practiceId, actor.practiceId)));
+    .where(
+      and(eq(members.id, memberId), eq(members.practiceId, actor.practiceId)),
+    );
   if (!member) {
     throw notFound('practitioner');
   }

@@ -14,7 +14,10 @@ function edit({ owner }, { id, version }, changes) {
 test('totals a new draft with its tax', async () => {
   const clinic = await createBillingClinic(api.url);
   const { status, subtotal, tax, total, balance } = await clinic.addInvoice();
-  assert.deepEqual([status, subtotal, tax, total, balance], ['draft', '100.00', '13.00', '113.00', '113.00']);
+  assert.deepEqual(
+    [status, subtotal, tax, total, balance],
+    ['draft', '100.00', '13.00', '113.00', '113.00'],
+  );
 });
 
 test('makes one invoice from a create that is sent twice', async () => {
@@ -34,22 +37,35 @@ test('leaves no gap for a refused create or a void invoice', async () => {
   const voided = await clinic.take(await clinic.addInvoice(), 'void');
   const next = await clinic.addInvoice();
 
-  assert.deepEqual([last.number, voided.number, next.number], ['0041', '0042', '0043']);
+  assert.deepEqual(
+    [last.number, voided.number, next.number],
+    ['0041', '0042', '0043'],
+  );
 });
 
 test('numbers simultaneous invoices without a gap or a repeat', async () => {
   const clinic = await createBillingClinic(api.url);
   const expected = Array.from({ length: 20 }, (_, index) => index + 1);
   const made = await Promise.all(expected.map(() => clinic.addInvoice()));
-  assert.deepEqual(made.map(({ number }) => number).sort().map(Number), expected);
+  assert.deepEqual(
+    made
+      .map(({ number }) => number)
+      .sort()
+      .map(Number),
+    expected,
+  );
 });
 
 test('bills a visit once, and points simultaneous creates to that invoice', async () => {
-  const { owner, client, addVisit, newInvoice } = await createBillingClinic(api.url);
+  const { owner, client, addVisit, newInvoice } = await createBillingClinic(
+    api.url,
+  );
   const visit = await addVisit(owner, client);
 
   const answers = await Promise.all(
-    [1, 2, 3].map(() => owner.post('/invoices', newInvoice({ appointmentId: visit.id }))),
+    [1, 2, 3].map(() =>
+      owner.post('/invoices', newInvoice({ appointmentId: visit.id })),
+    ),
   );
 
   const [made, ...others] = answers.sort((a, b) => a.status - b.status);
@@ -61,13 +77,21 @@ test('bills a visit once, and points simultaneous creates to that invoice', asyn
 
 test('lets a visit be billed again once its invoice is void', async () => {
   const clinic = await createBillingClinic(api.url);
-  const { id: appointmentId } = await clinic.addVisit(clinic.owner, clinic.client);
+  const { id: appointmentId } = await clinic.addVisit(
+    clinic.owner,
+    clinic.client,
+  );
   await clinic.take(await clinic.addInvoice({ appointmentId }), 'void');
 
   const second = await clinic.addInvoice({ appointmentId });
 
-  const { items } = await bodyOf(clinic.owner.get(`/invoices?appointmentId=${appointmentId}`));
-  assert.deepEqual(items.map(({ id }) => id), [second.id]);
+  const { items } = await bodyOf(
+    clinic.owner.get(`/invoices?appointmentId=${appointmentId}`),
+  );
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [second.id],
+  );
 });
 
 test('follows the date of a visit that moves after it was billed', async () => {
@@ -75,7 +99,12 @@ test('follows the date of a visit that moves after it was billed', async () => {
   const { id, version } = await clinic.addVisit(clinic.owner, clinic.client);
   const invoice = await clinic.addInvoice({ appointmentId: id });
 
-  await bodyOf(clinic.owner.patch(`/appointments/${id}`, { version, start: '2027-01-12T01:00:00.000Z' }));
+  await bodyOf(
+    clinic.owner.patch(`/appointments/${id}`, {
+      version,
+      start: '2027-01-12T01:00:00.000Z',
+    }),
+  );
 
   assert.equal((await clinic.reload(invoice)).serviceDate, '2027-01-11');
 });
@@ -83,23 +112,34 @@ test('follows the date of a visit that moves after it was billed', async () => {
 test('refuses to bill one client for the visit of another', async () => {
   const { owner, addVisit, newInvoice } = await createBillingClinic(api.url);
   const visit = await addVisit(owner, await addClient(owner));
-  const { body } = await owner.post('/invoices', newInvoice({ appointmentId: visit.id }));
+  const { body } = await owner.post(
+    '/invoices',
+    newInvoice({ appointmentId: visit.id }),
+  );
   assert.match(body.fields.appointmentId, /another client/);
 });
 
 test('refuses a total of ten million', async () => {
   const { owner, newInvoice } = await createBillingClinic(api.url);
-  const { body } = await owner.post('/invoices', newInvoice({ lines: [lineOf('5000000', { qty: '2' })] }));
+  const { body } = await owner.post(
+    '/invoices',
+    newInvoice({ lines: [lineOf('5000000', { qty: '2' })] }),
+  );
   assert.match(body.fields.lines, /less than 10,000,000/);
 });
 
 test('keeps a sent invoice at its old tax rate when the rate changes', async () => {
   const clinic = await createBillingClinic(api.url);
-  const { id, version } = await create(clinic.owner, '/tax-rates', { name: 'NS HST', percent: '15' });
+  const { id, version } = await create(clinic.owner, '/tax-rates', {
+    name: 'NS HST',
+    percent: '15',
+  });
   const lines = [lineOf('120.00', { taxRateId: id })];
   const sent = await clinic.take(await clinic.addInvoice({ lines }), 'send');
 
-  await bodyOf(clinic.owner.patch(`/tax-rates/${id}`, { version, percent: '14' }));
+  await bodyOf(
+    clinic.owner.patch(`/tax-rates/${id}`, { version, percent: '14' }),
+  );
 
   assert.equal((await clinic.reload(sent)).total, '138.00');
   assert.equal((await clinic.addInvoice({ lines })).total, '136.80');
@@ -107,7 +147,9 @@ test('keeps a sent invoice at its old tax rate when the rate changes', async () 
 
 test('totals a draft again when its lines are edited', async () => {
   const clinic = await createBillingClinic(api.url);
-  const { body } = await edit(clinic, await clinic.addInvoice(), { lines: [lineOf('40', { qty: '2' })] });
+  const { body } = await edit(clinic, await clinic.addInvoice(), {
+    lines: [lineOf('40', { qty: '2' })],
+  });
   assert.equal(body.total, '80.00');
 });
 
@@ -115,7 +157,10 @@ test('refuses an edit to a draft that has changed since it was seen', async () =
   const clinic = await createBillingClinic(api.url);
   const seen = await clinic.addInvoice();
   await edit(clinic, seen, { dueDate: '2027-03-01' });
-  assert.equal((await edit(clinic, seen, { dueDate: '2027-04-01' })).status, 409);
+  assert.equal(
+    (await edit(clinic, seen, { dueDate: '2027-04-01' })).status,
+    409,
+  );
 });
 
 test('refuses an edit to an issued invoice', async () => {

@@ -28,8 +28,14 @@ test('emails an invoice with its PDF', async () => {
 
 test('shows the same rounded taxes in the list, the email and the PDF', async () => {
   const clinic = await createBillingClinic(api.url);
-  const qst = await create(clinic.owner, '/tax-rates', { name: 'QST', percent: '9.975' });
-  const lines = [lineOf('180.00', { taxRateId: qst.id }), lineOf('77.50', { taxRateId: clinic.hst.id })];
+  const qst = await create(clinic.owner, '/tax-rates', {
+    name: 'QST',
+    percent: '9.975',
+  });
+  const lines = [
+    lineOf('180.00', { taxRateId: qst.id }),
+    lineOf('77.50', { taxRateId: clinic.hst.id }),
+  ];
   await clinic.take(await clinic.addInvoice({ lines }), 'send');
 
   const { items } = await bodyOf(clinic.owner.get('/invoices'));
@@ -62,7 +68,10 @@ test('sends one email for a request that is repeated', async () => {
 
 test('reminds a client of what is left to pay', async () => {
   const clinic = await createBillingClinic(api.url);
-  await clinic.take(await clinic.pay(await clinic.addInvoice(), '50'), 'remind');
+  await clinic.take(
+    await clinic.pay(await clinic.addInvoice(), '50'),
+    'remind',
+  );
   const [{ text }] = await inboxOf(clinic);
   assert.match(text, /reminder[^]*Balance: \$63\.00/);
 });
@@ -79,9 +88,15 @@ test('withdraws a waiting reminder once the invoice is paid', async () => {
 
 test('emails a receipt that shows the payment', async () => {
   const clinic = await createBillingClinic(api.url);
-  await clinic.take(await clinic.pay(await clinic.addInvoice(), '113'), 'send-receipt');
+  await clinic.take(
+    await clinic.pay(await clinic.addInvoice(), '113'),
+    'send-receipt',
+  );
   const [{ attachments }] = await inboxOf(clinic);
-  assert.match(pagesOf(attachments[0].content)[0], /Receipt 0001[^]*Cash Jan 6, 2027 \$113\.00/);
+  assert.match(
+    pagesOf(attachments[0].content)[0],
+    /Receipt 0001[^]*Cash Jan 6, 2027 \$113\.00/,
+  );
 });
 
 for (const step of ['remind', 'send-receipt']) {
@@ -116,5 +131,8 @@ test('gives the sender of a failed email a task', async () => {
 
   const { items } = await bodyOf(clinic.owner.get('/tasks'));
 
-  assert.deepEqual(items.map(task => task.linkId), [invoice.id]);
+  assert.deepEqual(
+    items.map(task => task.linkId),
+    [invoice.id],
+  );
 });

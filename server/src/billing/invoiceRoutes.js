@@ -1,4 +1,9 @@
-import { invoiceChanges, invoiceQuery, invoiceStep, newInvoice } from '@chicory/domain/schemas/billing';
+import {
+  invoiceChanges,
+  invoiceQuery,
+  invoiceStep,
+  newInvoice,
+} from '@chicory/domain/schemas/billing';
 import { idParams } from '@chicory/domain/schemas/common';
 import { pageOf } from '../http/replies.js';
 import { createInvoice, editDraft } from './drafts.js';
@@ -17,7 +22,10 @@ export default async function invoiceRoutes(app, { database }) {
   app.get(
     '/invoices',
     {
-      schema: { querystring: invoiceQuery, response: { 200: pageOf(listedInvoiceReply) } },
+      schema: {
+        querystring: invoiceQuery,
+        response: { 200: pageOf(listedInvoiceReply) },
+      },
       config: { access: 'member' },
     },
     ({ actor, query }) => listInvoices(database.db, actor, query),
@@ -47,7 +55,11 @@ export default async function invoiceRoutes(app, { database }) {
   app.patch(
     '/invoices/:id',
     {
-      schema: { params: idParams, body: invoiceChanges, response: { 200: invoiceReply } },
+      schema: {
+        params: idParams,
+        body: invoiceChanges,
+        response: { 200: invoiceReply },
+      },
       config: { access: 'member' },
     },
     ({ actor, params, body }) =>

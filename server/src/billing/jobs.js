@@ -42,7 +42,9 @@ async function saveOutcome(tx, actor, invoice, { id, queuedBy, state }) {
 export default ({ database, clock, mailer }) => ({
   async emailInvoice({ practiceId, invoiceId, emailId }, { job }) {
     const actor = await loadPlatformActor(database.db, practiceId, clock.now());
-    const paperwork = await database.transaction(tx => gatherPaperwork(tx, actor, invoiceId));
+    const paperwork = await database.transaction(tx =>
+      gatherPaperwork(tx, actor, invoiceId),
+    );
     const { invoice } = paperwork;
     const email = invoice.emails.find(({ id }) => id === emailId);
     if (email.state !== 'queued') {
@@ -50,6 +52,8 @@ export default ({ database, clock, mailer }) => ({
     }
 
     const state = await deliver(mailer, paperwork, email.kind, job);
-    await database.transaction(tx => saveOutcome(tx, actor, invoice, { ...email, state }));
+    await database.transaction(tx =>
+      saveOutcome(tx, actor, invoice, { ...email, state }),
+    );
   },
 });

@@ -2,16 +2,22 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
-import { createBillingClinic, lineOf, paymentOf } from '../../../dev/testing/billing.js';
+import {
+  createBillingClinic,
+  lineOf,
+  paymentOf,
+} from '../../../dev/testing/billing.js';
 import { create } from '../../../dev/testing/records.js';
 
 const api = await apiForTests();
 
 // The expected figures are worked out here in whole numbers, apart from big.js.
-const decimalOf = hundredths => `${hundredths / 100n}.${String(hundredths % 100n).padStart(2, '0')}`;
+const decimalOf = hundredths =>
+  `${hundredths / 100n}.${String(hundredths % 100n).padStart(2, '0')}`;
 const roundHalfUp = (value, divisor) => (value + divisor / 2n) / divisor;
 const sumOf = values => values.reduce((total, value) => total + value, 0n);
-const standing = ledger => sumOf(ledger.filter(entry => !entry.isReversed).map(entry => entry.cents));
+const standing = ledger =>
+  sumOf(ledger.filter(entry => !entry.isReversed).map(entry => entry.cents));
 
 function centsOf({ hundredths, price, isTaxed }) {
   const exact = hundredths * price;
@@ -38,7 +44,9 @@ const anyLines = fc.array(
 
 const anySteps = fc.array(
   fc.oneof(
-    fc.record({ percentOfBalance: fc.constantFrom(0n, 7n, 33n, 60n, 100n, 101n) }),
+    fc.record({
+      percentOfBalance: fc.constantFrom(0n, 7n, 33n, 60n, 100n, 101n),
+    }),
     fc.record({ reverseIndex: fc.nat(2) }),
   ),
   { minLength: 3, maxLength: 8 },
@@ -61,9 +69,15 @@ async function applyStep(clinic, invoice, { total, ledger }, step) {
 
 test('holds totals and status through any run of payments and reversals', async () => {
   const clinic = await createBillingClinic(api.url);
-  const qst = await create(clinic.owner, '/tax-rates', { name: 'QST', percent: '9.975' });
+  const qst = await create(clinic.owner, '/tax-rates', {
+    name: 'QST',
+    percent: '9.975',
+  });
   const toLine = ({ hundredths, price, isTaxed }) =>
-    lineOf(decimalOf(price), { qty: decimalOf(hundredths), taxRateId: isTaxed ? qst.id : null });
+    lineOf(decimalOf(price), {
+      qty: decimalOf(hundredths),
+      taxRateId: isTaxed ? qst.id : null,
+    });
 
   const holds = fc.asyncProperty(anyLines, anySteps, async (lines, steps) => {
     const invoice = await clinic.addInvoice({ lines: lines.map(toLine) });
@@ -74,7 +88,10 @@ test('holds totals and status through any run of payments and reversals', async 
       await applyStep(clinic, invoice, { total, ledger }, step);
       const now = await clinic.reload(invoice);
       const paid = standing(ledger);
-      assert.deepEqual([now.total, now.paid, now.balance], [total, paid, total - paid].map(decimalOf));
+      assert.deepEqual(
+        [now.total, now.paid, now.balance],
+        [total, paid, total - paid].map(decimalOf),
+      );
       assert.equal(now.status, statusOf(total, ledger));
     }
   });

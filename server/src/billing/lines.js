@@ -10,7 +10,9 @@ async function requireAll(tx, actor, { table, noun, ids }) {
   const rows = await tx
     .select()
     .from(table)
-    .where(and(eq(table.practiceId, actor.practiceId), inArray(table.id, wanted)));
+    .where(
+      and(eq(table.practiceId, actor.practiceId), inArray(table.id, wanted)),
+    );
   if (rows.length < wanted.length) {
     throw notFound(noun);
   }
@@ -31,7 +33,10 @@ export async function priceLines(tx, actor, typedLines) {
   });
 
   const lines = typedLines.map(line =>
-    withTaxRate(line, rates.find(rate => rate.id === line.taxRateId)),
+    withTaxRate(
+      line,
+      rates.find(rate => rate.id === line.taxRateId),
+    ),
   );
   const { subtotal, tax, total } = totalsOf(lines);
   if (exceeds(total, LARGEST_TOTAL)) {

@@ -52,7 +52,10 @@ const ofPractice = queriesByFilter('practice_invoices');
 const ofClient = queriesByFilter('client_invoices', isOfClient);
 const ofVisit = queriesByFilter(
   'visit_invoices',
-  and(eq(invoices.appointmentId, sql.placeholder('appointmentId')), isLiveInvoice),
+  and(
+    eq(invoices.appointmentId, sql.placeholder('appointmentId')),
+    isLiveInvoice,
+  ),
 );
 
 function queriesFor({ clientId, appointmentId }) {
@@ -62,7 +65,11 @@ function queriesFor({ clientId, appointmentId }) {
   return clientId ? ofClient : ofPractice;
 }
 
-export async function listInvoices(db, actor, { status, cursor, limit, ...ids }) {
+export async function listInvoices(
+  db,
+  actor,
+  { status, cursor, limit, ...ids },
+) {
   const [beforeNumber] = cursor ? readCursor(cursor, 1) : [AFTER_LAST_NUMBER];
   const query = queriesFor(ids)[status];
   const rows = await query(db, actor, {
@@ -80,7 +87,9 @@ const selectBalance = prepared('select_client_balance', db =>
     .select({
       balance: sql`coalesce(sum(${invoices.total} - ${invoices.paid}), 0.00)`,
       unpaidInvoices: count(),
-      overdueInvoices: sql`count(*) filter (where ${isOverdueInvoice})`.mapWith(Number),
+      overdueInvoices: sql`count(*) filter (where ${isOverdueInvoice})`.mapWith(
+        Number,
+      ),
     })
     .from(invoices)
     .where(and(isOfClient, isUnpaidInvoice)),
@@ -89,6 +98,9 @@ const selectBalance = prepared('select_client_balance', db =>
 /** What a client owes. Drafts and void invoices are not owed. */
 export async function getClientBalance(db, actor, clientId) {
   await requireClient(db, actor, clientId);
-  const [owing] = await selectBalance(db, { clientId, cutoff: cutoffFor(actor) });
+  const [owing] = await selectBalance(db, {
+    clientId,
+    cutoff: cutoffFor(actor),
+  });
   return owing;
 }

@@ -15,7 +15,10 @@ async function clinicOnMarch20() {
   const invoiceOf = price => clinic.addInvoice({ lines: [lineOf(price)] });
 
   api.clock.set('2027-02-17T16:00:00.000Z');
-  await clinic.take(await clinic.take(await invoiceOf('80.00'), 'mark-sent'), 'void');
+  await clinic.take(
+    await clinic.take(await invoiceOf('80.00'), 'mark-sent'),
+    'void',
+  );
   await clinic.pay(await invoiceOf('113.00'), '50.00');
   api.clock.set('2027-02-18T16:00:00.000Z');
   await clinic.take(await invoiceOf('95.00'), 'mark-sent');
@@ -56,11 +59,21 @@ test('gives a balance of 0.00 to a client with no invoices', async () => {
   assert.equal(balance, '0.00');
 });
 
-const LISTED = { all: [4, 3, 2, 1], unpaid: [3, 2], overdue: [2], draft: [4], void: [1], paid: [] };
+const LISTED = {
+  all: [4, 3, 2, 1],
+  unpaid: [3, 2],
+  overdue: [2],
+  draft: [4],
+  void: [1],
+  paid: [],
+};
 
 for (const [status, numbers] of Object.entries(LISTED)) {
   test(`lists ${status} invoices, newest first`, async () => {
-    assert.deepEqual(await numbersIn(await clinicOnMarch20(), `status=${status}`), numbers);
+    assert.deepEqual(
+      await numbersIn(await clinicOnMarch20(), `status=${status}`),
+      numbers,
+    );
   });
 }
 
@@ -74,5 +87,8 @@ test('lists the invoices of one client', async () => {
   const clinic = await createBillingClinic(api.url);
   await clinic.addInvoice();
   await clinic.addInvoice({ clientId: (await addClient(clinic.owner)).id });
-  assert.deepEqual(await numbersIn(clinic, `clientId=${clinic.client.id}`), [1]);
+  assert.deepEqual(
+    await numbersIn(clinic, `clientId=${clinic.client.id}`),
+    [1],
+  );
 });

@@ -15,7 +15,9 @@ const smtp = new SMTPServer({
   onRcptTo({ address }, session, done) {
     const left = deferrals.get(address);
     deferrals.set(address, left - 1);
-    done(left > 0 ? Object.assign(new Error('Busy'), { responseCode: 451 }) : null);
+    done(
+      left > 0 ? Object.assign(new Error('Busy'), { responseCode: 451 }) : null,
+    );
   },
 });
 const listener = smtp.listen(0, '127.0.0.1');
@@ -36,7 +38,9 @@ async function statesWhenDeferred(times) {
   const invoice = await clinic.take(await clinic.addInvoice(), 'send');
 
   const hurryJobs = () =>
-    api.query('update graphile_worker._private_jobs set run_at = now() where attempts < max_attempts returning id');
+    api.query(
+      'update graphile_worker._private_jobs set run_at = now() where attempts < max_attempts returning id',
+    );
   const states = [];
   while ((await hurryJobs()).length > 0) {
     await api.runJobs();
@@ -50,7 +54,10 @@ test('tries again until a busy mail server takes the email', async () => {
 });
 
 test('marks an email as failed after its eighth attempt', async () => {
-  assert.deepEqual(await statesWhenDeferred(Infinity), [...Array(7).fill('queued'), 'failed']);
+  assert.deepEqual(await statesWhenDeferred(Infinity), [
+    ...Array(7).fill('queued'),
+    'failed',
+  ]);
 });
 
 test('says that email is not set up when there is no mail server', async () => {

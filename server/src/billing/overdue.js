@@ -20,6 +20,8 @@ const selectCount = preparedInScope('count_overdue_invoices', (db, actor) =>
 );
 
 export async function countOverdueInvoices(db, actor) {
-  const [{ overdue }] = await selectCount(db, actor, { cutoff: cutoffFor(actor) });
+  const [{ overdue }] = await selectCount(db, actor, {
+    cutoff: cutoffFor(actor),
+  });
   return overdue;
 }

@@ -10,7 +10,9 @@ async function findAddress(tx, { practiceId, locationId }) {
   const [location] = await tx
     .select()
     .from(locations)
-    .where(and(eq(locations.practiceId, practiceId), isNotNull(locations.address)))
+    .where(
+      and(eq(locations.practiceId, practiceId), isNotNull(locations.address)),
+    )
     .orderBy(
       sql`${locations.id} is distinct from ${locationId}`,
       desc(locations.active),
@@ -24,8 +26,14 @@ async function findAddress(tx, { practiceId, locationId }) {
 export async function gatherPaperwork(tx, actor, id) {
   const invoice = await lockInvoice(tx, actor, id);
   const client = await requireClient(tx, actor, invoice.clientId);
-  const [practice] = await tx.select().from(practices).where(eq(practices.id, actor.practiceId));
-  const [practitioner] = await tx.select().from(members).where(eq(members.id, invoice.memberId));
+  const [practice] = await tx
+    .select()
+    .from(practices)
+    .where(eq(practices.id, actor.practiceId));
+  const [practitioner] = await tx
+    .select()
+    .from(members)
+    .where(eq(members.id, invoice.memberId));
   const address = await findAddress(tx, invoice);
   return { invoice, client, practice, practitioner, address };
 }

@@ -7,12 +7,18 @@ export default async function paymentRoutes(app, { database }) {
   app.post(
     '/invoices/:id/payments',
     {
-      schema: { params: idParams, body: newPayment, response: { 201: invoiceReply } },
+      schema: {
+        params: idParams,
+        body: newPayment,
+        response: { 201: invoiceReply },
+      },
       config: { access: 'member' },
     },
     ({ actor, params, body }, reply) => {
       reply.code(201);
-      return database.transaction(tx => recordPayment(tx, actor, params.id, body));
+      return database.transaction(tx =>
+        recordPayment(tx, actor, params.id, body),
+      );
     },
   );
 

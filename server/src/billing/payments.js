@@ -43,7 +43,11 @@ export async function reversePayment(tx, actor, { id, paymentId }, { reason }) {
 
   await tx
     .update(payments)
-    .set({ reversedAt: actor.now, reversedBy: actor.id, reversalReason: reason })
+    .set({
+      reversedAt: actor.now,
+      reversedBy: actor.id,
+      reversalReason: reason,
+    })
     .where(eq(payments.id, paymentId));
   await savePaid(tx, actor, invoice, subtract(invoice.paid, payment.amount));
   await addPaymentActivity(tx, actor, 'payment_reversed', invoice);
@@ -51,9 +55,17 @@ export async function reversePayment(tx, actor, { id, paymentId }, { reason }) {
 }
 
 function savePaid(tx, actor, invoice, paid) {
-  return updateInvoice(tx, invoice, { paid, ...asIssued(actor, { ...invoice, paid }) });
+  return updateInvoice(tx, invoice, {
+    paid,
+    ...asIssued(actor, { ...invoice, paid }),
+  });
 }
 
 function addPaymentActivity(tx, actor, type, { id, clientId }) {
-  return addActivity(tx, actor, { type, refType: 'invoice', refId: id, clientId });
+  return addActivity(tx, actor, {
+    type,
+    refType: 'invoice',
+    refId: id,
+    clientId,
+  });
 }

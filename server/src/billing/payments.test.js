@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
-import { createBillingClinic, lineOf, paymentOf } from '../../../dev/testing/billing.js';
+import {
+  createBillingClinic,
+  lineOf,
+  paymentOf,
+} from '../../../dev/testing/billing.js';
 import { bodyOf } from '../../../dev/testing/caller.js';
 import { TEST_TODAY } from '../../../dev/testing/moment.js';
 import { create } from '../../../dev/testing/records.js';
@@ -22,7 +26,9 @@ test('issues a draft that takes a payment', async () => {
 test('leaves exactly nothing when a rounded total is paid', async () => {
   const { owner, addInvoice, pay } = await createBillingClinic(api.url);
   const gst = await create(owner, '/tax-rates', { name: 'GST', percent: '5' });
-  const invoice = await addInvoice({ lines: [lineOf('94.50', { qty: '1.75', taxRateId: gst.id })] });
+  const invoice = await addInvoice({
+    lines: [lineOf('94.50', { qty: '1.75', taxRateId: gst.id })],
+  });
   const { status, balance } = await pay(invoice, '173.65');
   assert.deepEqual([status, balance], ['paid', '0.00']);
 });
@@ -45,7 +51,11 @@ test('refuses a payment of zero', async () => {
 
 test('refuses a payment dated tomorrow', async () => {
   const { invoice, attempt } = await owing113();
-  const { body } = await attempt(invoice, 'payments', paymentOf('5', { receivedOn: '2027-01-07' }));
+  const { body } = await attempt(
+    invoice,
+    'payments',
+    paymentOf('5', { receivedOn: '2027-01-07' }),
+  );
   assert.match(body.fields.receivedOn, /future/);
 });
 
@@ -76,7 +86,11 @@ test('accepts the retry of a payment that cleared the balance', async () => {
 test('takes only as many simultaneous payments as the balance covers', async () => {
   const { invoice, attempt, reload } = await owing113();
 
-  await Promise.all(Array.from({ length: 10 }, () => attempt(invoice, 'payments', paymentOf('25'))));
+  await Promise.all(
+    Array.from({ length: 10 }, () =>
+      attempt(invoice, 'payments', paymentOf('25')),
+    ),
+  );
 
   const { payments, balance } = await reload(invoice);
   assert.deepEqual([payments.length, balance], [4, '13.00']);
@@ -92,7 +106,10 @@ test('corrects a mistaken payment and keeps it as reversed', async () => {
   assert.deepEqual([status, balance], ['partial', '100.00']);
   assert.deepEqual(
     payments.map(({ amount, reversalReason }) => [amount, reversalReason]),
-    [['113.00', 'Wrong amount'], ['13.00', null]],
+    [
+      ['113.00', 'Wrong amount'],
+      ['13.00', null],
+    ],
   );
 });
 
@@ -120,6 +137,9 @@ test('shows a payment and its reversal in Activity', async () => {
 
   assert.deepEqual(
     items.map(({ type, refId }) => [type, refId]),
-    [['payment_reversed', invoice.id], ['payment_recorded', invoice.id]],
+    [
+      ['payment_reversed', invoice.id],
+      ['payment_recorded', invoice.id],
+    ],
   );
 });

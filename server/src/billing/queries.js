@@ -57,7 +57,10 @@ const rowsOfInvoice = table => db =>
     .orderBy(table.position);
 
 const selectPayments = prepared('select_payments', rowsOfInvoice(payments));
-const selectEmails = prepared('select_invoice_emails', rowsOfInvoice(invoiceEmails));
+const selectEmails = prepared(
+  'select_invoice_emails',
+  rowsOfInvoice(invoiceEmails),
+);
 
 export async function getInvoice(db, actor, id) {
   const [row] = await selectInvoice(db, actor, { id });
@@ -66,7 +69,9 @@ export async function getInvoice(db, actor, id) {
   }
   return {
     ...toInvoice(row),
-    serviceDate: row.visitStart ? actor.time.dateOf(row.visitStart) : row.serviceDate,
+    serviceDate: row.visitStart
+      ? actor.time.dateOf(row.visitStart)
+      : row.serviceDate,
     payments: await selectPayments(db, { id }),
     emails: await selectEmails(db, { id }),
   };

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { invoiceEmailKind, invoiceEmailState, invoiceStatus, paymentMethod } from './tables.js';
+import {
+  invoiceEmailKind,
+  invoiceEmailState,
+  invoiceStatus,
+  paymentMethod,
+} from './tables.js';
 
 const line = z.object({
   serviceId: z.string().nullable(),

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
-import { createBillingClinic, lineOf, paymentOf } from '../../../dev/testing/billing.js';
+import {
+  createBillingClinic,
+  lineOf,
+  paymentOf,
+} from '../../../dev/testing/billing.js';
 import { bodyOf } from '../../../dev/testing/caller.js';
 import { addClient, create } from '../../../dev/testing/records.js';
 
@@ -17,10 +21,14 @@ async function statusesFor(caller, { id, version, clientId, payments }) {
   const path = `/invoices/${id}`;
   const answers = await Promise.all([
     ...['', '/pdf', '/receipt'].map(end => caller.get(path + end)),
-    ...['send', 'remind', 'send-receipt', 'mark-sent', 'void'].map(step => caller.post(`${path}/${step}`)),
+    ...['send', 'remind', 'send-receipt', 'mark-sent', 'void'].map(step =>
+      caller.post(`${path}/${step}`),
+    ),
     caller.patch(path, { version }),
     caller.post(`${path}/payments`, paymentOf('1')),
-    caller.post(`${path}/payments/${payments[0].id}/reverse`, { reason: 'Mistake' }),
+    caller.post(`${path}/payments/${payments[0].id}/reverse`, {
+      reason: 'Mistake',
+    }),
     caller.get(`/clients/${clientId}/balance`),
   ]);
   return [...new Set(answers.map(answer => answer.status))];
@@ -42,17 +50,25 @@ test('hides an invoice from another practice', async () => {
 test('lists for a practitioner only the invoices of their own clients', async () => {
   const { colleague, addInvoice } = await withColleague();
   await addInvoice();
-  const theirs = await addInvoice({ clientId: (await addClient(colleague)).id });
+  const theirs = await addInvoice({
+    clientId: (await addClient(colleague)).id,
+  });
 
   const { items } = await bodyOf(colleague.get('/invoices'));
 
-  assert.deepEqual(items.map(({ id }) => id), [theirs.id]);
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [theirs.id],
+  );
 });
 
 test('leaves a colleague’s overdue invoice out of a practitioner’s count', async () => {
   const { owner, colleague, addInvoice, take } = await withColleague();
   const { id } = await take(await addInvoice(), 'mark-sent');
-  await api.query(`update invoices set issued_on = '2026-01-01' where id = $1`, [id]);
+  await api.query(
+    `update invoices set issued_on = '2026-01-01' where id = $1`,
+    [id],
+  );
 
   assert.equal((await bodyOf(owner.get('/home'))).overdueInvoices, 1);
   assert.equal((await bodyOf(colleague.get('/home'))).overdueInvoices, 0);
@@ -66,14 +82,22 @@ test('does not let a practitioner bill a colleague’s client', async () => {
 test('does not let a practitioner bill in a colleague’s name', async () => {
   const { owner, colleague, newInvoice } = await withColleague();
   const client = await addClient(colleague);
-  const answer = await colleague.post('/invoices', newInvoice({ clientId: client.id, memberId: owner.id }));
+  const answer = await colleague.post(
+    '/invoices',
+    newInvoice({ clientId: client.id, memberId: owner.id }),
+  );
   assert.equal(answer.status, 403);
 });
 
 test('lets the front desk bill any visit, in its practitioner’s name', async () => {
-  const { owner, client, addMember, addVisit, newInvoice } = await createBillingClinic(api.url);
+  const { owner, client, addMember, addVisit, newInvoice } =
+    await createBillingClinic(api.url);
   const visit = await addVisit(owner, client);
-  const invoice = await create(await addMember('frontdesk'), '/invoices', newInvoice({ appointmentId: visit.id }));
+  const invoice = await create(
+    await addMember('frontdesk'),
+    '/invoices',
+    newInvoice({ appointmentId: visit.id }),
+  );
   assert.equal(invoice.memberName, owner.name);
 });
 
@@ -87,7 +111,10 @@ for (const [noun, detailsFrom] of Object.entries(FOREIGN_IDS)) {
   test(`refuses a ${noun} of another practice`, async () => {
     const { owner, newInvoice } = await createBillingClinic(api.url);
     const other = await createBillingClinic(api.url);
-    const { body } = await owner.post('/invoices', newInvoice(detailsFrom(other)));
+    const { body } = await owner.post(
+      '/invoices',
+      newInvoice(detailsFrom(other)),
+    );
     assert.equal(body.message, `This ${noun} could not be found.`);
   });
 }

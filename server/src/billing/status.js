@@ -47,7 +47,10 @@ export async function voidInvoice(tx, actor, id, step) {
   }
   requireAsSeen(invoice, step);
   if (hasPayments(invoice)) {
-    throw refused('invoice_has_payments', 'Reverse its payments before voiding this invoice.');
+    throw refused(
+      'invoice_has_payments',
+      'Reverse its payments before voiding this invoice.',
+    );
   }
   await updateInvoice(tx, invoice, { status: 'void' });
   await closeTask(tx, actor, id);

@@ -1,6 +1,23 @@
-import { EMAIL_KINDS, INVOICE_STATUSES, PAYMENT_METHODS } from '@chicory/domain/invoices';
+import {
+  EMAIL_KINDS,
+  INVOICE_STATUSES,
+  PAYMENT_METHODS,
+} from '@chicory/domain/invoices';
 import { sql } from 'drizzle-orm';
-import { bigint, check, date, index, integer, jsonb, numeric, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { appointments } from '../appointments/tables.js';
 import { clientId } from '../clients/tables.js';
 import { instant, primaryId, version } from '../database/columns.js';
@@ -8,9 +25,17 @@ import { members } from '../members/tables.js';
 import { practiceId } from '../practices/tables.js';
 
 export const invoiceStatus = pgEnum('invoice_status', INVOICE_STATUSES);
-export const paymentMethod = pgEnum('payment_method', Object.keys(PAYMENT_METHODS));
+export const paymentMethod = pgEnum(
+  'payment_method',
+  Object.keys(PAYMENT_METHODS),
+);
 export const invoiceEmailKind = pgEnum('invoice_email_kind', EMAIL_KINDS);
-export const invoiceEmailState = pgEnum('invoice_email_state', ['queued', 'sent', 'failed', 'withdrawn']);
+export const invoiceEmailState = pgEnum('invoice_email_state', [
+  'queued',
+  'sent',
+  'failed',
+  'withdrawn',
+]);
 
 const money = () => numeric({ precision: 12, scale: 2 }).notNull();
 const memberId = () => uuid().references(() => members.id);
@@ -46,7 +71,11 @@ export const invoices = pgTable(
   },
   table => [
     uniqueIndex('invoices_by_number').on(table.practiceId, table.number),
-    index('invoices_by_status').on(table.practiceId, table.status, table.number),
+    index('invoices_by_status').on(
+      table.practiceId,
+      table.status,
+      table.number,
+    ),
     index('invoices_by_client').on(table.clientId, table.number),
     index('invoices_by_line').using('gin', table.lines.op('jsonb_path_ops')),
     index('unpaid_invoices')
@@ -55,7 +84,10 @@ export const invoices = pgTable(
     uniqueIndex('one_live_invoice_a_visit')
       .on(table.appointmentId)
       .where(sql`${table.status} <> 'void'`),
-    check('invoices_paid_up_to_total', sql`${table.paid} between 0 and ${table.total}`),
+    check(
+      'invoices_paid_up_to_total',
+      sql`${table.paid} between 0 and ${table.total}`,
+    ),
   ],
 );
 
@@ -63,7 +95,10 @@ export const invoices = pgTable(
 export const isUnpaidInvoice = sql`${invoices.status} in ('sent', 'partial')`;
 export const isLiveInvoice = sql`${invoices.status} <> 'void'`;
 
-const invoiceId = () => uuid().notNull().references(() => invoices.id);
+const invoiceId = () =>
+  uuid()
+    .notNull()
+    .references(() => invoices.id);
 
 export const payments = pgTable(
   'payments',
@@ -97,5 +132,7 @@ export const invoiceEmails = pgTable(
     queuedBy: memberId().notNull(),
     queuedAt: instant().notNull(),
   },
-  table => [index('invoice_emails_by_invoice').on(table.invoiceId, table.position)],
+  table => [
+    index('invoice_emails_by_invoice').on(table.invoiceId, table.position),
+  ],
 );

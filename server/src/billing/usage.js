@@ -6,7 +6,12 @@ export async function isOnAnInvoice(db, actor, reference) {
   const found = await db
     .select({ id: invoices.id })
     .from(invoices)
-    .where(and(eq(invoices.practiceId, actor.practiceId), arrayContains(invoices.lines, [reference])))
+    .where(
+      and(
+        eq(invoices.practiceId, actor.practiceId),
+        arrayContains(invoices.lines, [reference]),
+      ),
+    )
     .limit(1);
   return found.length > 0;
 }

@@ -6,7 +6,8 @@ import { isOnAnInvoice } from './usage.js';
 
 const api = await apiForTests();
 
-const isTaxInUse = ({ id, hst }) => isOnAnInvoice(api.database.db, { practiceId: id }, { taxRateId: hst.id });
+const isTaxInUse = ({ id, hst }) =>
+  isOnAnInvoice(api.database.db, { practiceId: id }, { taxRateId: hst.id });
 
 test('finds a tax rate that a line carries', async () => {
   const clinic = await createBillingClinic(api.url);

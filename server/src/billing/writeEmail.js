@@ -35,7 +35,8 @@ export async function writeEmail(paperwork, kind) {
     `Hello ${client.firstName},`,
     opening,
     figures.join('\n'),
-    canTakePayment(invoice) && `Due date: ${formatDate(invoice.dueDate, 'MMMM D, YYYY')}`,
+    canTakePayment(invoice) &&
+      `Due date: ${formatDate(invoice.dueDate, 'MMMM D, YYYY')}`,
     practice.name,
   ];
 

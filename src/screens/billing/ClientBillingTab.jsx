@@ -1,4 +1,73 @@
-// STARTER(billing)
-export default function ClientBillingTab() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import {
+  Button,
+  EmptyState,
+  List,
+  QueryView,
+  Skeleton,
+} from '../../components/common';
+import {
+  useGetClientBalanceQuery,
+  useListInvoicesInfiniteQuery,
+} from '../../store/invoicesApi';
+import { radii } from '../../theme';
+import itemsOf from '../../utils/itemsOf';
+import BalanceCard from './BalanceCard';
+import InvoiceCard from './InvoiceCard';
+
+const renderInvoice = ({ item }) => <InvoiceCard invoice={item} hideClient />;
+
+const renderBalance = ({ balance, unpaidInvoices, overdueInvoices }) => (
+  <BalanceCard
+    balance={balance}
+    facts={[
+      ['Unpaid invoices', unpaidInvoices],
+      ['Overdue', overdueInvoices],
+    ]}
+  />
+);
+
+export default function ClientBillingTab({ client, header }) {
+  const navigation = useNavigation();
+  const invoices = useListInvoicesInfiniteQuery({ clientId: client.id });
+  const balance = useGetClientBalanceQuery(client.id);
+  const hasInvoices = itemsOf(invoices.currentData).length > 0;
+
+  const creation = {
+    label: 'New invoice',
+    icon: 'plus',
+    needsNetwork: true,
+    onPress: () => navigation.navigate('InvoiceForm', { clientId: client.id }),
+  };
+
+  return (
+    <List
+      query={{ ...invoices, data: invoices.currentData }}
+      renderItem={renderInvoice}
+      header={
+        <>
+          {header}
+          {hasInvoices && (
+            <>
+              <QueryView
+                query={{ ...balance, data: balance.currentData }}
+                skeleton={<Skeleton height={170} radius={radii.hero} />}
+              >
+                {renderBalance}
+              </QueryView>
+              <Button variant="outlined" {...creation} />
+            </>
+          )}
+        </>
+      }
+      empty={
+        <EmptyState
+          icon="receipt-text-outline"
+          title="No invoices yet"
+          message="Their balance and invoices show here."
+          action={creation}
+        />
+      }
+    />
+  );
 }

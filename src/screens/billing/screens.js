@@ -1,2 +1,9 @@
-// STARTER(billing)
-export default {};
+import InvoiceFormScreen from './form/InvoiceFormScreen';
+import InvoiceScreen from './invoice/InvoiceScreen';
+import InvoicesScreen from './InvoicesScreen';
+
+export default {
+  Invoices: InvoicesScreen,
+  Invoice: InvoiceScreen,
+  InvoiceForm: InvoiceFormScreen,
+};

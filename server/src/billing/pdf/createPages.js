@@ -43,13 +43,18 @@ export function createPages({ title, paperSize }) {
       cell.texts
         .filter(([text]) => text)
         .flatMap(([text, name = 'body']) =>
-          pen.wrap(text, STYLES[name], box.width).map(line => ({ line, style: STYLES[name], box })),
+          pen
+            .wrap(text, STYLES[name], box.width)
+            .map(line => ({ line, style: STYLES[name], box })),
         )
         .forEach((entry, index) => (tiers[index] ??= []).push(entry));
     }
     return tiers.map(entries => ({
       entries,
-      height: Math.max(SHORTEST_LINE, ...entries.map(({ style }) => style.size * 1.4)),
+      height: Math.max(
+        SHORTEST_LINE,
+        ...entries.map(({ style }) => style.size * 1.4),
+      ),
     }));
   }
 
@@ -66,7 +71,10 @@ export function createPages({ title, paperSize }) {
 
   function row(cells, { isTinted, isRuled, padding = CELL_PADDING } = {}) {
     const tiers = toTiers(cells);
-    const height = tiers.reduce((total, tier) => total + tier.height, 2 * padding);
+    const height = tiers.reduce(
+      (total, tier) => total + tier.height,
+      2 * padding,
+    );
     const left = edgeAt(cells[0].from);
     const width = edgeAt(1) - left;
 
@@ -78,7 +86,9 @@ export function createPages({ title, paperSize }) {
     for (const tier of tiers) {
       makeRoom(tier.height);
       const baseline = y + tier.height * 0.75;
-      tier.entries.forEach(({ line, style, box }) => pen.write(line, style, { ...box, baseline }));
+      tier.entries.forEach(({ line, style, box }) =>
+        pen.write(line, style, { ...box, baseline }),
+      );
       y += tier.height;
     }
     y += padding;
@@ -103,12 +113,18 @@ export function createPages({ title, paperSize }) {
   /** Numbers the pages and gives the file's bytes. */
   function finish() {
     const { count } = pdf.bufferedPageRange();
-    const footer = { ...boxOf({ from: 0, to: 1 }), baseline: bottom + FOOTER_HEIGHT };
+    const footer = {
+      ...boxOf({ from: 0, to: 1 }),
+      baseline: bottom + FOOTER_HEIGHT,
+    };
     for (let index = 0; index < count; index += 1) {
       pdf.switchToPage(index);
       pdf.rect(0, 0, pdf.page.width, BAND_HEIGHT).fill(INK.brand);
       pen.write(title, STYLES.note, footer);
-      pen.write(`Page ${index + 1} of ${count}`, STYLES.note, { ...footer, align: 'right' });
+      pen.write(`Page ${index + 1} of ${count}`, STYLES.note, {
+        ...footer,
+        align: 'right',
+      });
     }
     pdf.end();
     return buffer(pdf);

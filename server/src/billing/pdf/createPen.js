@@ -38,7 +38,10 @@ export function createPen(pdf) {
     for (const run of runsOf(line, style.isBold)) {
       choose(run.font, style)
         .fillColor(style.color)
-        .text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
+        .text(run.text, x, baseline, {
+          lineBreak: false,
+          baseline: 'alphabetic',
+        });
       x += pdf.widthOfString(run.text);
     }
   }

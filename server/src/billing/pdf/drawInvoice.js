@@ -1,5 +1,10 @@
 import { formatDate } from '@chicory/domain/dates';
-import { canTakePayment, labelOfTax, PAYMENT_METHODS, titleOf } from '@chicory/domain/invoices';
+import {
+  canTakePayment,
+  labelOfTax,
+  PAYMENT_METHODS,
+  titleOf,
+} from '@chicory/domain/invoices';
 import { amountOf } from '@chicory/domain/invoiceTotals';
 import { formatMoney } from '@chicory/domain/money';
 import { summaryRowsOf } from '../summaryRows.js';
@@ -38,7 +43,9 @@ function drawTable(pages, columns, rows) {
   pages.skip(SECTION_GAP);
   pages.table(
     columns.map(column => ({ ...column, texts: [[column.label, 'label']] })),
-    rows.map(row => columns.map((column, index) => ({ ...column, texts: row[index] }))),
+    rows.map(row =>
+      columns.map((column, index) => ({ ...column, texts: row[index] })),
+    ),
   );
 }
 
@@ -56,7 +63,11 @@ function drawLetterhead(pages, { invoice, practice, address }, title) {
 
 function drawParties(pages, { invoice, client, practitioner }) {
   const { registrationNumber, title } = practitioner ?? {};
-  const billedTo = [['Client', 'label'], [invoice.clientName, 'strong'], [onOneLine(client.address)]];
+  const billedTo = [
+    ['Client', 'label'],
+    [invoice.clientName, 'strong'],
+    [onOneLine(client.address)],
+  ];
   const providedBy = [
     [practitioner && 'Practitioner', 'label'],
     [invoice.memberName, 'strong'],
@@ -78,9 +89,13 @@ function drawParties(pages, { invoice, client, practitioner }) {
 }
 
 function drawLines(pages, invoice, money) {
-  const taxNote = ({ taxName: name, taxPercent: percent }) => name && labelOfTax({ name, percent });
+  const taxNote = ({ taxName: name, taxPercent: percent }) =>
+    name && labelOfTax({ name, percent });
   const rows = invoice.lines.map(line => [
-    [[line.desc, 'strong'], [taxNote(line), 'note']],
+    [
+      [line.desc, 'strong'],
+      [taxNote(line), 'note'],
+    ],
     [[formatDate(invoice.serviceDate)]],
     [[line.qty]],
     [[money(line.unitPrice)]],
@@ -99,10 +114,15 @@ function drawSummary(pages, { invoice, practice }, money) {
   pages.skip(SECTION_GAP / 2);
   pages.makeRoom((rows.length + 2) * SUMMARY_ROW_HEIGHT);
   for (const [label, amount] of rows) {
-    pages.row(cells(label, amount, label === 'Total' ? 'strong' : 'body'), { padding: 3 });
+    pages.row(cells(label, amount, label === 'Total' ? 'strong' : 'body'), {
+      padding: 3,
+    });
   }
   pages.skip(SECTION_GAP / 4);
-  pages.row(cells(`Balance (${practice.currency})`, invoice.balance, 'balance'), { isTinted: true });
+  pages.row(
+    cells(`Balance (${practice.currency})`, invoice.balance, 'balance'),
+    { isTinted: true },
+  );
 }
 
 /** A reversed payment was never made, so an insurer is not shown it. */
@@ -110,7 +130,10 @@ function drawPayments(pages, invoice, money) {
   const rows = invoice.payments
     .filter(payment => !payment.reversedAt)
     .map(({ method, reference, receivedOn, amount }) => [
-      [[PAYMENT_METHODS[method], 'strong'], [reference && `Reference ${reference}`, 'note']],
+      [
+        [PAYMENT_METHODS[method], 'strong'],
+        [reference && `Reference ${reference}`, 'note'],
+      ],
       [[formatDate(receivedOn)]],
       [[money(amount)]],
     ]);
@@ -124,7 +147,9 @@ export function drawInvoice(paperwork, document) {
   const { invoice, practice } = paperwork;
   const money = amount => formatMoney(amount, practice.currency);
   const title = titleOf(invoice, document);
-  const paperSize = LETTER_PAPER_CURRENCIES.includes(practice.currency) ? 'LETTER' : 'A4';
+  const paperSize = LETTER_PAPER_CURRENCIES.includes(practice.currency)
+    ? 'LETTER'
+    : 'A4';
 
   const pages = createPages({ title, paperSize });
   drawLetterhead(pages, paperwork, title);

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { apiForTests } from '../../../../dev/testing/apiForTests.js';
-import { createBillingClinic, lineOf } from '../../../../dev/testing/billing.js';
+import {
+  createBillingClinic,
+  lineOf,
+} from '../../../../dev/testing/billing.js';
 import { bodyOf } from '../../../../dev/testing/caller.js';
 import { pagesOf } from '../../../../dev/testing/pdfText.js';
 import { create } from '../../../../dev/testing/records.js';
@@ -9,11 +12,16 @@ import { create } from '../../../../dev/testing/records.js';
 const api = await apiForTests();
 
 async function read({ owner }, invoice, document = 'pdf') {
-  return pagesOf(await bodyOf(owner.get(`/invoices/${invoice.id}/${document}`)));
+  return pagesOf(
+    await bodyOf(owner.get(`/invoices/${invoice.id}/${document}`)),
+  );
 }
 
 async function pageNaming(lastName) {
-  const clinic = await createBillingClinic(api.url, { firstName: 'Jo', lastName });
+  const clinic = await createBillingClinic(api.url, {
+    firstName: 'Jo',
+    lastName,
+  });
   const [page] = await read(clinic, await clinic.addInvoice());
   return page;
 }
@@ -24,7 +32,9 @@ test('puts on a receipt all that an insurer asks for', async () => {
     `update members set title = 'Physiotherapist', registration_number = 'PT-1420' where id = $1`,
     [clinic.owner.id],
   );
-  const visit = await clinic.addVisit(clinic.owner, clinic.client, { start: '2027-01-04T15:00:00.000Z' });
+  const visit = await clinic.addVisit(clinic.owner, clinic.client, {
+    start: '2027-01-04T15:00:00.000Z',
+  });
   const invoice = await clinic.addInvoice({ appointmentId: visit.id });
   await clinic.pay(invoice, '50', { method: 'cheque', reference: '0317' });
 
@@ -43,14 +53,25 @@ test('puts on a receipt all that an insurer asks for', async () => {
     'Reference 0317',
     'Balance (CAD) $63.00',
   ];
-  assert.deepEqual(facts.filter(fact => !page.includes(fact)), []);
+  assert.deepEqual(
+    facts.filter(fact => !page.includes(fact)),
+    [],
+  );
 });
 
 test('gives the address of the location where the visit was', async () => {
   const clinic = await createBillingClinic(api.url);
-  const uptown = await create(clinic.owner, '/locations', { name: 'Uptown', address: '9 Yonge St' });
-  const visit = await clinic.addVisit(clinic.owner, clinic.client, { locationId: uptown.id });
-  const [page] = await read(clinic, await clinic.addInvoice({ appointmentId: visit.id }));
+  const uptown = await create(clinic.owner, '/locations', {
+    name: 'Uptown',
+    address: '9 Yonge St',
+  });
+  const visit = await clinic.addVisit(clinic.owner, clinic.client, {
+    locationId: uptown.id,
+  });
+  const [page] = await read(
+    clinic,
+    await clinic.addInvoice({ appointmentId: visit.id }),
+  );
   assert.match(page, /9 Yonge St/);
 });
 
@@ -65,12 +86,18 @@ test('leaves a reversed payment off a receipt', async () => {
 
 test('has no receipt before anything is paid', async () => {
   const clinic = await createBillingClinic(api.url);
-  await assert.rejects(read(clinic, await clinic.addInvoice(), 'receipt'), /404/);
+  await assert.rejects(
+    read(clinic, await clinic.addInvoice(), 'receipt'),
+    /404/,
+  );
 });
 
 test('marks a void invoice as void', async () => {
   const clinic = await createBillingClinic(api.url);
-  const [page] = await read(clinic, await clinic.take(await clinic.addInvoice(), 'void'));
+  const [page] = await read(
+    clinic,
+    await clinic.take(await clinic.addInvoice(), 'void'),
+  );
   assert.match(page, /Void, nothing is owed/);
 });
 
@@ -85,7 +112,16 @@ test('runs a long invoice over numbered pages, and loses no line', async () => {
   assert.match(pages[1], /Service Date Qty Price Amount[^]*Page 2 of 3/);
 });
 
-for (const name of ['Łukasz Nguyễn', 'Παπαδοπούλου', 'Шевченко', '王秀英', 'さくら', '김민준', 'כהן', 'حداد']) {
+for (const name of [
+  'Łukasz Nguyễn',
+  'Παπαδοπούλου',
+  'Шевченко',
+  '王秀英',
+  'さくら',
+  '김민준',
+  'כהן',
+  'حداد',
+]) {
   test(`writes every letter of ${name}`, async () => {
     assert.match(await pageNaming(name), new RegExp(name));
   });

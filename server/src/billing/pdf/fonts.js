@@ -12,23 +12,41 @@ function lazyFont(path, { isRightToLeft = false } = {}) {
 
   function covers(letter) {
     face ??= create(read());
-    return [...letter].every(part => face.hasGlyphForCodePoint(part.codePointAt(0)));
+    return [...letter].every(part =>
+      face.hasGlyphForCodePoint(part.codePointAt(0)),
+    );
   }
   return { path, isRightToLeft, read, covers };
 }
 
 // Noto Sans has Latin, Greek, Cyrillic and Devanagari.
-const REGULAR = lazyFont(require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'));
-const BOLD = lazyFont(require.resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'));
+const REGULAR = lazyFont(
+  require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
+);
+const BOLD = lazyFont(
+  require.resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
+);
 
 const OTHER_SCRIPTS = [
-  lazyFont(require.resolve('@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf'), { isRightToLeft: true }),
-  lazyFont(require.resolve('@expo-google-fonts/noto-sans-hebrew/400Regular/NotoSansHebrew_400Regular.ttf'), { isRightToLeft: true }),
-  lazyFont(require.resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf')),
-  lazyFont(require.resolve('@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf')),
+  lazyFont(
+    require.resolve('@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf'),
+    { isRightToLeft: true },
+  ),
+  lazyFont(
+    require.resolve('@expo-google-fonts/noto-sans-hebrew/400Regular/NotoSansHebrew_400Regular.ttf'),
+    { isRightToLeft: true },
+  ),
+  lazyFont(
+    require.resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
+  ),
+  lazyFont(
+    require.resolve('@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf'),
+  ),
 ];
 
 /** The first font that can draw a letter with all its marks, if any can. */
 export function fontFor(letter, isBold) {
-  return [isBold ? BOLD : REGULAR, ...OTHER_SCRIPTS].find(font => font.covers(letter));
+  return [isBold ? BOLD : REGULAR, ...OTHER_SCRIPTS].find(font =>
+    font.covers(letter),
+  );
 }

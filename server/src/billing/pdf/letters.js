@@ -9,7 +9,8 @@ export function lettersOf(text) {
 }
 
 function codesOf(letter) {
-  const hexOf = part => part.codePointAt(0).toString(16).toUpperCase().padStart(4, '0');
+  const hexOf = part =>
+    part.codePointAt(0).toString(16).toUpperCase().padStart(4, '0');
   return [...letter].map(part => `[U+${hexOf(part)}]`).join('');
 }
 
@@ -31,10 +32,15 @@ export function runsOf(line, isBold) {
     const font = fontFor(segment, isBold);
     const level = embedding.levels[index];
     const isRightToLeft = level % 2 === 1;
-    const text = (isRightToLeft && bidi.getMirroredCharacter(segment)) || segment;
+    const text =
+      (isRightToLeft && bidi.getMirroredCharacter(segment)) || segment;
     const last = runs.at(-1);
     // What goes against its font's direction, as Arabic digits do, is placed singly.
-    if (last?.font === font && last.level === level && font.isRightToLeft === isRightToLeft) {
+    if (
+      last?.font === font &&
+      last.level === level &&
+      font.isRightToLeft === isRightToLeft
+    ) {
       last.text += text;
     } else {
       runs.push({ text, font, level, index });

@@ -15,7 +15,9 @@ test('keeps a number in order inside Arabic text', () => {
 });
 
 test('draws any text at all', async () => {
-  const awkward = fc.constantFrom(...'- (a1\u0301\u200d\u200f\u202e\u0600\u064b\u093f\u094d\ufe0fकرלあ한');
+  const awkward = fc.constantFrom(
+    ...'- (a1\u0301\u200d\u200f\u202e\u0600\u064b\u093f\u094d\ufe0fकرלあ한',
+  );
   const anyText = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 30 }),
     fc.string({ unit: awkward, maxLength: 30 }),

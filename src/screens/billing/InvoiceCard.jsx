@@ -1,0 +1,71 @@
+import { formatDate } from '@chicory/domain/dates';
+import { isUnpaid, titleOf } from '@chicory/domain/invoices';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Row, StatusPill, Text } from '../../components/common';
+import { labelOfStatus, space } from '../../theme';
+import useMoney from './useMoney';
+import useShownStatus from './useShownStatus';
+
+function summaryOf([first, ...others]) {
+  return others.length > 0
+    ? `${first.desc} and ${others.length} more`
+    : first.desc;
+}
+
+function standingOf(invoice, money) {
+  if (invoice.status === 'partial') {
+    return `${money(invoice.balance)} due ${formatDate(invoice.dueDate)}`;
+  }
+  if (isUnpaid(invoice)) {
+    return `Due ${formatDate(invoice.dueDate)}`;
+  }
+  return invoice.issuedOn
+    ? `Issued ${formatDate(invoice.issuedOn)}`
+    : 'Not issued';
+}
+
+/** In a client's own record, `hideClient` puts the number where their name would be. */
+export default function InvoiceCard({ invoice, hideClient }) {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const status = useShownStatus(invoice);
+  const summary = summaryOf(invoice.lines);
+  const standing = standingOf(invoice, money);
+  const total = money(invoice.total);
+
+  return (
+    <Card
+      label={[
+        titleOf(invoice),
+        invoice.clientName,
+        total,
+        labelOfStatus(status),
+        standing,
+      ].join(', ')}
+      onPress={() => navigation.push('Invoice', { invoiceId: invoice.id })}
+      style={styles.card}
+    >
+      <Row style={styles.top}>
+        <Column gap="none" grow>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {hideClient ? titleOf(invoice) : invoice.clientName}
+          </Text>
+          <Text variant="supporting" numberOfLines={1}>
+            {hideClient ? summary : `${invoice.number} · ${summary}`}
+          </Text>
+        </Column>
+        <Text variant="cardTitle">{total}</Text>
+      </Row>
+      <Row spread wrap gap="sm">
+        <Text variant="supporting">{standing}</Text>
+        <StatusPill status={status} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingVertical: space.md },
+  top: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,29 @@
+import { amountOf } from '@chicory/domain/invoiceTotals';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Row, Text } from '../../../components/common';
+import Totals from '../Totals';
+import useMoney from '../useMoney';
+
+export default function InvoiceLines({ lines }) {
+  const money = useMoney();
+  return (
+    <Card>
+      {lines.map((line, index) => (
+        <Row key={index} accessible style={styles.line}>
+          <Column gap="none" grow>
+            <Text variant="strong">{line.desc}</Text>
+            <Text variant="supporting">
+              {line.qty} × {money(line.unitPrice)} · {line.taxName ?? 'No tax'}
+            </Text>
+          </Column>
+          <Text variant="strong">{money(amountOf(line))}</Text>
+        </Row>
+      ))}
+      <Totals lines={lines} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+});
