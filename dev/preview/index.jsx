@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import App from '../../App.jsx';
+import pushService from '../../src/device/pushService.js';
 import createDevice from '../device/index.js';
 import RichTextInput from './BrowserRichTextInput.jsx';
 import showControls from './ControlPanel.jsx';
@@ -11,8 +12,8 @@ const apiUrl = window.CHICORY_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
 
 async function start() {
   const [disk] = await Promise.all([openDisk(), loadFonts()]);
-  // The real editor has a browser build, so bold and lists show as they would.
-  const device = { ...createDevice(disk), RichTextInput };
+  // These two work in a browser, so the preview has the real ones.
+  const device = { ...createDevice(disk), pushService, RichTextInput };
   registerRootComponent(() => <App device={device} apiUrl={apiUrl} />);
   showControls({ device, apiUrl });
   // For Playwright and the browser's console, which steer the stand-ins too.

@@ -1,20 +1,24 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import navigationRef from './navigationRef';
 
-function subscribe(onChange) {
-  const stops = ['ready', 'state'].map(event =>
-    navigationRef.addListener(event, onChange),
-  );
-  return () => stops.forEach(stop => stop());
-}
-
-function currentRouteName() {
-  return navigationRef.isReady()
-    ? navigationRef.getCurrentRoute()?.name
-    : undefined;
-}
-
-/** The screen in front, for what is drawn outside the navigator. */
+/** The screen in front, for what is drawn outside the navigator. Undefined until it is ready. */
 export default function useCurrentRouteName() {
-  return useSyncExternalStore(subscribe, currentRouteName);
+  // Not read while rendering: after a change of practice, the ref is still the old navigator's.
+  const [name, setName] = useState();
+
+  useEffect(() => {
+    const read = () =>
+      setName(
+        navigationRef.isReady()
+          ? navigationRef.getCurrentRoute()?.name
+          : undefined,
+      );
+    const stops = ['ready', 'state'].map(event =>
+      navigationRef.addListener(event, read),
+    );
+    read();
+    return () => stops.forEach(stop => stop());
+  }, []);
+
+  return name;
 }

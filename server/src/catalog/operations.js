@@ -1,11 +1,18 @@
 import { eq } from 'drizzle-orm';
 import { audit } from '../access/audit.js';
 import { appointments } from '../appointments/tables.js';
+import { isOnAnInvoice } from '../billing/usage.js';
 import { claimId } from '../database/claimId.js';
 import { announce, withSavepoint } from '../database/database.js';
 import { isStillReferenced } from '../database/failures.js';
 import { invalid, requireVersion } from '../http/errors.js';
-import { checkChoice, LOCATION, requireEntry, TAX_RATE } from './queries.js';
+import {
+  checkChoice,
+  LOCATION,
+  requireEntry,
+  SERVICE,
+  TAX_RATE,
+} from './queries.js';
 
 export async function createEntry(tx, actor, kind, input) {
   if (!(await claimId(tx, actor, kind.name, input))) {
@@ -52,7 +59,9 @@ export async function updateEntry(
 /** An entry that any record refers to is retired instead, so the record keeps its meaning. */
 export async function removeEntry(tx, actor, kind, id) {
   await requireEntry(tx, actor, kind, id, { lock: 'update' });
-  const retired = !(await deleteIfUnused(tx, kind, id));
+  const retired =
+    (await isInvoiced(tx, actor, kind, id)) ||
+    !(await deleteIfUnused(tx, kind, id));
   if (retired) {
     await tx
       .update(kind.table)
@@ -61,6 +70,14 @@ export async function removeEntry(tx, actor, kind, id) {
   }
   await recordChange(tx, actor, kind, retired ? 'retire' : 'delete', id);
   return { retired };
+}
+
+/** Invoice lines are JSON, so no foreign key speaks for them. */
+function isInvoiced(tx, actor, kind, id) {
+  return (
+    [SERVICE, TAX_RATE].includes(kind) &&
+    isOnAnInvoice(tx, actor, { [`${kind.name}Id`]: id })
+  );
 }
 
 async function deleteIfUnused(tx, { table }, id) {

@@ -30,7 +30,7 @@ export default function FormSheet({
       <Sheet
         visible={visible}
         title={title}
-        canDrag={!isEdited}
+        canSwipeAway={!isEdited}
         onClose={isEdited ? () => setAsking(true) : onClose}
       >
         <Form form={form}>

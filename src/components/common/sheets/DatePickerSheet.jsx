@@ -36,7 +36,7 @@ export default function DatePickerSheet({
     ) : null;
   }
   return (
-    <Sheet visible={visible} title={title} canDrag={false} onClose={onClose}>
+    <Sheet visible={visible} title={title} onClose={onClose}>
       <PickerWithDone mode={mode} onDone={pick} {...props} />
     </Sheet>
   );

@@ -7,6 +7,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useId,
   useSyncExternalStore,
 } from 'react';
 import { Keyboard } from 'react-native';
@@ -28,6 +29,8 @@ function useIsScreenInFront(navigation) {
 }
 
 export default function Sheet({ visible, onClose, ...props }) {
+  // The portal lists sheets without keys, so one would inherit another's state.
+  const key = useId();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const isOpen = useIsScreenInFront(navigation) && Boolean(visible);
@@ -45,7 +48,7 @@ export default function Sheet({ visible, onClose, ...props }) {
   // The portal draws outside the navigator, so the screen's context goes along.
   return (
     <Portal>
-      <NavigationContext value={navigation}>
+      <NavigationContext key={key} value={navigation}>
         <NavigationRouteContext value={route}>
           <SheetPanel onClose={onClose} {...props} />
         </NavigationRouteContext>

@@ -1,8 +1,12 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Pressable, StyleSheet, View } from 'react-native';
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { createContext, useContext, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { colors, radii, space } from '../../../theme';
 import IconButton from '../IconButton';
 import Row from '../Row';
@@ -12,34 +16,53 @@ import { useIsCovered } from './SheetHost';
 const FULL_HEIGHT = ['100%'];
 const FADE_MS = 150;
 
+// The library draws the heading as its drag handle, and passes it no props of ours.
+const HeadingContext = createContext(null);
+
+function Heading() {
+  const { title, close, onHeight } = useContext(HeadingContext);
+  return (
+    <View onLayout={event => onHeight(event.nativeEvent.layout.height)}>
+      <View style={styles.grip} />
+      <Row spread style={styles.heading}>
+        <Text variant="dialog" role="heading">
+          {title}
+        </Text>
+        <IconButton
+          icon="close"
+          label="Close"
+          color={colors.muted}
+          onPress={close}
+        />
+      </Row>
+    </View>
+  );
+}
+
+// The library's own background announces itself as a slider.
+function Background({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
 export default function SheetPanel({
   title,
   tall,
-  canDrag = true,
+  canSwipeAway = true,
   onClose,
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   const keyboardHeight = useKeyboardState(keyboard =>
     keyboard.isVisible ? keyboard.height : 0,
   );
+  const isCovered = useIsCovered();
+  const [headingHeight, setHeadingHeight] = useState(0);
+
+  const topInset = insets.top + space.xxl;
+  const maxHeight = frame.height - topInset - headingHeight - keyboardHeight;
   const homeBar = { paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom };
   const close = () => onClose();
-  const isCovered = useIsCovered();
-
-  const heading = (
-    <Row spread style={styles.heading}>
-      <Text variant="dialog" role="heading">
-        {title}
-      </Text>
-      <IconButton
-        icon="close"
-        label="Close"
-        color={colors.muted}
-        onPress={close}
-      />
-    </Row>
-  );
 
   return (
     <Animated.View
@@ -51,46 +74,39 @@ export default function SheetPanel({
       style={StyleSheet.absoluteFill}
     >
       <Pressable aria-hidden onPress={close} style={styles.scrim} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        snapPoints={tall ? FULL_HEIGHT : undefined}
-        enableDynamicSizing={!tall}
-        enableContentPanningGesture={canDrag && !tall}
-        enablePanDownToClose={canDrag}
-        topInset={insets.top + space.xxl}
-        bottomInset={keyboardHeight}
-        onClose={close}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-      >
-        {tall ? (
-          <View style={[styles.tall, homeBar]}>
-            {heading}
-            {children}
-          </View>
-        ) : (
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={homeBar}
-          >
-            {heading}
-            <View style={styles.content}>{children}</View>
-          </BottomSheetScrollView>
-        )}
-      </BottomSheet>
+      <HeadingContext value={{ title, close, onHeight: setHeadingHeight }}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          snapPoints={tall ? FULL_HEIGHT : undefined}
+          enableDynamicSizing={!tall}
+          enableContentPanningGesture={false}
+          enablePanDownToClose={canSwipeAway}
+          topInset={topInset}
+          bottomInset={keyboardHeight}
+          onClose={close}
+          backgroundComponent={Background}
+          handleComponent={Heading}
+        >
+          {tall ? (
+            <View style={[styles.tall, homeBar]}>{children}</View>
+          ) : (
+            <BottomSheetView>
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                style={{ maxHeight }}
+                contentContainerStyle={homeBar}
+              >
+                <View style={styles.content}>{children}</View>
+              </ScrollView>
+            </BottomSheetView>
+          )}
+        </BottomSheet>
+      </HeadingContext>
     </Animated.View>
   );
-}
-
-// The library's own background and handle announce themselves as sliders.
-function Background({ style }) {
-  return <View style={[style, styles.background]} />;
-}
-
-function Handle() {
-  return <View style={styles.handle} />;
 }
 
 const styles = StyleSheet.create({
@@ -100,7 +116,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
   },
-  handle: {
+  grip: {
     width: 40,
     height: 4,
     alignSelf: 'center',

@@ -1,4 +1,4 @@
-import { formatPercent } from '@chicory/domain/money';
+import { labelOfTax } from '@chicory/domain/invoices';
 import { serviceFields } from '@chicory/domain/schemas/catalog';
 import {
   Card,
@@ -18,8 +18,6 @@ import {
 import choicesOf from '../choicesOf';
 import EntryForm from './EntryForm';
 import useEntryForm from './useEntryForm';
-
-const taxLabel = ({ name, percent }) => `${name} ${formatPercent(percent)}`;
 
 export default function ServiceFormScreen({ route }) {
   const { currency } = useSession().practice;
@@ -71,7 +69,12 @@ export default function ServiceFormScreen({ route }) {
         <SelectField
           name="taxRateId"
           label="Tax"
-          options={choicesOf(taxRates, service?.taxRateId, 'No tax', taxLabel)}
+          options={choicesOf(
+            taxRates,
+            service?.taxRateId,
+            'No tax',
+            labelOfTax,
+          )}
         />
       </Card>
     </EntryForm>
