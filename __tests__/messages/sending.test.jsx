@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { deskPhoto } from '../../dev/demo/attachments';
-import { pdfFile } from '../../dev/testing/media';
+import { pdfFile, photoFile } from '../../dev/testing/media';
 import { listMessages, sendMessage } from '../../dev/testing/messages';
 import { press, type } from '../support';
 import {
@@ -140,9 +139,9 @@ test('sends a failed message after a restart', async () => {
 
 test('puts a message with a refused photo back in the composer', async () => {
   const app = await openThread(await createPractice());
-  const { bytes } = await deskPhoto();
+  const { bytes } = photoFile();
   app.faults.script({ method: 'POST', path: '/media', answer: 'hold' });
-  await attach(app, 'Choose photos', [{ bytes: bytes.subarray(0, 100) }]);
+  await attach(app, 'Choose photos', [{ bytes: bytes.subarray(0, 40) }]);
   await screen.findByText('Photo');
   await send('Your desk');
 

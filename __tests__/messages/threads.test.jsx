@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   listMessages,
   readUpTo,
@@ -103,6 +103,22 @@ test('leaves unread what arrives in a thread under the lock', async () => {
 
   const [message] = await listMessages(practice.platform, practice.client);
   expect(message.readAt).toBeNull();
+});
+
+test('loads earlier messages at the top of a long thread', async () => {
+  const practice = await createPractice();
+  for (let number = 1; number <= 51; number += 1) {
+    await sendMessage(practice.platform, practice.client, `Message ${number}`);
+  }
+  await openThread(practice);
+  const conversation = await screen.findByLabelText('Conversation');
+
+  await waitFor(() => {
+    fireEvent.scroll(conversation, {
+      nativeEvent: { contentOffset: { x: 0, y: 4500 } },
+    });
+    expect(screen.getByText('Message 1')).toBeOnTheScreen();
+  });
 });
 
 test('names the colleague who wrote for the practice', async () => {

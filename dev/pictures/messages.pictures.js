@@ -1,5 +1,9 @@
 import { deskPhoto, handout } from '../demo/attachments.js';
+import { createPractice } from '../testing/practice.js';
 import { test } from './fixtures.js';
+
+// The browser's PDF viewer gives no sign of having drawn.
+const PDF_DRAW_MS = 4000;
 
 async function attach({ app, page }, source, { name, bytes }) {
   await page.evaluate(
@@ -13,7 +17,7 @@ async function attach({ app, page }, source, { name, bytes }) {
   await app.press(source);
 }
 
-test('messages', async ({ app }) => {
+test('messages', async ({ app, page }) => {
   await app.signIn('owner');
   await app.openTab('Messages');
   await app.snap('messages-list');
@@ -23,6 +27,7 @@ test('messages', async ({ app }) => {
   await app.snap('messages-photo');
   await app.press('Back');
   await app.press(/^Open Neck and shoulder/);
+  await page.waitForTimeout(PDF_DRAW_MS);
   await app.snap('messages-pdf');
   await app.press('Back');
   await app.press('Open client');
@@ -70,4 +75,15 @@ test('writing a message', async ({ app, page }) => {
   await app.snap('messages-offline');
   await app.press('Back');
   await app.snap('messages-list-not-sent');
+  await app.press(/^Grace Okonkwo, 1 unread/);
+  await app.snap('messages-thread-offline');
+});
+
+test('no messages', async ({ app, demo }) => {
+  const practice = await createPractice(demo.api.url);
+  await app.signIn(await practice.addMember('owner'));
+  await app.openTab('Messages');
+  await app.snap('messages-empty');
+  await app.press('Unread');
+  await app.snap('messages-nothing-unread');
 });

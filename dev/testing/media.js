@@ -4,8 +4,18 @@ import {
   JPEG_MIME,
   MAX_CHUNK_BYTES,
   PDF_MIME,
+  PNG_MIME,
 } from '@chicory/domain/media';
 import { bodyOf } from './caller.js';
+
+const ONE_PIXEL_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWNgaGgAAAGEAQEDkg2VAAAAAElFTkSuQmCC';
+
+export const photoFile = () => ({
+  key: randomUUID(),
+  mime: PNG_MIME,
+  bytes: Buffer.from(ONE_PIXEL_PNG, 'base64'),
+});
 
 /** Only its first bytes are true to type. The rest differ from chunk to chunk. */
 function fileStarting(signature, mime, size) {
@@ -16,7 +26,7 @@ function fileStarting(signature, mime, size) {
 }
 
 export const pdfFile = (size = 2000) =>
-  fileStarting('%PDF-1.7\n', PDF_MIME, size);
+  fileStarting('%PDF-1.7\n<</Type /Page>>', PDF_MIME, size);
 
 export const audioFile = (size = 2000) =>
   fileStarting('\xFF\xF1', AUDIO_MIME, size);

@@ -13,7 +13,7 @@ import {
 const api = await apiForTests();
 const { practitioner, client } = await createCorrespondents(api.url);
 
-async function photoFile({
+async function taggedPhoto({
   format = 'jpeg',
   width = 40,
   height = 30,
@@ -39,7 +39,7 @@ async function sendAndInspect(file, suffix = '') {
 
 for (const format of ['jpeg', 'png']) {
   test(`strips the place from a ${format}, and keeps its format`, async () => {
-    const file = await photoFile({ format });
+    const file = await taggedPhoto({ format });
     assert.ok((await sharp(file.bytes).metadata()).exif);
     const served = await sendAndInspect(file);
     assert.deepEqual([served.format, served.exif], [format, undefined]);
@@ -48,25 +48,25 @@ for (const format of ['jpeg', 'png']) {
 
 test('keeps a photo upright once its orientation tag is gone', async () => {
   const { width, height } = await sendAndInspect(
-    await photoFile({ orientation: 6 }),
+    await taggedPhoto({ orientation: 6 }),
   );
   assert.deepEqual([width, height], [30, 40]);
 });
 
 test('serves a small copy for the thread', async () => {
-  const file = await photoFile({ width: 2000, height: 1000 });
+  const file = await taggedPhoto({ width: 2000, height: 1000 });
   const { width, height } = await sendAndInspect(file, '/thumbnail');
   assert.deepEqual([width, height], [720, 360]);
 });
 
 test('keeps no copy of the photo as it arrived', async () => {
-  const key = await uploadFile(practitioner, await photoFile());
+  const key = await uploadFile(practitioner, await taggedPhoto());
   await api.runJobs();
   assert.equal(existsSync(api.mediaStore.pathOf(key, 'original')), false);
 });
 
 test('refuses a photo that is cut short', async () => {
-  const file = await photoFile();
+  const file = await taggedPhoto();
   const { body } = await sendChunk(practitioner, {
     ...file,
     bytes: file.bytes.subarray(0, 100),
@@ -75,7 +75,7 @@ test('refuses a photo that is cut short', async () => {
 });
 
 test('refuses a small file that unpacks to more than 50 megapixels', async () => {
-  const file = await photoFile({ format: 'png', width: 8000, height: 6300 });
+  const file = await taggedPhoto({ format: 'png', width: 8000, height: 6300 });
   await assert.rejects(
     uploadFile(practitioner, file),
     /larger than 50 megapixels/,

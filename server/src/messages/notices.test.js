@@ -56,3 +56,9 @@ test('sends the client no email about their own message', async () => {
   await sendMessage(platform, client, 'Hello');
   assert.deepEqual(await emailsTo(client), []);
 });
+
+test('tells the practitioner once when the client’s send is repeated', async () => {
+  const { practitioner, platform, client } = await newPractice();
+  await sendPdfTwice(platform, client);
+  assert.equal((await emailsTo(practitioner)).length, 1);
+});

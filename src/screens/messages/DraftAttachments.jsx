@@ -69,14 +69,14 @@ export default function DraftAttachments({ draft }) {
 const styles = StyleSheet.create({
   strip: { gap: space.sm, paddingHorizontal: space.md },
   attachment: {
-    maxWidth: 260,
+    maxWidth: 208,
     paddingLeft: space.sm,
     paddingVertical: space.xs,
     borderWidth: 1,
     borderColor: colors.hairline,
     borderRadius: radii.card,
   },
-  refused: { backgroundColor: tones.red.fill },
+  refused: { maxWidth: 300, backgroundColor: tones.red.fill },
   photo: { width: 40, height: 40, borderRadius: radii.control },
   words: { flexShrink: 1, minWidth: 56 },
 });

@@ -7,7 +7,7 @@ import {
   ErrorState,
   Skeleton,
 } from '../../components/common';
-import { radii, space } from '../../theme';
+import { colors, radii, space } from '../../theme';
 import SentMessage from './SentMessage';
 import UnsentMessage from './UnsentMessage';
 
@@ -94,6 +94,11 @@ export default function MessageList({ query, messages, unsent }) {
 
 const styles = StyleSheet.create({
   messages: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  blank: { flexGrow: 1, justifyContent: 'center', padding: space.gutter },
+  blank: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: space.gutter,
+    backgroundColor: colors.page,
+  },
   ours: { alignSelf: 'flex-end' },
 });
