@@ -10,6 +10,8 @@ export const MAX_ATTACHMENT_BYTES = 10 * MEGABYTE;
 // Twice what the app's recorder makes in 90 minutes.
 export const MAX_AUDIO_BYTES = 100 * MEGABYTE;
 export const MAX_CHUNK_BYTES = MEGABYTE;
+/** A photo with a longer side is scaled down. */
+export const PHOTO_SIDE_PIXELS = 3072;
 
 export const WRONG_TYPE = 'Only JPEG, PNG and PDF files can be attached.';
 export const TOO_LARGE = 'An attachment can be at most 10 MB.';

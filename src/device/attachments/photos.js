@@ -1,3 +1,4 @@
+import { PHOTO_SIDE_PIXELS } from '@chicory/domain/media';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { VisionCamera } from 'react-native-vision-camera';
 import pathOf from './pathOf';
@@ -6,8 +7,8 @@ import pathOf from './pathOf';
 const OPTIONS = {
   mediaType: 'photo',
   quality: 0.8,
-  maxWidth: 4096,
-  maxHeight: 4096,
+  maxWidth: PHOTO_SIDE_PIXELS,
+  maxHeight: PHOTO_SIDE_PIXELS,
   assetRepresentationMode: 'compatible',
 };
 
