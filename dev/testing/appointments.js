@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { timeIn } from '../../server/src/practices/zones.js';
 import { bodyOf } from './caller.js';
-import { addClient, createClinic } from './records.js';
+import { addClient, create, createClinic } from './records.js';
 
 /** A clinic with one client, where times are written as its clock shows them. */
 export async function createBookingDesk(api, details) {
@@ -46,6 +46,18 @@ export async function createBookingDesk(api, details) {
       }),
     change: ({ id, version }, changes, member = owner) =>
       member.patch(`/appointments/${id}`, { version, ...changes }),
+    addHours: (weekday, start, end, locationId) =>
+      api.query(
+        'insert into availability (practice_id, member_id, weekday, start, "end", location_id) values ($1, $2, $3, $4, $5, $6)',
+        [clinic.id, owner.id, weekday, start, end, locationId],
+      ),
+    addException: ({ date, available, start, end }) =>
+      api.query(
+        'insert into availability_exceptions (practice_id, member_id, date, available, start, "end") values ($1, $2, $3, $4, $5, $6)',
+        [clinic.id, owner.id, date, available, start, end],
+      ),
+    addHoliday: (date, details) =>
+      create(owner, '/holidays', { date, label: 'Family Day', ...details }),
     list: async (query = '', member = owner) =>
       (await bodyOf(member.get(`/appointments?limit=100&${query}`))).items,
   };

@@ -6,7 +6,7 @@ import {
   Text,
   toast,
 } from '../../components/common';
-import useDevice from '../../hooks/useDevice';
+import useContactLinks from '../../hooks/useContactLinks';
 import { useNotifyClientMutation } from '../../store/appointmentsApi';
 import { useGetClientQuery } from '../../store/clientsApi';
 
@@ -17,7 +17,7 @@ export default function NotifySheet({
   andFollowing,
   onClose,
 }) {
-  const { links } = useDevice();
+  const { call } = useContactLinks();
   const { id, clientId, clientName } = appointment;
   const { data: client, isLoading } = useGetClientQuery(clientId);
   const [notifyClient] = useNotifyClientMutation();
@@ -40,7 +40,7 @@ export default function NotifySheet({
               icon="phone-outline"
               label={`Call ${client.phone}`}
               onPress={() =>
-                links.open(`tel:${client.phone.replace(/[^\d+]/g, '')}`)
+                call(client.phone)
               }
             />
           )}

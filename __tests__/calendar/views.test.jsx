@@ -1,0 +1,100 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { addClient, create, createClinic, openApp, press } from '../support';
+import { at, clinicWithVisit, findButton, pick } from '../support/visits';
+
+const openCalendar = member => openApp(member, { route: 'Calendar' });
+const findVisit = () => screen.findByLabelText(/^Maëlle Côté/);
+
+test('opens on today, with a line for now', async () => {
+  await openCalendar((await clinicWithVisit('2027-01-06 11:00')).owner);
+
+  expect(await findVisit()).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Now, 10:2/)).toBeOnTheScreen();
+});
+
+test('a swipe to the left shows the next day', async () => {
+  await openCalendar((await clinicWithVisit('2027-01-07 11:00')).owner);
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('swipe'), [{ translationX: -120, velocityX: -300 }]),
+  );
+
+  expect(await findVisit()).toBeOnTheScreen();
+});
+
+test('the week reaches to Sunday', async () => {
+  await openCalendar((await clinicWithVisit('2027-01-10 11:00')).owner);
+
+  await press('Week');
+
+  expect(await findVisit()).toBeOnTheScreen();
+});
+
+test('the agenda lists visits under their day', async () => {
+  await openCalendar((await clinicWithVisit('2027-01-12 11:00')).owner);
+
+  await press('Agenda');
+
+  expect(await findVisit()).toBeOnTheScreen();
+  expect(screen.getByText('Tuesday, Jan 12')).toBeOnTheScreen();
+});
+
+test('jumps to a date beyond the cached months', async () => {
+  await openCalendar((await clinicWithVisit('2027-12-01 11:00')).owner);
+
+  await pick(/go to a date$/, '2027-12-01');
+
+  expect(await findVisit()).toBeOnTheScreen();
+});
+
+test('Today comes back from another day', async () => {
+  await openCalendar((await createClinic()).owner);
+  await press('Previous day');
+
+  await press('Today');
+
+  expect(screen.getByText('Wed, Jan 6, 2027')).toBeOnTheScreen();
+});
+
+test('a tap on an empty slot starts a booking at that time', async () => {
+  await openCalendar((await createClinic()).owner);
+
+  await press(/^Book Wednesday January 6, 14:30/);
+
+  expect(await findButton('Start time, 14:30')).toBeOnTheScreen();
+});
+
+test('a holiday is named, and its day is time off', async () => {
+  const { owner } = await createClinic();
+  await create(owner, '/holidays', { date: '2027-01-06', label: 'Snow day' });
+  await openCalendar(owner);
+
+  expect(await screen.findByText('Wed 6: Snow day')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/14:30.*time off$/)).toBeOnTheScreen();
+});
+
+test('the front desk filters by practitioner', async () => {
+  const clinic = await clinicWithVisit('2027-01-06 11:00');
+  const practitioner = await clinic.addMember('practitioner');
+  const client = await addClient(practitioner, { firstName: 'Tariq' });
+  await clinic.addVisit(practitioner, client, { start: at('2027-01-06 11:00') });
+  await openCalendar(await clinic.addMember('frontdesk'));
+  await findVisit();
+
+  await press('Practitioner, Everyone');
+  await press('Priya Nair');
+
+  expect(await screen.findByLabelText(/^Tariq/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByLabelText(/^Maëlle/)).toBeNull());
+});
+
+test('shows next week from the cache while offline', async () => {
+  const app = await openCalendar((await clinicWithVisit('2027-01-13 11:00')).owner);
+  await app.goOffline();
+
+  await press('Week');
+  await press('Next week');
+
+  expect(await findVisit()).toBeOnTheScreen();
+});
