@@ -1,7 +1,9 @@
+import { holdsSlot } from './appointmentStatus.js';
 import { findClashes } from './clashes.js';
 import { addDays, fromMinutes } from './dates.js';
 import { workingSpans } from './hours.js';
-import { endOf, overlaps } from './visitTimes.js';
+import { spansOfVisit, subtractSpans } from './spans.js';
+import { endOf } from './visitTimes.js';
 
 export const SEARCH_DAYS = 28;
 const MOST_TIMES = 8;
@@ -14,11 +16,13 @@ const DAYTIME_HOURS = [0, 1, 2, 3, 4, 5, 6].map(weekday => ({
   end: '17:00',
 }));
 
-function startsOn(time, schedule, date, wanted) {
+/** Each quarter hour at which the visit fits into one of a date's gaps. */
+function startsIn(time, date, gaps, durationMin) {
   const starts = [];
-  for (const { from, to } of workingSpans(schedule, date, wanted)) {
-    const latest = to - wanted.durationMin;
-    for (let minute = from; minute <= latest; minute += STEP_MINUTES) {
+  for (const { from, to } of gaps) {
+    const first = Math.ceil(from / STEP_MINUTES) * STEP_MINUTES;
+    const last = to - durationMin;
+    for (let minute = first; minute <= last; minute += STEP_MINUTES) {
       starts.push(time.toInstant(date, fromMinutes(minute)));
     }
   }
@@ -32,23 +36,25 @@ function startsOn(time, schedule, date, wanted) {
  */
 export function findFreeTimes(time, schedule, wanted, earliest) {
   const hours = schedule.hours.length > 0 ? schedule.hours : DAYTIME_HOURS;
+  const diary = { ...schedule, hours };
+  const taken = schedule.visits
+    .filter(visit => visit.id !== wanted.id && holdsSlot(visit))
+    .flatMap(visit => spansOfVisit(time, visit));
   const free = [];
   let notBefore = new Date(earliest);
 
   for (let day = 0; day < SEARCH_DAYS && free.length < MOST_TIMES; day += 1) {
     const date = addDays(time.dateOf(earliest), day);
-    const wholeDate = {
-      start: time.startOfDay(date),
-      end: time.startOfDay(addDays(date, 1)),
-    };
-    const visits = schedule.visits.filter(each => overlaps(each, wholeDate));
-    const onDate = { ...schedule, hours, visits };
+    const gaps = subtractSpans(
+      workingSpans(diary, date, wanted),
+      taken.filter(span => span.date === date),
+    );
 
-    for (const start of startsOn(time, onDate, date, wanted)) {
+    for (const start of startsIn(time, date, gaps, wanted.durationMin)) {
       const visit = { ...wanted, start, end: endOf(start, wanted.durationMin) };
       if (
         new Date(start) >= notBefore &&
-        findClashes(time, onDate, visit).length === 0
+        findClashes(time, diary, visit).length === 0
       ) {
         free.push(start);
         notBefore = new Date(visit.end);

@@ -15,7 +15,10 @@ test('every visit of a series has the weekday and clock time of the first', () =
       const shown = repeatStarts(toronto, first.start, repeat)
         .filter(({ start }) => start !== null)
         .map(({ start }) => toronto.format(start, 'dddd HH:mm'));
-      assert.deepEqual([...new Set(shown)], [toronto.format(first.start, 'dddd HH:mm')]);
+      assert.deepEqual(
+        [...new Set(shown)],
+        [toronto.format(first.start, 'dddd HH:mm')],
+      );
     }),
     SEEDED,
   );

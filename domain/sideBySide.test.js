@@ -27,7 +27,9 @@ test('spans that overlap get different lanes of the same width', () => {
 test('every span gets a lane within its count', () => {
   fc.assert(
     fc.property(anySpans, spans => {
-      const within = placeSideBySide(spans).filter(({ lane, laneCount }) => lane < laneCount);
+      const within = placeSideBySide(spans).filter(
+        ({ lane, laneCount }) => lane < laneCount,
+      );
       assert.equal(within.length, spans.length);
     }),
     SEEDED,
@@ -35,11 +37,24 @@ test('every span gets a lane within its count', () => {
 });
 
 test('spans that only touch each take the whole width', () => {
-  const placed = placeSideBySide([{ from: 0, to: 30 }, { from: 30, to: 60 }]);
-  assert.deepEqual(placed.map(({ laneCount }) => laneCount), [1, 1]);
+  const placed = placeSideBySide([
+    { from: 0, to: 30 },
+    { from: 30, to: 60 },
+  ]);
+  assert.deepEqual(
+    placed.map(({ laneCount }) => laneCount),
+    [1, 1],
+  );
 });
 
 test('a lane is used again once it is free', () => {
-  const placed = placeSideBySide([{ from: 0, to: 90 }, { from: 0, to: 30 }, { from: 30, to: 60 }]);
-  assert.deepEqual(placed.map(({ lane }) => lane), [0, 1, 1]);
+  const placed = placeSideBySide([
+    { from: 0, to: 90 },
+    { from: 0, to: 30 },
+    { from: 30, to: 60 },
+  ]);
+  assert.deepEqual(
+    placed.map(({ lane }) => lane),
+    [0, 1, 1],
+  );
 });

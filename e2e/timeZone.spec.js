@@ -4,9 +4,15 @@ import { addClient, createClinic } from '../dev/testing/records.js';
 
 test.use({ timezoneId: 'Europe/Lisbon' });
 
-test('a phone in Lisbon shows a visit on the practice’s clock, and says so', async ({ app, demo, page }) => {
+test('a phone in Lisbon shows a visit on the practice’s clock, and says so', async ({
+  app,
+  demo,
+  page,
+}) => {
   const { owner, addVisit } = await createClinic(demo.api.url);
-  await addVisit(owner, await addClient(owner), { start: '2027-07-07T01:30:00Z' });
+  await addVisit(owner, await addClient(owner), {
+    start: '2027-07-07T01:30:00Z',
+  });
 
   await app.signIn(owner);
   await app.openTab('Clients');

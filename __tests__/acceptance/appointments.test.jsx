@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createClinic, openApp, press, type } from '../support';
-import { clinicWithVisit, findButton, openVisit, pick, queryButton } from '../support/visits';
+import {
+  clinicWithVisit,
+  findButton,
+  openVisit,
+  pick,
+  queryButton,
+} from '../support/visits';
 
 test('a new client booked for tomorrow at 10:00 shows 10:00–10:50, booked, and is on Home tomorrow', async () => {
   const clinic = await createClinic();
@@ -13,7 +19,7 @@ test('a new client booked for tomorrow at 10:00 shows 10:00–10:50, booked, and
   await press('Save client');
   await pick(/^Date,/, '2027-01-07');
   await pick(/^Start time,/, '10:00');
-  await press('Book appointment');
+  await press('Book visit');
   await press('Done');
 
   expect(await screen.findByText('10:00–10:50')).toBeOnTheScreen();
@@ -22,7 +28,9 @@ test('a new client booked for tomorrow at 10:00 shows 10:00–10:50, booked, and
   await app.goTo('Home');
   await app.stepAway(22 * 60);
 
-  expect(await findButton(/^Maëlle Côté, Thursday January 7, 10:00 to 10:50/)).toBeOnTheScreen();
+  expect(
+    await findButton(/^Maëlle Côté, Thursday January 7, 10:00 to 10:50/),
+  ).toBeOnTheScreen();
 });
 
 test('a visit is confirmed, then cancelled as "Sick", and Complete is no longer offered', async () => {

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { addClient, createClinic, openApp, press } from '../support';
-import { clinicWithVisit, findButton, openVisit, pick, queryButton, savedVisits } from '../support/visits';
+import {
+  clinicWithVisit,
+  findButton,
+  openVisit,
+  pick,
+  queryButton,
+  savedVisits,
+} from '../support/visits';
 
 test('completes the visit under way from its card on Home', async () => {
   const clinic = await clinicWithVisit('2027-01-06 10:00');
@@ -40,7 +47,9 @@ test('reschedules without a gesture', async () => {
 });
 
 test('cancels this visit and the following ones', async () => {
-  const clinic = await clinicWithVisit('2027-01-07 10:00', { repeat: { everyWeeks: 1, count: 3 } });
+  const clinic = await clinicWithVisit('2027-01-07 10:00', {
+    repeat: { everyWeeks: 1, count: 3 },
+  });
   const [, second] = await savedVisits(clinic);
   await openVisit({ ...clinic, visit: second });
 
@@ -50,7 +59,11 @@ test('cancels this visit and the following ones', async () => {
   await press('Cancel visit');
   await screen.findByText('Visits cancelled');
 
-  expect((await savedVisits(clinic)).map(({ status }) => status)).toEqual(['booked', 'cancelled', 'cancelled']);
+  expect((await savedVisits(clinic)).map(({ status }) => status)).toEqual([
+    'booked',
+    'cancelled',
+    'cancelled',
+  ]);
 });
 
 test('shows a cancellation from the client app as it happens', async () => {
@@ -60,13 +73,18 @@ test('shows a cancellation from the client app as it happens', async () => {
 
   await clinic.platform.post(`/appointments/${clinic.visit.id}/cancel`, {});
 
-  expect(await screen.findByText('By the client, in their app')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('By the client, in their app'),
+  ).toBeOnTheScreen();
 });
 
 test('offers a practitioner no changes to a colleague’s visit', async () => {
   const clinic = await createClinic();
   const practitioner = await clinic.addMember('practitioner');
-  const visit = await clinic.addVisit(clinic.owner, await addClient(practitioner));
+  const visit = await clinic.addVisit(
+    clinic.owner,
+    await addClient(practitioner),
+  );
   await openVisit({ visit }, practitioner);
 
   await screen.findByText('Booked');

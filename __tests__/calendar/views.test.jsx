@@ -1,5 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { addClient, create, createClinic, openApp, press } from '../support';
 import { at, clinicWithVisit, findButton, pick } from '../support/visits';
 
@@ -17,7 +20,9 @@ test('a swipe to the left shows the next day', async () => {
   await openCalendar((await clinicWithVisit('2027-01-07 11:00')).owner);
 
   await act(async () =>
-    fireGestureHandler(getByGestureTestId('swipe'), [{ translationX: -120, velocityX: -300 }]),
+    fireGestureHandler(getByGestureTestId('swipe'), [
+      { translationX: -120, velocityX: -300 },
+    ]),
   );
 
   expect(await findVisit()).toBeOnTheScreen();
@@ -74,11 +79,26 @@ test('a holiday is named, and its day is time off', async () => {
   expect(screen.getByLabelText(/14:30.*time off$/)).toBeOnTheScreen();
 });
 
+test('time outside a practitioner’s hours is time off', async () => {
+  const { owner } = await createClinic();
+  await create(owner, '/availability/hours', {
+    weekdays: [3],
+    start: '09:00',
+    end: '17:00',
+  });
+  await openCalendar(owner);
+
+  expect(await screen.findByLabelText(/17:00.*time off$/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/16:30.*time off$/)).toBeNull();
+});
+
 test('the front desk filters by practitioner', async () => {
   const clinic = await clinicWithVisit('2027-01-06 11:00');
   const practitioner = await clinic.addMember('practitioner');
   const client = await addClient(practitioner, { firstName: 'Tariq' });
-  await clinic.addVisit(practitioner, client, { start: at('2027-01-06 11:00') });
+  await clinic.addVisit(practitioner, client, {
+    start: at('2027-01-06 11:00'),
+  });
   await openCalendar(await clinic.addMember('frontdesk'));
   await findVisit();
 
@@ -90,7 +110,9 @@ test('the front desk filters by practitioner', async () => {
 });
 
 test('shows next week from the cache while offline', async () => {
-  const app = await openCalendar((await clinicWithVisit('2027-01-13 11:00')).owner);
+  const app = await openCalendar(
+    (await clinicWithVisit('2027-01-13 11:00')).owner,
+  );
   await app.goOffline();
 
   await press('Week');

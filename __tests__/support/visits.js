@@ -14,13 +14,21 @@ export function at(localTime) {
 /** A clinic where Maëlle Côté has one visit with the owner. */
 export async function clinicWithVisit(localTime, overrides) {
   const clinic = await createClinic();
-  const client = await addClient(clinic.owner, { email: `${randomUUID()}@example.com` });
-  const visit = await clinic.addVisit(clinic.owner, client, { start: at(localTime), ...overrides });
+  const client = await addClient(clinic.owner, {
+    email: `${randomUUID()}@example.com`,
+  });
+  const visit = await clinic.addVisit(clinic.owner, client, {
+    start: at(localTime),
+    ...overrides,
+  });
   return { ...clinic, client, visit };
 }
 
 export function openVisit({ owner, visit }, member = owner) {
-  return openApp(member, { route: 'Appointment', params: { appointmentId: visit.id } });
+  return openApp(member, {
+    route: 'Appointment',
+    params: { appointmentId: visit.id },
+  });
 }
 
 export async function savedVisits({ owner }) {

@@ -14,7 +14,10 @@ async function dragDown(page, name, distance) {
 }
 
 test('calendar', async ({ app, demo, page }) => {
-  await create(demo.members.owner, '/holidays', { date: '2027-01-15', label: 'Team training day' });
+  await create(demo.members.owner, '/holidays', {
+    date: '2027-01-15',
+    label: 'Team training day',
+  });
   await app.signIn('frontdesk');
   await app.openTab('Calendar');
   await app.snap('calendar-day-team');
@@ -53,14 +56,14 @@ test('appointments', async ({ app, page }) => {
   await app.press('Every week');
   await page.getByLabel('Note to client').scrollIntoViewIfNeeded();
   await app.snap('appointment-repeat');
-  await app.press('Book appointment');
+  await app.press('Book visit');
   await page.getByText('Visits booked').waitFor();
   await app.snap('appointment-notify');
   await app.press('Not now');
   await app.press('Book again');
   await app.press(/^Repeat,/);
   await app.press('Every 3 weeks');
-  await app.press('Book appointment');
+  await app.press('Book visit');
   await page.getByText(/^Clashes on/).waitFor();
   await app.snap('appointment-series-clashes');
   await app.press(/^Skip these/);
@@ -84,7 +87,7 @@ test('a new booking', async ({ app }) => {
   await app.press('Back');
   await app.press('New appointment');
   await app.snap('appointment-new');
-  await app.press('Book appointment');
+  await app.press('Book visit');
   await app.snap('appointment-new-errors');
 });
 

@@ -46,18 +46,12 @@ export async function createBookingDesk(api, details) {
       }),
     change: ({ id, version }, changes, member = owner) =>
       member.patch(`/appointments/${id}`, { version, ...changes }),
-    addHours: (weekday, start, end, locationId) =>
-      api.query(
-        'insert into availability (practice_id, member_id, weekday, start, "end", location_id) values ($1, $2, $3, $4, $5, $6)',
-        [clinic.id, owner.id, weekday, start, end, locationId],
-      ),
-    addException: ({ date, available, start, end }) =>
-      api.query(
-        'insert into availability_exceptions (practice_id, member_id, date, available, start, "end") values ($1, $2, $3, $4, $5, $6)',
-        [clinic.id, owner.id, date, available, start, end],
-      ),
-    addHoliday: (date, details) =>
-      create(owner, '/holidays', { date, label: 'Family Day', ...details }),
+    addHours: (weekday, start, end) =>
+      create(owner, '/availability/hours', { weekdays: [weekday], start, end }),
+    addException: exception =>
+      create(owner, '/availability/exceptions', exception),
+    addHoliday: date =>
+      create(owner, '/holidays', { date, label: 'Family Day' }),
     list: async (query = '', member = owner) =>
       (await bodyOf(member.get(`/appointments?limit=100&${query}`))).items,
   };

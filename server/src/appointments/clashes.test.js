@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
-import { clashKinds, createBookingDesk } from '../../../dev/testing/appointments.js';
+import {
+  clashKinds,
+  createBookingDesk,
+} from '../../../dev/testing/appointments.js';
 import { addClient } from '../../../dev/testing/records.js';
 
 const api = await apiForTests();
@@ -28,7 +31,10 @@ test('a refused booking is saved once its clashes are accepted', async () => {
   await desk.book('2027-02-10 10:00');
   const booking = desk.booking('2027-02-10 10:30');
   await desk.owner.post('/appointments', booking);
-  const reply = await desk.owner.post('/appointments', { ...booking, acceptClashes: true });
+  const reply = await desk.owner.post('/appointments', {
+    ...booking,
+    acceptClashes: true,
+  });
   assert.equal(reply.status, 201);
 });
 
@@ -41,7 +47,9 @@ test('a visit may start as another ends', async () => {
 test('a visit from the evening before is in the way after midnight', async () => {
   const desk = await createBookingDesk(api);
   await desk.book('2027-02-10 23:30');
-  assert.deepEqual(clashKinds(await desk.request('2027-02-11 00:10')), ['overlap']);
+  assert.deepEqual(clashKinds(await desk.request('2027-02-11 00:10')), [
+    'overlap',
+  ]);
 });
 
 for (const status of ['cancelled', 'noshow']) {
@@ -66,7 +74,12 @@ test('a clash names the holiday in the way', async () => {
   assert.equal(body.message, 'Falls on a holiday: Family Day.');
 });
 
-for (const [role, status] of Object.entries({ owner: 201, admin: 201, practitioner: 422, frontdesk: 422 })) {
+for (const [role, status] of Object.entries({
+  owner: 201,
+  admin: 201,
+  practitioner: 422,
+  frontdesk: 422,
+})) {
   test(`accepting a holiday as ${role} answers ${status}`, async () => {
     const desk = await createBookingDesk(api);
     await desk.addHoliday('2027-02-15');
@@ -83,16 +96,30 @@ for (const [role, status] of Object.entries({ owner: 201, admin: 201, practition
 test('free times step around visits and stay within hours', async () => {
   const desk = await createBookingDesk(api);
   await desk.addHours(3, '09:00', '12:00');
-  const { memberId, serviceId, locationId } = await desk.book('2027-02-10 09:30');
-  const query = new URLSearchParams({ memberId, serviceId, locationId, from: '2027-02-10' });
+  const { memberId, serviceId, locationId } =
+    await desk.book('2027-02-10 09:30');
+  const query = new URLSearchParams({
+    memberId,
+    serviceId,
+    locationId,
+    from: '2027-02-10',
+  });
   const { body } = await desk.owner.get(`/appointments/free-times?${query}`);
-  assert.deepEqual(body.starts.slice(0, 2), ['2027-02-10 10:30', '2027-02-17 09:00'].map(desk.at));
+  assert.deepEqual(
+    body.starts.slice(0, 2),
+    ['2027-02-10 10:30', '2027-02-17 09:00'].map(desk.at),
+  );
 });
 
 test('free times never lie in the past', async () => {
   const desk = await createBookingDesk(api);
   const { memberId, serviceId, locationId } = desk.booking('2027-01-06 09:00');
-  const query = new URLSearchParams({ memberId, serviceId, locationId, from: '2026-12-01' });
+  const query = new URLSearchParams({
+    memberId,
+    serviceId,
+    locationId,
+    from: '2026-12-01',
+  });
   const { body } = await desk.owner.get(`/appointments/free-times?${query}`);
   assert.equal(body.starts[0], desk.at('2027-01-06 10:30'));
 });

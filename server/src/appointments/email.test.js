@@ -22,7 +22,10 @@ async function emailAbout(desk, visit, options) {
 
 test('tells the client when, with whom and where, with the note', async () => {
   const desk = await createBookingDesk(api);
-  const { text } = await emailAbout(desk, await desk.book(SLOT, { noteToClient: 'Bring <shorts>' }));
+  const { text } = await emailAbout(
+    desk,
+    await desk.book(SLOT, { noteToClient: 'Bring <shorts>' }),
+  );
   assert.match(
     text,
     /Wednesday, February 10, 2027, 10:00–10:50\nWith Olivia Marsh\nQueen Street, 210 Queen St W, Toronto\n\nBring <shorts>/,
@@ -37,7 +40,10 @@ test('attaches a calendar event at the visit’s instants', async () => {
 
 test('names the service nowhere', async () => {
   const desk = await createBookingDesk(api);
-  const { subject, text, calendar } = await emailAbout(desk, await desk.book(SLOT));
+  const { subject, text, calendar } = await emailAbout(
+    desk,
+    await desk.book(SLOT),
+  );
   assert.doesNotMatch(subject + text + calendar, /Physiotherapy/);
 });
 
@@ -55,7 +61,9 @@ test('one email cancels every following visit of a series', async () => {
   await desk.book(SLOT, { repeat: { everyWeeks: 1, count: 3 } });
   const [, second] = await desk.list();
   await desk.setStatus(second, 'cancelled', { andFollowing: true });
-  const { subject, calendar } = await emailAbout(desk, second, { andFollowing: true });
+  const { subject, calendar } = await emailAbout(desk, second, {
+    andFollowing: true,
+  });
   assert.equal(subject, 'Your 2 visits at Birchwood Clinic are cancelled');
   assert.equal(calendar.match(/STATUS:CANCELLED/g).length, 2);
 });
@@ -82,9 +90,14 @@ test('says so when email is not set up', async () => {
 
 test('gives the sender a task when the address is refused', async () => {
   const desk = await createBookingDesk(api);
-  const { id: clientId } = await addClient(desk.owner, { email: 'gone@bounce.example' });
+  const { id: clientId } = await addClient(desk.owner, {
+    email: 'gone@bounce.example',
+  });
   await notify(desk, await desk.book(SLOT, { clientId }));
   await api.runJobs();
   const { items } = await bodyOf(desk.owner.get('/tasks'));
-  assert.deepEqual(items.map(task => task.title), ['Visit email not delivered']);
+  assert.deepEqual(
+    items.map(task => task.title),
+    ['Visit email not delivered'],
+  );
 });

@@ -20,7 +20,9 @@ async function idsOnEveryPage(member, path) {
 test('pages give each visit once, though several start together', async () => {
   const desk = await createBookingDesk(api);
   const visits = await Promise.all(
-    Array.from({ length: 5 }, () => desk.book('2027-02-10 10:00', { acceptClashes: true })),
+    Array.from({ length: 5 }, () =>
+      desk.book('2027-02-10 10:00', { acceptClashes: true }),
+    ),
   );
   assert.deepEqual(
     await idsOnEveryPage(desk.owner, '/appointments?from=2027-02-10'),
@@ -45,8 +47,12 @@ test('keeps to open visits when asked', async () => {
 
 test('refuses a range that ends before it begins', async () => {
   const { owner } = await createBookingDesk(api);
-  const { body } = await owner.get('/appointments?from=2027-02-10&to=2027-02-09');
-  assert.deepEqual(body.fields, { to: 'The last date cannot be before the first' });
+  const { body } = await owner.get(
+    '/appointments?from=2027-02-10&to=2027-02-09',
+  );
+  assert.deepEqual(body.fields, {
+    to: 'The last date cannot be before the first',
+  });
 });
 
 test('a client’s upcoming visits include the one under way, soonest first', async () => {
@@ -55,7 +61,10 @@ test('a client’s upcoming visits include the one under way, soonest first', as
   const underWay = await desk.book('2027-01-06 10:15');
   await desk.book('2027-01-05 10:00');
   assert.deepEqual(
-    await idsOnEveryPage(desk.owner, `/clients/${desk.client.id}/appointments?when=upcoming`),
+    await idsOnEveryPage(
+      desk.owner,
+      `/clients/${desk.client.id}/appointments?when=upcoming`,
+    ),
     [underWay.id, later.id],
   );
 });
@@ -68,7 +77,10 @@ test('a client’s history holds past and cancelled visits, latest first', async
   await desk.setStatus(cancelled, 'cancelled');
   await desk.book('2027-02-11 10:00');
   assert.deepEqual(
-    await idsOnEveryPage(desk.owner, `/clients/${desk.client.id}/appointments?when=history`),
+    await idsOnEveryPage(
+      desk.owner,
+      `/clients/${desk.client.id}/appointments?when=history`,
+    ),
     [cancelled.id, recent.id, oldest.id],
   );
 });
@@ -77,6 +89,8 @@ test('the history of a client out of scope is not found', async () => {
   const desk = await createBookingDesk(api);
   await desk.book('2027-01-05 10:00');
   const practitioner = await desk.addMember('practitioner');
-  const reply = await practitioner.get(`/clients/${desk.client.id}/appointments?when=history`);
+  const reply = await practitioner.get(
+    `/clients/${desk.client.id}/appointments?when=history`,
+  );
   assert.equal(reply.status, 404);
 });

@@ -1,28 +1,13 @@
 import { OPEN_STATUSES } from '@chicory/domain/appointmentStatus';
-import { addDays } from '@chicory/domain/dates';
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  gte,
-  inArray,
-  not,
-  or,
-  sql,
-} from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, or, sql } from 'drizzle-orm';
 import { preparedInScope, seesClient } from '../access/scope.js';
 import { users } from '../auth/tables.js';
 import { locations, services } from '../catalog/tables.js';
-import { requireClient } from '../clients/queries.js';
 import { clientName, clients } from '../clients/tables.js';
-import { readCursor, toPage } from '../database/paging.js';
 import { notFound } from '../http/errors.js';
 import { members } from '../members/tables.js';
 import { isOpenRoomOf, videoRooms } from '../video/tables.js';
 import { appointments } from './tables.js';
-
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 export const isOpenVisit = inArray(appointments.status, OPEN_STATUSES);
 
@@ -81,114 +66,4 @@ export async function getAppointment(db, actor, id) {
     throw notFound('visit');
   }
   return visit;
-}
-
-const position = sql`(${appointments.start}, ${appointments.id})`;
-const cursorPosition = sql`(${sql.placeholder('cursorStart')}, ${sql.placeholder('cursorId')})`;
-
-function soonestFirst(db, actor, ...conditions) {
-  return selectVisits(
-    db,
-    actor,
-    sql`${position} > ${cursorPosition}`,
-    ...conditions,
-  )
-    .orderBy(appointments.start, appointments.id)
-    .limit(sql.placeholder('limit'));
-}
-
-function latestFirst(db, actor, ...conditions) {
-  return selectVisits(
-    db,
-    actor,
-    sql`${position} < ${cursorPosition}`,
-    ...conditions,
-  )
-    .orderBy(desc(appointments.start), desc(appointments.id))
-    .limit(sql.placeholder('limit'));
-}
-
-/** The first page begins at the instant `edge`. */
-async function readPage(query, db, actor, { edge, cursor, limit, ...values }) {
-  const [cursorStart, cursorId] = cursor
-    ? readCursor(cursor, 2)
-    : [edge, LOWEST_ID];
-  const rows = await query(db, actor, {
-    ...values,
-    cursorStart,
-    cursorId,
-    limit: limit + 1,
-  });
-  return toPage(rows, limit, visit => [visit.start, visit.id]);
-}
-
-const matchesFilters = and(
-  sql`${appointments.start} < ${sql.placeholder('before')}`,
-  sql`(${appointments.locationId} = ${sql.placeholder('locationId')}) is not false`,
-  or(isOpenVisit, sql`not ${sql.placeholder('open')}`),
-);
-
-const practiceCalendar = preparedInScope('practice_calendar', (db, actor) =>
-  soonestFirst(db, actor, matchesFilters),
-);
-
-const memberCalendar = preparedInScope('member_calendar', (db, actor) =>
-  soonestFirst(
-    db,
-    actor,
-    matchesFilters,
-    eq(appointments.memberId, sql.placeholder('memberId')),
-  ),
-);
-
-/** Visits that start from one practice date to another, both included. */
-export function listAppointments(db, actor, { from, to, ...filters }) {
-  const query = filters.memberId ? memberCalendar : practiceCalendar;
-  return readPage(query, db, actor, {
-    locationId: null,
-    open: false,
-    ...filters,
-    edge: from ? actor.time.startOfDay(from) : '-infinity',
-    before: to ? actor.time.startOfDay(addDays(to, 1)) : 'infinity',
-  });
-}
-
-const isOfClient = eq(appointments.clientId, sql.placeholder('clientId'));
-const isUpcoming = and(
-  isOpenVisit,
-  sql`${appointments.end} > ${sql.placeholder('now')}`,
-);
-
-const CLIENT_LISTS = {
-  upcoming: {
-    edge: '-infinity',
-    query: preparedInScope('upcoming_visits', (db, actor) =>
-      soonestFirst(db, actor, isOfClient, isUpcoming),
-    ),
-  },
-  history: {
-    edge: 'infinity',
-    query: preparedInScope('visit_history', (db, actor) =>
-      latestFirst(db, actor, isOfClient, not(isUpcoming)),
-    ),
-  },
-};
-
-export async function listClientVisits(
-  db,
-  actor,
-  clientId,
-  { when, ...paging },
-) {
-  const { query, edge } = CLIENT_LISTS[when];
-  const page = await readPage(query, db, actor, {
-    ...paging,
-    edge,
-    clientId,
-    now: actor.now,
-  });
-  if (page.items.length === 0) {
-    await requireClient(db, actor, clientId);
-  }
-  return page;
 }

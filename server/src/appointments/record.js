@@ -21,13 +21,20 @@ export async function recordDeed(tx, actor, deed, visit, before = visit) {
   });
 
   const event = EVENT_OF_DEED[deed];
+  const about = { refId: id, clientId, memberId };
   if (event) {
-    const about = { refId: id, clientId, memberId };
     await addActivity(tx, actor, {
       ...about,
       type: event,
       refType: 'appointment',
     });
     await notifyMembers(tx, actor, { ...about, event });
+  }
+  if (before.memberId !== memberId) {
+    await notifyMembers(tx, actor, {
+      ...about,
+      memberId: before.memberId,
+      event: EVENT_OF_DEED.cancel,
+    });
   }
 }

@@ -13,13 +13,10 @@ import { noContent, pageOf } from '../http/replies.js';
 import { bookAppointment } from './book.js';
 import { changeAppointment } from './change.js';
 import { listFreeTimes } from './freeTimes.js';
+import { listAppointments, listClientVisits } from './lists.js';
 import { queueVisitEmail } from './notifyClient.js';
 import platformRoutes from './platformRoutes.js';
-import {
-  getAppointment,
-  listAppointments,
-  listClientVisits,
-} from './queries.js';
+import { getAppointment } from './queries.js';
 import { appointmentReply, freeTimesReply } from './replies.js';
 import { moveStatus } from './status.js';
 

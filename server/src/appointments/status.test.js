@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
-import { clashKinds, createBookingDesk } from '../../../dev/testing/appointments.js';
+import {
+  clashKinds,
+  createBookingDesk,
+} from '../../../dev/testing/appointments.js';
 import { bodyOf } from '../../../dev/testing/caller.js';
 
 const api = await apiForTests();
@@ -10,7 +13,10 @@ const NEXT_MONTH = '2027-02-10 10:00';
 
 test('completes a visit that has started', async () => {
   const desk = await createBookingDesk(api);
-  const { body } = await desk.setStatus(await desk.book(THIS_MORNING), 'completed');
+  const { body } = await desk.setStatus(
+    await desk.book(THIS_MORNING),
+    'completed',
+  );
   assert.equal(body.status, 'completed');
 });
 
@@ -19,30 +25,48 @@ test('completing a visit gives its practitioner a task for the note', async () =
   const visit = await desk.book(THIS_MORNING);
   await desk.setStatus(visit, 'completed');
   const { items } = await bodyOf(desk.owner.get('/tasks'));
-  assert.deepEqual(items.map(task => task.linkId), [visit.id]);
+  assert.deepEqual(
+    items.map(task => task.linkId),
+    [visit.id],
+  );
 });
 
 test('refuses to complete a visit before it starts', async () => {
   const desk = await createBookingDesk(api);
-  const { body } = await desk.setStatus(await desk.book(NEXT_MONTH), 'completed');
+  const { body } = await desk.setStatus(
+    await desk.book(NEXT_MONTH),
+    'completed',
+  );
   assert.equal(body.code, 'status_move');
 });
 
 test('keeps the reason for a cancellation', async () => {
   const desk = await createBookingDesk(api);
-  const { body } = await desk.setStatus(await desk.book(NEXT_MONTH), 'cancelled', { cancelReason: ' Snowed in ' });
+  const { body } = await desk.setStatus(
+    await desk.book(NEXT_MONTH),
+    'cancelled',
+    { cancelReason: ' Snowed in ' },
+  );
   assert.equal(body.cancelReason, 'Snowed in');
 });
 
 test('refuses a cancellation with no reason', async () => {
   const desk = await createBookingDesk(api);
-  const { body } = await desk.setStatus(await desk.book(NEXT_MONTH), 'cancelled', { cancelReason: ' ' });
-  assert.deepEqual(body.fields, { cancelReason: 'Give a reason for cancelling' });
+  const { body } = await desk.setStatus(
+    await desk.book(NEXT_MONTH),
+    'cancelled',
+    { cancelReason: ' ' },
+  );
+  assert.deepEqual(body.fields, {
+    cancelReason: 'Give a reason for cancelling',
+  });
 });
 
 test('refuses to revive a cancelled visit', async () => {
   const desk = await createBookingDesk(api);
-  const cancelled = await bodyOf(desk.setStatus(await desk.book(NEXT_MONTH), 'cancelled'));
+  const cancelled = await bodyOf(
+    desk.setStatus(await desk.book(NEXT_MONTH), 'cancelled'),
+  );
   assert.equal((await desk.setStatus(cancelled, 'booked')).status, 422);
 });
 
@@ -55,13 +79,19 @@ test('answers 409 to a move from a version that has since changed', async () => 
 
 test('undoes a no-show', async () => {
   const desk = await createBookingDesk(api);
-  const missed = await bodyOf(desk.setStatus(await desk.book(THIS_MORNING), 'noshow'));
+  const missed = await bodyOf(
+    desk.setStatus(await desk.book(THIS_MORNING), 'noshow'),
+  );
   assert.equal((await desk.setStatus(missed, 'booked')).body.status, 'booked');
 });
 
 test('warns when a no-show’s slot was given away meanwhile', async () => {
   const desk = await createBookingDesk(api);
-  const missed = await bodyOf(desk.setStatus(await desk.book(THIS_MORNING), 'noshow'));
+  const missed = await bodyOf(
+    desk.setStatus(await desk.book(THIS_MORNING), 'noshow'),
+  );
   await desk.book(THIS_MORNING);
-  assert.deepEqual(clashKinds(await desk.setStatus(missed, 'booked')), ['overlap']);
+  assert.deepEqual(clashKinds(await desk.setStatus(missed, 'booked')), [
+    'overlap',
+  ]);
 });

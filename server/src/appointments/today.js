@@ -1,5 +1,5 @@
 import { can } from '@chicory/domain/permissions';
-import { listAppointments } from './queries.js';
+import { listAppointments } from './lists.js';
 
 const MOST_VISITS = 1000;
 

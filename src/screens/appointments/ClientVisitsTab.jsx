@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, EmptyState, List } from '../../components/common';
+import { EmptyState, List } from '../../components/common';
 import { useListClientVisitsInfiniteQuery } from '../../store/appointmentsApi';
-import itemsOf from '../../utils/itemsOf';
 import VisitCard from './VisitCard';
 
 const EMPTY_STATES = {
@@ -22,11 +21,9 @@ const renderVisit = ({ item }) => <VisitCard appointment={item} showDate />;
 export default function ClientVisitsTab({ client, header, when }) {
   const navigation = useNavigation();
   const query = useListClientVisitsInfiniteQuery({ clientId: client.id, when });
-  const hasUpcoming =
-    when === 'upcoming' && itemsOf(query.currentData).length > 0;
 
   const booking = !client.archived && {
-    label: 'Book appointment',
+    label: 'Book a visit',
     icon: 'plus',
     needsNetwork: true,
     onPress: () =>
@@ -37,12 +34,7 @@ export default function ClientVisitsTab({ client, header, when }) {
     <List
       query={{ ...query, data: query.currentData }}
       renderItem={renderVisit}
-      header={
-        <>
-          {header}
-          {booking && hasUpcoming && <Button variant="outlined" {...booking} />}
-        </>
-      }
+      header={header}
       empty={<EmptyState {...EMPTY_STATES[when]} action={booking} />}
     />
   );

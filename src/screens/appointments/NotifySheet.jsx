@@ -39,9 +39,7 @@ export default function NotifySheet({
               variant="outlined"
               icon="phone-outline"
               label={`Call ${client.phone}`}
-              onPress={() =>
-                call(client.phone)
-              }
+              onPress={() => call(client.phone)}
             />
           )}
           <Button label="Done" onPress={onClose} />

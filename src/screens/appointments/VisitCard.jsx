@@ -1,3 +1,4 @@
+import { timeRangeOf } from '@chicory/domain/visitTimes';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -11,7 +12,7 @@ import {
 } from '../../components/common';
 import usePracticeTime from '../../hooks/usePracticeTime';
 import useSession from '../../hooks/useSession';
-import { space } from '../../theme';
+import { colors, space } from '../../theme';
 import describeVisit from './describeVisit';
 import StepButton from './StepButton';
 import useNextStep from './useNextStep';
@@ -30,8 +31,9 @@ export default function VisitCard({ appointment, showNextStep, showDate }) {
   const navigation = useNavigation();
   const time = usePracticeTime();
   const { member } = useSession();
-  const { id, start, end, clientId, clientName, serviceName, locationName } =
+  const { id, start, clientId, clientName, serviceName, locationName } =
     appointment;
+  const isMine = appointment.memberId === member.id;
 
   return (
     <Card style={styles.card}>
@@ -42,31 +44,28 @@ export default function VisitCard({ appointment, showNextStep, showDate }) {
         }
         style={styles.visit}
       >
-        <View>
-          <Text variant="strong" style={styles.time}>
-            {time.timeOf(start)}
+        <Row spread wrap gap="xs">
+          <Text variant="strong" color={colors.brand}>
+            {timeRangeOf(time, appointment)}
           </Text>
-          <Text variant="supporting" style={styles.time}>
-            {time.timeOf(end)}
-          </Text>
-        </View>
-        {!showDate && <Avatar id={clientId} name={clientName} />}
-        <Column gap="none" grow>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {showDate ? time.format(start, 'ddd, MMM D, YYYY') : clientName}
-          </Text>
-          <Text variant="supporting" numberOfLines={2}>
-            {serviceName} · {locationName}
-          </Text>
-          <Row gap="sm" style={styles.state}>
-            <StatusPill status={appointment.status} />
-            {appointment.memberId !== member.id && (
-              <Text variant="supporting" numberOfLines={1}>
-                {appointment.memberName}
-              </Text>
-            )}
-          </Row>
-        </Column>
+          <StatusPill status={appointment.status} />
+        </Row>
+        <Row>
+          {!showDate && <Avatar id={clientId} name={clientName} />}
+          <Column gap="none" grow>
+            <Text variant="cardTitle" numberOfLines={2}>
+              {showDate ? time.format(start, 'ddd, MMM D, YYYY') : clientName}
+            </Text>
+            <Text variant="supporting" numberOfLines={2}>
+              {serviceName}
+            </Text>
+            <Text variant="supporting" numberOfLines={2}>
+              {isMine
+                ? locationName
+                : `${locationName} · ${appointment.memberName}`}
+            </Text>
+          </Column>
+        </Row>
       </Touchable>
       {showNextStep && <NextStep appointment={appointment} />}
     </Card>
@@ -76,13 +75,9 @@ export default function VisitCard({ appointment, showNextStep, showDate }) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   visit: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+    gap: space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  time: { fontVariant: ['tabular-nums'] },
-  state: { marginTop: space.xs },
   step: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

@@ -63,7 +63,7 @@ export default function AgendaView({ dates, query, onBook }) {
           title="Nothing booked"
           message="There are no visits in these seven days."
           action={{
-            label: 'Book appointment',
+            label: 'Book a visit',
             icon: 'plus',
             needsNetwork: true,
             onPress: onBook,

@@ -23,6 +23,7 @@ export default function CalendarScreen({ navigation }) {
   const [view, setView] = useState('day');
   // While no date is chosen, the calendar follows today across midnight.
   const [chosenDate, setDate] = useState(null);
+  const [returnsToToday, setReturnsToToday] = useState(0);
   const filter = usePractitionerFilter(view);
   const { memberId } = filter;
 
@@ -43,6 +44,11 @@ export default function CalendarScreen({ navigation }) {
     setView('day');
   }
 
+  function returnToToday() {
+    setDate(null);
+    setReturnsToToday(returnsToToday + 1);
+  }
+
   const ViewComponent = VIEW_COMPONENTS[view];
   return (
     <Screen
@@ -51,7 +57,7 @@ export default function CalendarScreen({ navigation }) {
       headerRight={
         <TextButton
           label="Today"
-          onPress={() => setDate(null)}
+          onPress={returnToToday}
           style={styles.today}
         />
       }
@@ -76,6 +82,8 @@ export default function CalendarScreen({ navigation }) {
       <PeriodBar date={date} dates={dates} onStep={step} onJump={setDate} />
       <SwipeArea onStep={step}>
         <ViewComponent
+          // A fresh view scrolls to the present hour.
+          key={returnsToToday}
           dates={dates}
           query={{ ...query, data: query.currentData }}
           practitioners={filter.practitioners.filter(

@@ -66,7 +66,7 @@ export default function NewVisitForm({ title, params, sources }) {
     form.getValues('everyWeeks') > 0 ? form.getValues('count') : 1;
 
   return (
-    <FormScreen title={title} form={form} submitLabel="Book appointment">
+    <FormScreen title={title} form={form} submitLabel="Book visit">
       <VisitFields
         sources={sources}
         clientField={<ClientField onPick={suggestPrimary} />}

@@ -5,13 +5,13 @@ import useCan from '../../../hooks/useCan';
 const STEPS = {
   services: {
     noun: 'service',
-    route: 'Services',
+    route: 'ServiceForm',
     icon: 'medical-bag',
     purpose: 'A service gives a visit its length and price.',
   },
   locations: {
     noun: 'location',
-    route: 'Locations',
+    route: 'LocationForm',
     icon: 'map-marker-outline',
     purpose: 'A location says where a visit is held, or that it is by video.',
   },

@@ -7,10 +7,11 @@ import {
   useGetMembersQuery,
   useGetServicesQuery,
 } from '../../../store/practiceApi';
+import combineQueries from '../../../utils/combineQueries';
 
 /** All that the form starts from, loaded as if by one query. */
 export default function useFormSources({ appointmentId, againId, clientId }) {
-  const queries = Object.entries({
+  return combineQueries({
     services: useGetServicesQuery(),
     locations: useGetLocationsQuery(),
     members: useGetMembersQuery(),
@@ -18,17 +19,4 @@ export default function useFormSources({ appointmentId, againId, clientId }) {
     visit: useGetAppointmentQuery(appointmentId ?? againId ?? skipToken),
     client: useGetClientQuery(clientId ?? skipToken),
   });
-  const missing = queries
-    .map(([, query]) => query)
-    .filter(query => !query.isUninitialized && !query.data);
-
-  if (missing.length > 0) {
-    return {
-      error: missing.find(query => query.error)?.error,
-      refetch: () => Promise.all(missing.map(query => query.refetch())),
-    };
-  }
-  return {
-    data: Object.fromEntries(queries.map(([name, { data }]) => [name, data])),
-  };
 }

@@ -31,14 +31,13 @@ export default function NowLine({ grid: { columns, columnWidth, scale } }) {
 const styles = StyleSheet.create({
   line: {
     position: 'absolute',
-    height: 2,
-    marginTop: -1,
+    height: 1,
     backgroundColor: colors.danger,
     pointerEvents: 'none',
   },
   dot: {
-    width: 10,
-    height: 10,
+    width: 9,
+    height: 9,
     marginTop: -4,
     marginLeft: -5,
     borderRadius: radii.round,

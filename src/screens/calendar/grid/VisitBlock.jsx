@@ -99,6 +99,7 @@ export default function VisitBlock({
       onLongPress={() => whyFixed && toast.info(whyFixed)}
       style={[styles.block, { backgroundColor: tone.fill }]}
     >
+      <View style={[styles.outline, { borderColor: tone.text }]} />
       <View style={[styles.rail, { backgroundColor: tone.text }]} />
       <Content
         visit={visit}
@@ -111,6 +112,7 @@ export default function VisitBlock({
 }
 
 const RAIL_WIDTH = 4;
+const CORNER_RADIUS = 6;
 
 const styles = StyleSheet.create({
   block: {
@@ -118,8 +120,15 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 0,
     paddingLeft: RAIL_WIDTH,
-    borderRadius: 6,
+    borderRadius: CORNER_RADIUS,
     overflow: 'hidden',
+  },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderRadius: CORNER_RADIUS,
+    opacity: 0.18,
   },
   rail: { position: 'absolute', top: 0, bottom: 0, left: 0, width: RAIL_WIDTH },
   wide: { paddingHorizontal: space.sm },
@@ -130,6 +139,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  marks: { flexDirection: 'row' },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   name: { fontFamily: fonts.extraBold },
 });
