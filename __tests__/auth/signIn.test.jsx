@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  addClient,
   createClinic,
   createPractice,
   launchApp,
@@ -78,6 +79,20 @@ test('lets a user of two practices choose one', async () => {
 
   await findHomeTab();
   expect(app.services.session.state.get().member.role).toBe('practitioner');
+});
+
+test('leaves one practice’s clients behind on switching to another', async () => {
+  const user = await createUserOfTwoPractices();
+  await addClient(user);
+  const app = await openApp(user, { route: 'Clients' });
+  await screen.findByText('Maëlle Côté');
+  await app.goTo('Settings');
+
+  await press(/^Switch practice/);
+  await press('Lakeside Counselling');
+
+  await app.goTo('Clients');
+  expect(await screen.findByText('No clients yet')).toBeOnTheScreen();
 });
 
 test('opens the chosen practice again after a restart', async () => {

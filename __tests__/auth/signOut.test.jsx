@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addClient, createClinic, openApp, press, server } from '../support';
 
+const KEPT_FOR_THE_INSTALL = ['keystore:pushToken', 'storage:installed'];
 const ROW = { id: 'row', text: 'Knee is better' };
 
 let app;
@@ -30,7 +31,7 @@ test('leaves nothing of the user on the phone', async () => {
 
   await screen.findByLabelText('Password');
   await waitFor(() =>
-    expect([...app.disk.keys()]).toEqual(['storage:installed']),
+    expect([...app.disk.keys()].sort()).toEqual(KEPT_FOR_THE_INSTALL),
   );
 });
 

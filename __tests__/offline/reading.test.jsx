@@ -59,6 +59,15 @@ test.each([
   expect(await screen.findByText('Maëlle Côté')).toBeOnTheScreen();
 });
 
+test('shows a calendar that was never opened', async () => {
+  await clinic.addVisit(clinic.owner, client);
+  const app = await reopenOffline();
+
+  await app.goTo('Calendar');
+
+  expect(await screen.findByText(/Maëlle Côté/)).toBeOnTheScreen();
+});
+
 test('searches clients whose list was never opened', async () => {
   await addClient(clinic.owner, { firstName: 'Mael', lastName: 'Cotter' });
   const app = await reopenOffline();
