@@ -1,5 +1,8 @@
+import { expect } from '@playwright/test';
+import { createPractice } from '../testing/practice.js';
 import { create } from '../testing/records.js';
-import { test } from './fixtures.js';
+import { latestInviteLink } from '../testing/team.js';
+import { snapPage, test } from './fixtures.js';
 
 test('my settings', async ({ app, page }) => {
   await app.signIn('physio');
@@ -85,4 +88,32 @@ test('team', async ({ app, demo }) => {
   await app.press('Close');
   await app.press('Deactivate');
   await app.snap('settings-22-deactivate');
+});
+
+test('a new practice', async ({ app, demo, page }) => {
+  const practice = await createPractice(demo.api.url);
+  await app.signIn(
+    await practice.addMember('owner', {
+      name: 'Maximiliana Oyelaran-Vandenberghe',
+    }),
+  );
+  await app.openTab('Settings');
+  await app.press('Services');
+  await app.snap('settings-23-no-services');
+  await app.press('Back');
+  await app.press('Availability');
+  await app.snap('settings-24-no-hours');
+  await app.press('Back');
+  await page.evaluate(() => window.device.network.setConnected(false));
+  await app.snap('settings-25-offline');
+});
+
+test('the invitation page', async ({ demo, page }) => {
+  const email = 'noor@example.com';
+  await create(demo.members.owner, '/members', { email, role: 'frontdesk' });
+  await expect.poll(() => latestInviteLink(demo.api, email)).toBeDefined();
+  await page.goto(await latestInviteLink(demo.api, email));
+  await snapPage(page, 'settings-26-invitation');
+  await page.goto(`${demo.api.url}/invitation/used-up`);
+  await snapPage(page, 'settings-27-invitation-closed');
 });

@@ -24,6 +24,10 @@
       textarea {
         outline: none;
       }
+      /* A phone's text box starts at one line and grows. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
     <script>
       if (window.innerWidth > 700) {

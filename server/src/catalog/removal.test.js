@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
+import { createBillingClinic } from '../../../dev/testing/billing.js';
 import {
   addClient,
   create,
@@ -76,4 +77,11 @@ test('brings a retired entry back', async () => {
     active: true,
   });
   assert.equal(body.active, true);
+});
+
+test('retires a tax rate that only an invoice uses', async () => {
+  const { owner, hst, newInvoice } = await createBillingClinic(api.url);
+  await owner.post('/invoices', newInvoice());
+  const { body } = await owner.delete(`/tax-rates/${hst.id}`);
+  assert.deepEqual(body, { retired: true });
 });
