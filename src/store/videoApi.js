@@ -23,7 +23,11 @@ const videoApi = api.injectEndpoints({
       invalidatesTags: ['Message'],
     }),
     endVideoRoom: build.mutation({
-      query: id => ({ url: `/video-rooms/${id}/end`, method: 'POST' }),
+      query: id => ({
+        url: `/video-rooms/${id}/end`,
+        method: 'POST',
+        data: {},
+      }),
       invalidatesTags: ['VideoRoom', 'Home'],
     }),
   }),

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
 import { bodyOf } from '../../../dev/testing/caller.js';
+import { subscribe } from '../../../dev/testing/notifications.js';
 import { sitAsGuest } from '../../../dev/testing/seats.js';
 import {
   createLiveSession,
@@ -102,6 +103,20 @@ test('dismisses whoever is in an expired room at the next sweep', async () => {
   api.clock.advance(6 * 60 * 60_000);
   await sweep();
   assert.equal(await guest.until(seat => seat.dismissal), 'ended');
+});
+
+test('raises one generic notification for a client who comes and goes', async () => {
+  const { member, room } = await createQuickSession(api.url);
+  const { push } = await subscribe(member, 'video_waiting');
+
+  (await sitAsGuest(room)).socket.close();
+  await sitAsGuest(room);
+  await api.runJobs();
+
+  assert.deepEqual(
+    api.gateway.sentTo(push).map(({ text }) => text),
+    ['Someone is waiting for a video visit'],
+  );
 });
 
 test('turns away a sixth person in one waiting room', async () => {

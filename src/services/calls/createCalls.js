@@ -1,10 +1,13 @@
 import enterRoom from '@chicory/domain/call/enterRoom';
 import { io } from 'socket.io-client';
 import createState from '../../utils/createState';
-import { isTemporary } from '../core/failures';
+
+const GONE_FOR_GOOD = ['refused', 'notFound', 'forbidden'];
 
 const NO_CALL = {
   roomId: null,
+  // Kept here so that the call's screen needs no request, and works with no network.
+  room: null,
   joined: false,
   online: false,
   paired: false,
@@ -32,23 +35,23 @@ export default function createCalls({
   // `lastExit` is {roomId, reason}: 'left', or why the server dismissed us.
   const state = createState({ ...NO_CALL, lastExit: null });
   let media = null;
-  let room = null;
+  let seat = null;
   let cameraIsResting = false;
 
   async function fetchToken(roomId) {
     try {
-      const { data } = await http.post(`/video-rooms/${roomId}/token`);
+      const { data } = await http.post(`/video-rooms/${roomId}/token`, {});
       return data.token;
     } catch (failure) {
-      if (isTemporary(failure)) {
-        throw failure;
+      if (GONE_FOR_GOOD.includes(failure.kind)) {
+        return null;
       }
-      return null;
+      throw failure;
     }
   }
 
-  async function join(roomId, { withCamera, cameraOn, microphoneOn }) {
-    state.set({ roomId, lastExit: null });
+  async function join(room, { withCamera, cameraOn, microphoneOn }) {
+    state.set({ roomId: room.id, room, lastExit: null });
     try {
       await callMode.start();
       media = await provider.open({ withCamera, onChange: state.set });
@@ -57,14 +60,19 @@ export default function createCalls({
       await leave();
       throw MEDIA_FAILURE;
     }
+    if (state.get().roomId === null) {
+      // Signed out while the camera was starting.
+      releaseMedia();
+      return;
+    }
     media.setMicrophone(microphoneOn);
     if (state.get().hasCamera) {
       media.setCamera(cameraOn);
     }
-    room = enterRoom({
+    seat = enterRoom({
       io,
       serverUrl: apiUrl,
-      fetchToken: () => fetchToken(roomId),
+      fetchToken: () => fetchToken(room.id),
       media,
       onChange: state.set,
       onDismissed: leave,
@@ -72,16 +80,20 @@ export default function createCalls({
     state.set({ joined: true });
   }
 
+  function releaseMedia() {
+    media?.close();
+    media = null;
+    cameraIsResting = false;
+  }
+
   async function leave(reason = 'left') {
     const { roomId } = state.get();
     if (roomId === null) {
       return;
     }
-    room?.leave();
-    media?.close();
-    room = null;
-    media = null;
-    cameraIsResting = false;
+    seat?.leave();
+    seat = null;
+    releaseMedia();
     const stopping = callMode.stop();
     state.set({ ...NO_CALL, lastExit: { roomId, reason } });
     await stopping;
@@ -103,7 +115,7 @@ export default function createCalls({
     canBlur: provider.canBlur,
     join,
     leave,
-    admit: guestId => room.admit(guestId),
+    admit: guestId => seat.admit(guestId),
     setCamera: on => media.setCamera(on),
     setMicrophone: on => media.setMicrophone(on),
     flipCamera: () => media.setFrontCamera(!state.get().frontCamera),

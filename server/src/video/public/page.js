@@ -1,6 +1,7 @@
 import createWebRtcProvider from '/call/shared/createWebRtcProvider.js';
 import enterRoom from '/call/shared/enterRoom.js';
 import { io } from '/socket.io/socket.io.esm.min.js';
+import keepScreenAwake from './keepScreenAwake.js';
 import { element, render } from './render.js';
 import watchLevel from './watchLevel.js';
 
@@ -14,6 +15,7 @@ const state = { cameraOn: false, microphoneOn: false, remoteStream: null };
 let media = null;
 let room = null;
 let stopWatchingLevel = null;
+let letScreenSleep = null;
 
 function update(changes) {
   render(Object.assign(state, changes));
@@ -61,6 +63,7 @@ async function checkCamera() {
 
 function join() {
   stopWatchingLevel();
+  letScreenSleep = keepScreenAwake();
   update({ phase: 'inRoom', online: false, admitted: false });
   room = enterRoom({
     io,
@@ -75,6 +78,7 @@ function join() {
 function leave(phase) {
   room.leave();
   media.close();
+  letScreenSleep();
   update({ phase });
   element('title').focus();
 }

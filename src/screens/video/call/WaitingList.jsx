@@ -1,0 +1,38 @@
+import { Button, Card, Column, Row, Text } from '../../../components/common';
+import usePracticeTime from '../../../hooks/usePracticeTime';
+import useCall from '../useCall';
+
+export default function WaitingList({ room }) {
+  const { call, calls } = useCall();
+  const time = usePracticeTime();
+
+  if (call.waiting.length === 0) {
+    return null;
+  }
+  return (
+    <Card>
+      <Text role="heading" variant="overline" aria-live="polite">
+        Waiting room
+      </Text>
+      {call.waiting.map((guest, place) => (
+        <Row key={guest.id}>
+          <Column gap="none" grow>
+            <Text variant="cardTitle" numberOfLines={2}>
+              {place === 0 && !call.paired
+                ? room.clientName
+                : 'Someone else with the link'}
+            </Text>
+            <Text variant="supporting">
+              Opened the link at {time.timeOf(guest.since)}
+            </Text>
+          </Column>
+          <Button
+            label={call.paired ? 'Admit instead' : 'Admit'}
+            variant={call.paired ? 'outlined' : 'main'}
+            onPress={() => calls.admit(guest.id)}
+          />
+        </Row>
+      ))}
+    </Card>
+  );
+}
