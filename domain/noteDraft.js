@@ -82,6 +82,14 @@ export function writeSection(draft, title, html) {
   return changeSection(draft, title, section => ({ ...section, html }));
 }
 
+export function reloadSections(draft) {
+  const sections = draft.sections.map(section => ({
+    ...section,
+    reloads: section.reloads + 1,
+  }));
+  return { ...draft, sections };
+}
+
 /** Settles a conflict. `choice` is 'mine', 'theirs' or 'both'. */
 export function chooseText(draft, title, choice) {
   const theirs = htmlIn(draft.note.body, title);

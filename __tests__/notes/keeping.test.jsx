@@ -6,6 +6,8 @@ import {
   findSavedOnServer,
   openDraft,
   openSignedNote,
+  SAVE,
+  waitForSave,
 } from '../support/notes';
 
 const SENTENCE = 'The whole sentence.';
@@ -15,9 +17,9 @@ const waitForStored = (author, note) =>
 
 /** Types while the server is failing, so that the sentence is only on the phone. */
 async function typeUnsent(app) {
-  app.faults.script({ method: 'PATCH', path: '/notes', answer: 500 });
+  app.faults.script({ ...SAVE, answer: 500 });
   await type('Subjective', SENTENCE);
-  await act(() => app.services.drafts.sendNow());
+  await waitForSave(app);
 }
 
 test('a sentence typed offline is there after the app is killed', async () => {
@@ -113,6 +115,18 @@ test('unsent words reach their own practice after a switch to another', async ()
   await act(async () => session.choosePractice(other.id));
 
   await waitForStored(author, note);
+});
+
+test('an editor left open further back shows what was typed since', async () => {
+  const { app, note } = await openDraft();
+  await app.goTo('UnsignedNotes');
+  await app.goTo('Note', { noteId: note.id });
+  await type('Subjective', SENTENCE);
+
+  await app.goBack();
+  await app.goBack();
+
+  expect(await screen.findByDisplayValue(SENTENCE)).toBeOnTheScreen();
 });
 
 test('an unsigned addendum is there after the app is killed', async () => {

@@ -5,15 +5,10 @@ import {
   createAuthor,
   findSavedOnServer,
   openDraft,
+  SAVE,
   storedNote,
+  waitForSave,
 } from '../support/notes';
-
-const SAVE = { method: 'PATCH', path: '/notes' };
-
-function waitForRequest(app, { method, path }) {
-  const request = { method, path: expect.stringContaining(path) };
-  return waitFor(() => expect(app.faults.requests).toContainEqual(request));
-}
 
 test('a sentence typed just before going back reaches the server', async () => {
   const { app, author, note } = await openDraft();
@@ -31,7 +26,7 @@ test('says that a draft is on the phone until the server has it', async () => {
   app.faults.script({ ...SAVE, answer: 'hold' });
 
   await type('Subjective', 'A B');
-  await waitForRequest(app, SAVE);
+  await waitForSave(app);
   expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
 
   app.faults.release();
@@ -42,7 +37,7 @@ test('keeps what is typed during a save', async () => {
   const { app, author, note } = await openDraft();
   app.faults.script({ ...SAVE, answer: 'hold' });
   await type('Subjective', 'A B');
-  await waitForRequest(app, SAVE);
+  await waitForSave(app);
 
   await type('Subjective', 'A B C');
   app.faults.release();

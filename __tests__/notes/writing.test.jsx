@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   addNote,
   addSignedNote,
@@ -55,6 +55,14 @@ test('formats the section that has the cursor', async () => {
   await findSavedOnServer();
 
   expect((await storedNote(author, note)).body[0].html).toBe('<p><b>A</b></p>');
+});
+
+test('keeps the text when an editor reports itself empty while loading', async () => {
+  await openDraft();
+
+  fireEvent.changeText(screen.getByLabelText('Subjective'), '');
+
+  expect(screen.getByText('Saved on the server')).toBeOnTheScreen();
 });
 
 test('a keystroke renders only its section', async () => {
@@ -137,5 +145,5 @@ test('a signed note leaves the list of unsigned notes', async () => {
   await screen.findByText('Signed by Priya Nair');
   await app.goBack();
 
-  await waitFor(() => expect(screen.getByText('All signed')).toBeOnTheScreen());
+  expect(await screen.findByText('All signed')).toBeOnTheScreen();
 });

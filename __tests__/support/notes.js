@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addNote, addSignedNote, soapBody } from '../../dev/testing/notes';
 import { addClient } from '../../dev/testing/records';
 import { openApp } from './app';
@@ -14,6 +14,14 @@ export async function createAuthor() {
 
 export const openNote = (member, note) =>
   openApp(member, { route: 'Note', params: { noteId: note.id } });
+
+export const SAVE = { method: 'PATCH', path: '/notes' };
+
+/** Waits until an autosave has been sent, whatever became of it. */
+export function waitForSave(app) {
+  const request = { ...SAVE, path: expect.stringContaining(SAVE.path) };
+  return waitFor(() => expect(app.faults.requests).toContainEqual(request));
+}
 
 export const findSavedOnServer = () => screen.findByText('Saved on the server');
 

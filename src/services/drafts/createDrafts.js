@@ -3,6 +3,7 @@ import {
   chooseText,
   draftOf,
   isUnsent,
+  reloadSections,
   writeSection,
 } from '@chicory/domain/noteDraft';
 import { can } from '@chicory/domain/permissions';
@@ -99,6 +100,12 @@ export default function createDrafts(services) {
       }
     },
 
+    /** The same draft may be open in another editor, further back, with older text. */
+    leaveEditor(id) {
+      shelf.update(id, reloadSections);
+      sync.sendAll();
+    },
+
     writeAddendum(note, addendum) {
       const { practice } = session.state.get();
       shelf.put({ ...draftOf(note, practice.id), addendum });
@@ -110,7 +117,6 @@ export default function createDrafts(services) {
     forget: id => shelf.remove(id),
     receive: note => sync.receive(note),
     refresh: () => sync.refresh(),
-    sendNow: () => sync.sendAll(),
     sign: (draft, review) => sync.sign(draft, review),
     discard: draft => sync.discard(draft),
   };

@@ -44,12 +44,7 @@ export default function NoteEditor({ noteId }) {
     refetchOnMountOrArgChange: true,
   });
   useOutsideChangeToast(outsideChanges, note.status);
-  useEffect(
-    () => () => {
-      drafts.sendNow();
-    },
-    [drafts],
-  );
+  useEffect(() => () => drafts.leaveEditor(noteId), [drafts, noteId]);
 
   return (
     <Screen
