@@ -22,6 +22,15 @@ async function typeUnsent(app) {
   await waitForSave(app);
 }
 
+function breakDraftReads({ storage }) {
+  const { get } = storage;
+  jest
+    .spyOn(storage, 'get')
+    .mockImplementation(key =>
+      key.includes('/drafts/') ? Promise.reject(new Error('Busy')) : get(key),
+    );
+}
+
 test('a sentence typed offline is there after the app is killed', async () => {
   const { app, note } = await openDraft();
   await app.goOffline();
@@ -57,6 +66,35 @@ test('a note begun offline reaches the server when the network is back', async (
   expect((await author.get('/notes')).body.items).toMatchObject([
     { preview: SENTENCE },
   ]);
+});
+
+test('unsent words outlast a launch at which the storage cannot be read', async () => {
+  const { app, author, note } = await openDraft();
+  await app.goOffline();
+  await type('Subjective', SENTENCE);
+
+  await app.restart({ prepare: breakDraftReads });
+  await app.goTo('Note', { noteId: note.id });
+  await screen.findByText('Your drafts did not open');
+  app.device.storage.get.mockRestore();
+  await press('Try again');
+
+  await waitForStored(author, note);
+});
+
+test('saved drafts leave the phone when their author may no longer chart', async () => {
+  const { app, clinic, author, note } = await openDraft();
+  const { version } = (await clinic.owner.get(`/members/${author.id}`)).body;
+
+  await clinic.owner.patch(`/members/${author.id}`, {
+    version,
+    role: 'frontdesk',
+  });
+  await act(app.synced);
+
+  await waitFor(() =>
+    expect([...app.disk.keys()].join()).not.toContain(note.id),
+  );
 });
 
 test('a saved draft can be found offline', async () => {

@@ -1,10 +1,15 @@
 import { isSigned } from '@chicory/domain/noteDraft';
 import { useEffect } from 'react';
-import { Screen, SkeletonCards } from '../../components/common';
+import { EmptyState, Screen, SkeletonCards } from '../../components/common';
 import NoteEditor from './editor/NoteEditor';
 import NoteReader from './NoteReader';
 import TemplatePicker from './TemplatePicker';
-import { useDraft, useDraftsState, useVisitDraftId } from './useDrafts';
+import {
+  useDraft,
+  useDrafts,
+  useDraftsState,
+  useVisitDraftId,
+} from './useDrafts';
 
 /** Opens `{noteId}`, or starts a note for `{clientId, appointmentId}`. */
 export default function NoteScreen({ navigation, route }) {
@@ -18,11 +23,7 @@ export default function NoteScreen({ navigation, route }) {
   useEffect(() => navigation.setParams({ noteId }), [navigation, noteId]);
 
   if (!loaded) {
-    return (
-      <Screen title="Note">
-        <SkeletonCards />
-      </Screen>
-    );
+    return <OpeningDrafts />;
   }
   if (!noteId) {
     return (
@@ -37,5 +38,29 @@ export default function NoteScreen({ navigation, route }) {
     <NoteEditor key={noteId} noteId={noteId} />
   ) : (
     <NoteReader key={noteId} noteId={noteId} />
+  );
+}
+
+function OpeningDrafts() {
+  const drafts = useDrafts();
+  const storageFailed = useDraftsState(state => state.storageFailed);
+
+  return (
+    <Screen title="Note">
+      {storageFailed ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Your drafts did not open"
+          message="This phone's storage could not be read. Nothing has been deleted."
+          action={{
+            label: 'Try again',
+            icon: 'refresh',
+            onPress: drafts.catchUp,
+          }}
+        />
+      ) : (
+        <SkeletonCards />
+      )}
+    </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { isSigned, isUnsent, mergeNote } from '@chicory/domain/noteDraft';
 export default function createDraftShelf({ rows, state }) {
   const drafts = new Map();
   let isOpen = true;
+  let loaded = false;
 
   // A reply that comes after a sign-out must not show in the next user's app.
   function show(changes) {
@@ -12,13 +13,13 @@ export default function createDraftShelf({ rows, state }) {
     }
   }
 
-  async function store(write) {
+  async function withRows(work) {
     if (!isOpen) {
       return;
     }
     show();
     try {
-      await write();
+      await work();
       show({ storageFailed: false });
     } catch {
       show({ storageFailed: true });
@@ -27,7 +28,7 @@ export default function createDraftShelf({ rows, state }) {
 
   function remove(id) {
     drafts.delete(id);
-    return store(() => rows.remove(id));
+    return withRows(() => rows.remove(id));
   }
 
   function put(draft) {
@@ -36,7 +37,7 @@ export default function createDraftShelf({ rows, state }) {
       return remove(id);
     }
     drafts.set(id, draft);
-    return store(() => rows.put(id, draft));
+    return withRows(() => rows.put(id, draft));
   }
 
   /** Changes the draft as it is now, which after a request may not be as it was before. */
@@ -54,13 +55,18 @@ export default function createDraftShelf({ rows, state }) {
     remove,
     merge: note => update(note.id, draft => mergeNote(draft, note)),
 
+    /** Reads the rows once. Until it answers true, a write could replace unsent words. */
     async load() {
-      try {
-        (await rows.list()).forEach(draft => drafts.set(draft.note.id, draft));
-        show({ loaded: true });
-      } catch {
-        show({ loaded: true, storageFailed: true });
+      if (!loaded) {
+        await withRows(async () => {
+          (await rows.list()).forEach(draft =>
+            drafts.set(draft.note.id, draft),
+          );
+          loaded = true;
+        });
+        show({ loaded });
       }
+      return loaded;
     },
 
     close() {

@@ -68,6 +68,8 @@ export default function createDraftSync({
       .forEach(({ note }) => shelf.remove(note.id));
   }
 
+  const onceLoaded = work => inTurn(async () => (await shelf.load()) && work());
+
   const finish = (draft, work) =>
     inTurn(async () => {
       await work();
@@ -76,8 +78,8 @@ export default function createDraftSync({
 
   return {
     load: () => inTurn(shelf.load),
-    receive: note => inTurn(() => receive(note)),
-    refresh: () => inTurn(fetchOpenDrafts),
+    receive: note => onceLoaded(() => receive(note)),
+    refresh: () => onceLoaded(fetchOpenDrafts),
     sendSoon: () => sendAfter(AUTOSAVE_MS),
     sendAll,
     sign: (draft, review) => finish(draft, () => requests.sign(draft, review)),

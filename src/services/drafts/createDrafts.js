@@ -32,33 +32,47 @@ export default function createDrafts(services) {
     );
   }
 
+  function forgetLostAccess() {
+    return forgetSent(shelf.all().filter(draft => !chartsIn(draft.practiceId)));
+  }
+
   // A failure here needs no handling: the next occasion catches up instead.
-  function catchUp(practiceId) {
-    return Promise.allSettled([
-      forgetSent(shelf.all().filter(draft => !chartsIn(draft.practiceId))),
+  async function catchUp() {
+    await sync.load();
+    const { practice } = session.state.get();
+    await Promise.allSettled([
+      forgetLostAccess(),
       sync.sendAll(),
-      chartsIn(practiceId) && connection.state.get().online && sync.refresh(),
+      chartsIn(practice?.id) && connection.state.get().online && sync.refresh(),
     ]);
+  }
+
+  /** Closes at once, so that no late reply is written after the phone is wiped. */
+  function leave() {
+    const forgotten = forgetSent(shelf.all());
+    shelf.close();
+    return forgotten;
   }
 
   function open({ user, practice }) {
     const practiceId = practice.id;
     const memberId = session.state.get().member.id;
-    const onOccasion = () => catchUp(practiceId);
 
     shelf = createDraftShelf({ rows: vault.open('drafts', user.id), state });
     sync = createDraftSync({ http, connection, shelf, memberId, practiceId });
-    sync.load().then(onOccasion);
+    catchUp();
 
     const stops = [
       sync.stop,
+      forgetLostAccess,
       shelf.close,
-      connection.onReconnect(onOccasion),
-      socket.on('change', ({ kind }) => kind === 'note' && onOccasion()),
+      connection.onReconnect(catchUp),
+      socket.on('change', ({ kind }) => kind === 'note' && catchUp()),
       device.appState.subscribe(appState =>
-        appState === 'active' ? onOccasion() : sync.sendAll(),
+        appState === 'active' ? catchUp() : sync.sendAll(),
       ),
-      session.onSignOut(() => forgetSent(shelf.all())),
+      session.state.subscribe(forgetLostAccess),
+      session.onSignOut(leave),
     ];
     return () => stops.forEach(stop => stop());
   }
@@ -113,6 +127,7 @@ export default function createDrafts(services) {
 
     choose: (id, title, choice) =>
       edit(id, draft => chooseText(draft, title, choice)),
+    catchUp,
     get: id => shelf.get(id),
     forget: id => shelf.remove(id),
     receive: note => sync.receive(note),
