@@ -35,8 +35,10 @@ test('billing', async ({ app, demo, page }) => {
   await app.press('Reverse');
   await app.snap('billing-reverse');
   await app.press('Close');
-  await scrollTo('Emails');
+  await scrollTo('Send invoice');
   await app.snap('billing-invoice-actions');
+  await scrollTo('Emails');
+  await app.snap('billing-invoice-emails');
   await app.press(/^Client, /);
   await scrollTo('Unpaid invoices');
   await app.snap('billing-client');
@@ -84,8 +86,14 @@ test('billing', async ({ app, demo, page }) => {
   await app.snap('billing-payment-refused');
   await app.type('Amount', '113');
   await app.press('Save payment');
+  await page.getByRole('button', { name: 'Not now' }).hover();
   await app.snap('billing-receipt-offer');
   await app.press('Not now');
   await scrollTo('Balance');
   await app.snap('billing-paid');
+  await app.press('View or share receipt');
+  await app.snap('billing-pdf');
+  await app.press('Back');
+  await page.evaluate(() => window.device.network.setConnected(false));
+  await app.snap('billing-offline');
 });

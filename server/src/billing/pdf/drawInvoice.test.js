@@ -113,7 +113,7 @@ test('runs a long invoice over numbered pages, and loses no line', async () => {
 });
 
 for (const name of [
-  'Łukasz Nguyễn',
+  'Łukasz Nguyễn', 'Ṣadé Ɔsɛi',
   'Παπαδοπούλου',
   'Шевченко',
   '王秀英',

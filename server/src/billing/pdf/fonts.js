@@ -19,13 +19,16 @@ function lazyFont(path, { isRightToLeft = false } = {}) {
   return { path, isRightToLeft, read, covers };
 }
 
-// Noto Sans has Latin, Greek, Cyrillic and Devanagari.
-const REGULAR = lazyFont(
-  require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-);
-const BOLD = lazyFont(
-  require.resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
-);
+// The app's own typeface comes first. Noto Sans adds Devanagari and the rarer
+// Latin, Greek and Cyrillic letters.
+const REGULAR = [
+  lazyFont(require.resolve('@expo-google-fonts/manrope/500Medium/Manrope_500Medium.ttf')),
+  lazyFont(require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf')),
+];
+const BOLD = [
+  lazyFont(require.resolve('@expo-google-fonts/manrope/700Bold/Manrope_700Bold.ttf')),
+  lazyFont(require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf')),
+];
 
 const OTHER_SCRIPTS = [
   lazyFont(
@@ -46,7 +49,7 @@ const OTHER_SCRIPTS = [
 
 /** The first font that can draw a letter with all its marks, if any can. */
 export function fontFor(letter, isBold) {
-  return [isBold ? BOLD : REGULAR, ...OTHER_SCRIPTS].find(font =>
+  return [...(isBold ? BOLD : REGULAR), ...OTHER_SCRIPTS].find(font =>
     font.covers(letter),
   );
 }

@@ -1,7 +1,7 @@
 import { MAX_LINES } from '@chicory/domain/schemas/billing';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { Button, OptionSheet } from '../../../components/common';
+import { Button, Card, OptionSheet, Text } from '../../../components/common';
 import useMoney from '../useMoney';
 import LineFields from './LineFields';
 import { lineFor } from './values';
@@ -32,6 +32,16 @@ export default function LineList({ services, taxRates }) {
     append(lineFor(service), { shouldFocus: !service });
   }
 
+  const addButton = (
+    <Button
+      variant="outlined"
+      icon="plus"
+      label="Add a line"
+      disabled={fields.length >= MAX_LINES}
+      onPress={() => setChoosing(true)}
+    />
+  );
+
   return (
     <>
       {fields.map((field, index) => (
@@ -42,13 +52,14 @@ export default function LineList({ services, taxRates }) {
           onRemove={() => remove(index)}
         />
       ))}
-      <Button
-        variant="outlined"
-        icon="plus"
-        label="Add a line"
-        disabled={fields.length >= MAX_LINES}
-        onPress={() => setChoosing(true)}
-      />
+      {fields.length > 0 ? (
+        addButton
+      ) : (
+        <Card>
+          <Text variant="cardTitle">What is this invoice for?</Text>
+          {addButton}
+        </Card>
+      )}
       <OptionSheet
         visible={isChoosing}
         title="Add a line"

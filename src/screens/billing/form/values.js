@@ -22,6 +22,13 @@ function lineForVisit({ serviceId, serviceName, status }, services) {
   };
 }
 
+function likelyPractitionerId(member, { primaryPractitionerId }) {
+  if (primaryPractitionerId && can(member, 'scheduleOthers')) {
+    return primaryPractitionerId;
+  }
+  return can(member, 'chart') ? member.id : null;
+}
+
 export function valuesForNew({ client, visit, services }, { member, today }) {
   const values = {
     id: uuid(),
@@ -37,7 +44,7 @@ export function valuesForNew({ client, visit, services }, { member, today }) {
   }
   return {
     ...values,
-    memberId: can(member, 'chart') ? member.id : client.primaryPractitionerId,
+    memberId: likelyPractitionerId(member, client),
     serviceDate: today,
     lines: [],
   };

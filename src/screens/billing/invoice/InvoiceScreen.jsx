@@ -45,8 +45,8 @@ export default function InvoiceScreen({ navigation, route }) {
       <InvoiceSummary invoice={invoice} />
       <InvoiceLines lines={invoice.lines} />
       <PaymentList payments={invoice.payments} />
-      <InvoiceDetails invoice={invoice} />
       <OtherActions invoice={invoice} actions={others} onBegin={begin} />
+      <InvoiceDetails invoice={invoice} />
       <EmailHistory emails={invoice.emails} />
       {begun && (
         <begun.Sheet

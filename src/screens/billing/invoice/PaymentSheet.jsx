@@ -1,7 +1,6 @@
 import { PAYMENT_METHODS } from '@chicory/domain/invoices';
 import { newPayment, paymentProblems } from '@chicory/domain/schemas/billing';
 import {
-  ChipsField,
   DateField,
   FormSheet,
   TextField,
@@ -12,11 +11,7 @@ import useSession from '../../../hooks/useSession';
 import useToday from '../../../hooks/useToday';
 import { useRecordPaymentMutation } from '../../../store/invoicesApi';
 import useMoney from '../useMoney';
-
-const METHODS = Object.entries(PAYMENT_METHODS).map(([value, label]) => ({
-  value,
-  label,
-}));
+import MethodField from './MethodField';
 
 export default function PaymentSheet({ invoice, paymentId, onClose }) {
   const { balance } = invoice;
@@ -55,7 +50,7 @@ export default function PaymentSheet({ invoice, paymentId, onClose }) {
       submitLabel="Save payment"
       onClose={onClose}
     >
-      <ChipsField name="method" label="Paid by" options={METHODS} />
+      <MethodField name="method" label="Paid by" />
       <TextField
         name="amount"
         label="Amount"
