@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { lineOf } from '../testing/billing.js';
 import { addClient, create } from '../testing/records.js';
 import { test } from './fixtures.js';
@@ -86,7 +87,9 @@ test('billing', async ({ app, demo, page }) => {
   await app.snap('billing-payment-refused');
   await app.type('Amount', '113');
   await app.press('Save payment');
-  await page.getByRole('button', { name: 'Not now' }).hover();
+  await expect(page.getByRole('button', { name: 'Not now' })).toBeInViewport({
+    ratio: 1,
+  });
   await app.snap('billing-receipt-offer');
   await app.press('Not now');
   await scrollTo('Balance');

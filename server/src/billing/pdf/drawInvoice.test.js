@@ -113,7 +113,8 @@ test('runs a long invoice over numbered pages, and loses no line', async () => {
 });
 
 for (const name of [
-  'Łukasz Nguyễn', 'Ṣadé Ɔsɛi',
+  'Łukasz Nguyễn',
+  'Ṣadé Ɔsɛi',
   'Παπαδοπούλου',
   'Шевченко',
   '王秀英',

@@ -22,12 +22,20 @@ function lazyFont(path, { isRightToLeft = false } = {}) {
 // The app's own typeface comes first. Noto Sans adds Devanagari and the rarer
 // Latin, Greek and Cyrillic letters.
 const REGULAR = [
-  lazyFont(require.resolve('@expo-google-fonts/manrope/500Medium/Manrope_500Medium.ttf')),
-  lazyFont(require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf')),
+  lazyFont(
+    require.resolve('@expo-google-fonts/manrope/500Medium/Manrope_500Medium.ttf'),
+  ),
+  lazyFont(
+    require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
+  ),
 ];
 const BOLD = [
-  lazyFont(require.resolve('@expo-google-fonts/manrope/700Bold/Manrope_700Bold.ttf')),
-  lazyFont(require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf')),
+  lazyFont(
+    require.resolve('@expo-google-fonts/manrope/700Bold/Manrope_700Bold.ttf'),
+  ),
+  lazyFont(
+    require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
+  ),
 ];
 
 const OTHER_SCRIPTS = [

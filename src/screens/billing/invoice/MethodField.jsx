@@ -17,7 +17,13 @@ export default function MethodField({ name, label }) {
 
   return (
     <FieldFrame label={label} error={error}>
-      <Row wrap gap="sm" role="radiogroup" aria-label={label} style={styles.grid}>
+      <Row
+        wrap
+        gap="sm"
+        role="radiogroup"
+        aria-label={label}
+        style={styles.grid}
+      >
         {Object.entries(PAYMENT_METHODS).map(([method, methodName]) => (
           <Chip
             key={method}

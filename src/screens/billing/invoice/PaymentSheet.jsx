@@ -1,10 +1,6 @@
 import { PAYMENT_METHODS } from '@chicory/domain/invoices';
 import { newPayment, paymentProblems } from '@chicory/domain/schemas/billing';
-import {
-  DateField,
-  FormSheet,
-  TextField,
-} from '../../../components/common';
+import { DateField, FormSheet, TextField } from '../../../components/common';
 import useAppForm from '../../../hooks/useAppForm';
 import useConfirm from '../../../hooks/useConfirm';
 import useSession from '../../../hooks/useSession';
