@@ -94,9 +94,6 @@ test('billing', async ({ app, demo, page }) => {
   await app.press('Not now');
   await scrollTo('Balance');
   await app.snap('billing-paid');
-  await app.press('View or share receipt');
-  await app.snap('billing-pdf');
-  await app.press('Back');
   await page.evaluate(() => window.device.network.setConnected(false));
   await app.snap('billing-offline');
 });

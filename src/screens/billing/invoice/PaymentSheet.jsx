@@ -1,4 +1,3 @@
-import { PAYMENT_METHODS } from '@chicory/domain/invoices';
 import { newPayment, paymentProblems } from '@chicory/domain/schemas/billing';
 import { DateField, FormSheet, TextField } from '../../../components/common';
 import useAppForm from '../../../hooks/useAppForm';
