@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { ScribeFailure } from './failure.js';
 import { createModelServer } from './modelServer.js';
-import { draftSchemaFor, instructionsFor, transcriptOf } from './prompt.js';
+import { briefingFor, draftSchemaFor, transcriptOf } from './prompt.js';
 
 const REPLY_SHARE_OF_CONTEXT = 0.4;
+/** At zero, a model that fell into a loop would do so on every retry. */
+const TEMPERATURE = 0.1;
 
 const replySchema = z.object({
   choices: z
@@ -51,13 +53,13 @@ export function createDrafter({ url, model, apiKey, contextTokens = 4096 }) {
   const server = createModelServer({ name: 'drafting server', url, apiKey });
   const replyTokens = Math.floor(contextTokens * REPLY_SHARE_OF_CONTEXT);
 
-  async function complete(passages, { instructions, draftSchema, signal }) {
+  async function complete(passages, { briefing, draftSchema, signal }) {
     const body = {
       model,
-      temperature: 0,
+      temperature: TEMPERATURE,
       max_tokens: replyTokens,
       messages: [
-        { role: 'system', content: instructions },
+        ...briefing,
         { role: 'user', content: transcriptOf(passages) },
       ],
       response_format: {
@@ -98,15 +100,15 @@ export function createDrafter({ url, model, apiKey, contextTokens = 4096 }) {
      * and awaits `onProgress(0..1)` after each part.
      */
     async draft({ kind, sections, passages, signal, onProgress }) {
-      const instructions = instructionsFor({ kind, sections });
+      const briefing = briefingFor({ kind, sections });
       const request = {
-        instructions,
+        briefing,
         draftSchema: draftSchemaFor(sections),
         signal,
       };
       const parts = splitIntoParts(
         passages,
-        contextTokens - replyTokens - estimateTokens(instructions),
+        contextTokens - replyTokens - estimateTokens(JSON.stringify(briefing)),
       );
       const statements = [];
       for (const [index, part] of parts.entries()) {
