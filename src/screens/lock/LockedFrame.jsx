@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import AppFrame from '../../components/common/AppFrame';
 import useBackHandler from '../../hooks/useBackHandler';
 import useServices from '../../hooks/useServices';
@@ -33,7 +34,8 @@ export default function LockedFrame({ children }) {
 
   useEffect(() => {
     if (isBarred) {
-      Keyboard.dismiss();
+      // React Native's own dismiss does not reach the note editor.
+      KeyboardController.dismiss();
     }
   }, [isBarred]);
 
