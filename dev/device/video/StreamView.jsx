@@ -20,7 +20,7 @@ const PEOPLE = {
 };
 
 /** A drawing of someone in a room, in place of video. */
-export default function StreamView({ stream, style }) {
+export default function StreamView({ stream, fit, style }) {
   const { wall, skin, hair, top } = PEOPLE[stream.person];
   return (
     <View style={style} aria-hidden>
@@ -28,7 +28,9 @@ export default function StreamView({ stream, style }) {
         width="100%"
         height="100%"
         viewBox="0 0 300 400"
-        preserveAspectRatio="xMidYMid slice"
+        preserveAspectRatio={
+          fit === 'contain' ? 'xMidYMid meet' : 'xMidYMid slice'
+        }
       >
         <Filter id="blur">
           <FeGaussianBlur stdDeviation="14" />

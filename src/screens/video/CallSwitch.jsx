@@ -15,6 +15,13 @@ const SWITCHES = {
     usual: true,
   },
   blur: { label: 'Background blur', on: 'blur', off: 'blur-off', usual: false },
+  // Filling a phone's screen crops most of a laptop's wide picture.
+  wholePicture: {
+    label: 'Show the whole picture',
+    on: 'arrow-expand',
+    off: 'arrow-collapse',
+    usual: false,
+  },
 };
 
 export default function CallSwitch({ name, value, onChange, disabled }) {

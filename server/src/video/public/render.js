@@ -22,7 +22,7 @@ function play(id, stream) {
 
 function timeSince(startedAt) {
   const clock = new Date(Date.now() - startedAt).toISOString().slice(11, 19);
-  return clock.replace(/^00:/, '');
+  return clock.replace(/^(00:)?0?/, '');
 }
 
 export function render(state) {

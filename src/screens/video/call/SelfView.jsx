@@ -32,7 +32,6 @@ export default function SelfView() {
 
 const styles = StyleSheet.create({
   tile: {
-    alignSelf: 'flex-end',
     width: 118,
     height: 162,
     alignItems: 'center',

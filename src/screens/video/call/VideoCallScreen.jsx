@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useDevice from '../../../hooks/useDevice';
 import { colors, space } from '../../../theme';
+import CallSwitch from '../CallSwitch';
 import useCall from '../useCall';
 import CallControls from './CallControls';
 import CallHeader from './CallHeader';
@@ -19,6 +20,7 @@ export default function VideoCallScreen({ route, navigation }) {
   const { call } = useCall();
   const insets = useSafeAreaInsets();
   const [sheet, setSheet] = useState(null);
+  const [isUncropped, setIsUncropped] = useState(false);
   const isInside = call.joined && call.roomId === roomId;
 
   useFocusEffect(
@@ -40,12 +42,21 @@ export default function VideoCallScreen({ route, navigation }) {
       {seesClient && (
         <StreamView
           stream={call.remoteStream}
-          fit="cover"
+          fit={isUncropped ? 'contain' : 'cover'}
           style={StyleSheet.absoluteFill}
         />
       )}
       <CallHeader room={room} onShowContact={() => setSheet('contact')} />
-      <SelfView />
+      <View style={styles.corners}>
+        <SelfView />
+        {seesClient && (
+          <CallSwitch
+            name="wholePicture"
+            value={isUncropped}
+            onChange={setIsUncropped}
+          />
+        )}
+      </View>
       <ScrollView contentContainerStyle={styles.middle}>
         {!seesClient && <CallStatus room={room} />}
         <WaitingList room={room} />
@@ -74,5 +85,6 @@ const styles = StyleSheet.create({
     padding: space.md,
     backgroundColor: colors.callStage,
   },
+  corners: { flexDirection: 'row-reverse', justifyContent: 'space-between' },
   middle: { flexGrow: 1, justifyContent: 'flex-end', gap: space.md },
 });
