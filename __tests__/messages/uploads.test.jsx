@@ -127,6 +127,21 @@ test('gives a refusal’s reason, and does not send that file again', async () =
   ).toEqual([]);
 });
 
+test('gives up on a file that lost its end in a power cut', async () => {
+  const file = pdfFile();
+  const app = await openWithStalledUpload(await createPractice(), file);
+  const path = app.services.uploads.pathOf(file.key);
+
+  await app.restart({
+    prepare: ({ files }) => files.writeBytes(path, file.bytes.subarray(0, 100)),
+  });
+  await app.goTo('Home');
+
+  await expect(app.services.uploads.finished([file.key])).rejects.toThrow(
+    'The file could not be read on this phone.',
+  );
+});
+
 test('keeps a queued file through a forced sign-out, for that user alone', async () => {
   const practice = await createPractice();
   const file = pdfFile();

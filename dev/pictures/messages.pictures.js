@@ -70,6 +70,7 @@ test('writing a message', async ({ app, page }) => {
   );
   await app.press('Send');
   await app.snap('messages-not-sent');
+  await page.context().setOffline(true);
   await page.evaluate(() => window.device.network.setConnected(false));
   await app.type('Message', 'Too long. '.repeat(502));
   await app.snap('messages-offline');

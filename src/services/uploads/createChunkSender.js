@@ -35,6 +35,9 @@ export default function createChunkSender({ http, files, rows, pathOf }) {
 
   async function sendChunk({ key, mime, size, sentBytes, practiceId }) {
     const chunk = await files.readBytes(pathOf(key), sentBytes, CHUNK_BYTES);
+    if (chunk.byteLength === 0) {
+      throw new Error('The file is shorter than when it was queued.');
+    }
     const { data } = await http.post('/media', chunk, {
       params: { key, mime, size, offset: sentBytes },
       headers: { 'Content-Type': 'application/octet-stream' },
