@@ -57,6 +57,17 @@ test('emails the client after booking, when asked to', async () => {
   );
 });
 
+test('the front desk’s choice of client fills in their primary practitioner', async () => {
+  const clinic = await createClinic();
+  await addClient(await clinic.addMember('practitioner'));
+  await openApp(await clinic.addMember('frontdesk'), { route: 'AppointmentForm' });
+
+  await press(/^Client,/);
+  await press(/^Maëlle Côté/);
+
+  expect(await findButton('Practitioner, Priya Nair')).toBeOnTheScreen();
+});
+
 test('names the visit in the way, and books anyway when told to', async () => {
   const clinic = await clinicWithVisit('2027-01-07 10:00');
   await openForm(clinic.owner, clinic.client, '2027-01-07 10:30');

@@ -109,6 +109,16 @@ test('the front desk filters by practitioner', async () => {
   await waitFor(() => expect(screen.queryByLabelText(/^Maëlle/)).toBeNull());
 });
 
+test('a day turns to the practitioners who do not fit on it', async () => {
+  const clinic = await createClinic();
+  await Promise.all(['Ada', 'Bo', 'Cy', 'Di'].map(name => clinic.addMember('practitioner', { name })));
+  await openCalendar(clinic.owner);
+
+  await press('More practitioners, page 1 of 2');
+
+  expect(screen.getAllByLabelText(/^Book .* 14:30/)).toHaveLength(1);
+});
+
 test('shows next week from the cache while offline', async () => {
   const app = await openCalendar(
     (await clinicWithVisit('2027-01-13 11:00')).owner,

@@ -121,3 +121,15 @@ test('answers 409 when the web changed the visit first', async () => {
     409,
   );
 });
+
+test('a practitioner is told of a visit that is handed to someone else', async () => {
+  const desk = await createBookingDesk(api);
+  const { id: memberId } = await desk.addMember('practitioner');
+  const visit = await desk.book('2027-02-10 10:00', { memberId });
+  await desk.change(visit, { memberId: desk.owner.id });
+  const jobs = await api.query(
+    "select payload from graphile_worker._private_jobs where payload->>'memberId' = $1 order by id",
+    [memberId],
+  );
+  assert.equal(jobs.at(-1).payload.notification.event, 'booking_cancelled');
+});

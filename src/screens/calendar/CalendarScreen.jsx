@@ -17,6 +17,15 @@ import WeekView from './WeekView';
 
 const VIEW_COMPONENTS = { day: DayView, week: WeekView, agenda: AgendaView };
 
+/** Someone who has left the practice stays in view while they have visits. */
+function withFormerMembers(practitioners, visits = []) {
+  const people = new Map(practitioners.map(each => [each.id, each]));
+  for (const { memberId, memberName } of visits) {
+    people.set(memberId, { id: memberId, name: memberName });
+  }
+  return [...people.values()];
+}
+
 export default function CalendarScreen({ navigation }) {
   const today = useToday();
   const zoneNote = useZoneNote();
@@ -26,6 +35,7 @@ export default function CalendarScreen({ navigation }) {
   const [returnsToToday, setReturnsToToday] = useState(0);
   const filter = usePractitionerFilter(view);
   const { memberId } = filter;
+  const practitioners = filter.practitioners.filter(({ id }) => !memberId || id === memberId);
 
   const date = chosenDate ?? today;
   const dates = datesInView(view, date);
@@ -86,9 +96,7 @@ export default function CalendarScreen({ navigation }) {
           key={returnsToToday}
           dates={dates}
           query={{ ...query, data: query.currentData }}
-          practitioners={filter.practitioners.filter(
-            ({ id }) => !memberId || id === memberId,
-          )}
+          practitioners={withFormerMembers(practitioners, query.currentData)}
           onOpenDay={openDay}
           onBook={book}
         />

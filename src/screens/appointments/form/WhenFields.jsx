@@ -1,3 +1,4 @@
+import { hasStarted } from '@chicory/domain/appointmentStatus';
 import { endOf } from '@chicory/domain/visitTimes';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -8,12 +9,14 @@ import {
   Text,
   TimeField,
 } from '../../../components/common';
+import useNow from '../../../hooks/useNow';
 import usePracticeTime from '../../../hooks/usePracticeTime';
 import useZoneNote from '../../../hooks/useZoneNote';
 import FreeTimes from './FreeTimes';
 
 export default function WhenFields({ appointmentId, durationMin }) {
   const time = usePracticeTime();
+  const now = useNow();
   const zoneNote = useZoneNote();
   const [date, startTime] = useWatch({ name: ['date', 'startTime'] });
   const start = startTime && time.toInstant(date, startTime);
@@ -21,6 +24,7 @@ export default function WhenFields({ appointmentId, durationMin }) {
   const facts = [
     durationMin && `${durationMin} min`,
     durationMin && start && `Ends at ${time.timeOf(endOf(start, durationMin))}`,
+    start && hasStarted({ start }, now) && 'This time has passed',
     zoneNote,
   ].filter(Boolean);
 
