@@ -10,7 +10,7 @@ export const STATUSES = [
 export const OPEN_STATUSES = ['booked', 'confirmed'];
 
 /** Cancelled and no-show visits leave their time free for another. */
-export const SLOT_HOLDING_STATUSES = [...OPEN_STATUSES, 'completed'];
+const SLOT_HOLDING_STATUSES = [...OPEN_STATUSES, 'completed'];
 
 const NEXT_STATUSES = {
   booked: ['confirmed', 'completed', 'cancelled', 'noshow'],

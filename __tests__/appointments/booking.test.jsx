@@ -60,7 +60,9 @@ test('emails the client after booking, when asked to', async () => {
 test('the front desk’s choice of client fills in their primary practitioner', async () => {
   const clinic = await createClinic();
   await addClient(await clinic.addMember('practitioner'));
-  await openApp(await clinic.addMember('frontdesk'), { route: 'AppointmentForm' });
+  await openApp(await clinic.addMember('frontdesk'), {
+    route: 'AppointmentForm',
+  });
 
   await press(/^Client,/);
   await press(/^Maëlle Côté/);

@@ -1,5 +1,8 @@
 import { createPracticeTime } from '@chicory/domain/practiceTime';
-import { nextStepOf, nextVisitId } from '../../src/screens/appointments/nextStep';
+import {
+  nextStepOf,
+  nextVisitId,
+} from '../../src/screens/appointments/nextStep';
 
 const time = createPracticeTime([{ from: 0, minutes: 0 }]);
 const now = new Date('2027-01-06T10:20:00Z');
@@ -20,20 +23,49 @@ const visitAt = (hour, details) => ({
 
 test.each([
   ['a booked visit still to come', 'confirmed', visitAt('14'), PRACTITIONER],
-  ['today’s video visit', 'video', visitAt('11', { isVirtual: true }), PRACTITIONER],
+  [
+    'today’s video visit',
+    'video',
+    visitAt('11', { isVirtual: true }),
+    PRACTITIONER,
+  ],
   ['a visit under way', 'completed', visitAt('10'), PRACTITIONER],
   ['a visit under way, with the scribe', 'scribe', visitAt('10'), WITH_SCRIBE],
-  ['a visit that has ended, with the scribe', 'completed', visitAt('09'), WITH_SCRIBE],
-  ['a completed visit', 'note', visitAt('09', { status: 'completed' }), PRACTITIONER],
-  ['a completed visit, at the front desk', 'invoice', visitAt('09', { status: 'completed' }), FRONT_DESK],
-  ['a cancelled visit', undefined, visitAt('14', { status: 'cancelled' }), PRACTITIONER],
+  [
+    'a visit that has ended, with the scribe',
+    'completed',
+    visitAt('09'),
+    WITH_SCRIBE,
+  ],
+  [
+    'a completed visit',
+    'note',
+    visitAt('09', { status: 'completed' }),
+    PRACTITIONER,
+  ],
+  [
+    'a completed visit, at the front desk',
+    'invoice',
+    visitAt('09', { status: 'completed' }),
+    FRONT_DESK,
+  ],
+  [
+    'a cancelled visit',
+    undefined,
+    visitAt('14', { status: 'cancelled' }),
+    PRACTITIONER,
+  ],
   ['a colleague’s visit', undefined, visitAt('14'), COLLEAGUE],
 ])('the next step of %s is %s', (what, step, visit, member) => {
   expect(nextStepOf(visit, { member, now, time })).toBe(step);
 });
 
 test('a member’s own next visit comes before a colleague’s earlier one', () => {
-  const visits = [visitAt('09'), visitAt('10', { memberId: 'daniel' }), visitAt('14')];
+  const visits = [
+    visitAt('09'),
+    visitAt('10', { memberId: 'daniel' }),
+    visitAt('14'),
+  ];
 
   expect(nextVisitId(visits, PRACTITIONER, now)).toBe('14');
 });

@@ -111,7 +111,11 @@ test('the front desk filters by practitioner', async () => {
 
 test('a day turns to the practitioners who do not fit on it', async () => {
   const clinic = await createClinic();
-  await Promise.all(['Ada', 'Bo', 'Cy', 'Di'].map(name => clinic.addMember('practitioner', { name })));
+  await Promise.all(
+    ['Ada', 'Bo', 'Cy', 'Di'].map(name =>
+      clinic.addMember('practitioner', { name }),
+    ),
+  );
   await openCalendar(clinic.owner);
 
   await press('More practitioners, page 1 of 2');

@@ -57,16 +57,11 @@ test('appointments', async ({ app, page }) => {
   await page.getByLabel('Note to client').scrollIntoViewIfNeeded();
   await app.snap('appointment-repeat');
   await app.press('Book visit');
-  await page.getByText('Visits booked').waitFor();
-  await app.snap('appointment-notify');
-  await app.press('Not now');
-  await app.press('Book again');
-  await app.press(/^Repeat,/);
-  await app.press('Every 3 weeks');
-  await app.press('Book visit');
   await page.getByText(/^Clashes on/).waitFor();
   await app.snap('appointment-series-clashes');
   await app.press(/^Skip these/);
+  await page.getByText('Visits booked').waitFor();
+  await app.snap('appointment-notify');
   await app.press('Not now');
   await app.press('Cancel');
   await app.press('Sick');

@@ -35,7 +35,9 @@ export default function CalendarScreen({ navigation }) {
   const [returnsToToday, setReturnsToToday] = useState(0);
   const filter = usePractitionerFilter(view);
   const { memberId } = filter;
-  const practitioners = filter.practitioners.filter(({ id }) => !memberId || id === memberId);
+  const practitioners = filter.practitioners.filter(
+    ({ id }) => !memberId || id === memberId,
+  );
 
   const date = chosenDate ?? today;
   const dates = datesInView(view, date);

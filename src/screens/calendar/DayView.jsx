@@ -13,7 +13,10 @@ export default function DayView({
   onOpenDay,
 }) {
   const [turns, setTurns] = useState(0);
-  const pageCount = Math.max(1, Math.ceil(practitioners.length / MOST_SIDE_BY_SIDE));
+  const pageCount = Math.max(
+    1,
+    Math.ceil(practitioners.length / MOST_SIDE_BY_SIDE),
+  );
   const page = turns % pageCount;
   const shown = practitioners.slice(
     page * MOST_SIDE_BY_SIDE,

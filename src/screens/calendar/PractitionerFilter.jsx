@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, OptionSheet } from '../../components/common';
+import firstNameOf from './firstNameOf';
 
 const EVERYONE = { value: null, label: 'Everyone' };
 
@@ -26,7 +27,7 @@ export default function PractitionerFilter({
     <>
       <Chip
         icon="filter-variant"
-        label={label}
+        label={firstNameOf(label)}
         aria-label={`Practitioner, ${label}`}
         onPress={() => setOpen(true)}
         style={styles.chip}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, Row, Text, Touchable } from '../../components/common';
 import { colors, space } from '../../theme';
+import firstNameOf from './firstNameOf';
 import { MAX_GRID_TEXT_SCALE, RULER_WIDTH } from './grid/measures';
 
 /** Names the day's columns, and turns to the rest of a team too large to fit. */
@@ -48,7 +49,7 @@ export default function TeamStrip({
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
           >
-            {name.split(' ')[0]}
+            {firstNameOf(name)}
           </Text>
         </View>
       ))}

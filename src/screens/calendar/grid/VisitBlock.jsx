@@ -6,6 +6,7 @@ import usePracticeTime from '../../../hooks/usePracticeTime';
 import { colors, fonts, space, toneOfStatus, tones } from '../../../theme';
 import describeVisit from '../../appointments/describeVisit';
 import statusMoves from '../../appointments/statusMoves';
+import firstNameOf from '../firstNameOf';
 import { HOLD_MS } from './Draggable';
 import { MAX_GRID_TEXT_SCALE } from './measures';
 
@@ -63,7 +64,7 @@ function NarrowContent({ visit, color, hasTwoLines, width }) {
     <View style={[styles.roomy, hasName && styles.narrow]}>
       {hasName && (
         <Line color={colors.heading} ellipsizeMode="clip" style={styles.name}>
-          {visit.clientName.split(' ')[0]}
+          {firstNameOf(visit.clientName)}
         </Line>
       )}
       {(hasTwoLines || !hasName) && (
