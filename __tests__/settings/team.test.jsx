@@ -27,6 +27,20 @@ test('lists an invitation once it is made', async () => {
   ).toBeOnTheScreen();
 });
 
+test('says under the email that its owner is already on the team', async () => {
+  const { owner } = await createClinic();
+  await openApp(owner, { route: 'Team' });
+
+  await press('Invite');
+  await type('Email', owner.email);
+  await press('Send invitation');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'This person is already on the team',
+  );
+  expect(screen.queryByText(/They get a link/)).toBeNull();
+});
+
 test('does not offer an admin the role of admin in an invitation', async () => {
   await openApp(await (await createClinic()).addMember('admin'), {
     route: 'Team',

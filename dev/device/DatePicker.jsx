@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import Input from '../../src/components/common/forms/Input.jsx';
+import { Input } from '../../src/components/common/index.js';
 
 const MODES = {
   date: {

@@ -11,6 +11,8 @@ const instantOf = (date, time) => new Date(`${date}T${time}:00Z`);
 
 const MODES = {
   date: {
+    // Given only a maximum, Android's dialog moves any earlier pick to 1970.
+    earliest: '1900-01-01',
     toInstant: date => instantOf(date, '12:00'),
     fromInstant: instant => instant.toISOString().slice(0, 10),
   },
@@ -21,12 +23,13 @@ const MODES = {
 };
 
 function pickerOptions({ mode, value, minimum, maximum, onChange }) {
-  const { toInstant, fromInstant } = MODES[mode];
+  const { earliest, toInstant, fromInstant } = MODES[mode];
+  const floor = minimum ?? earliest;
   return {
     mode,
     timeZoneName: 'UTC',
     value: toInstant(value),
-    minimumDate: minimum ? toInstant(minimum) : undefined,
+    minimumDate: floor ? toInstant(floor) : undefined,
     maximumDate: maximum ? toInstant(maximum) : undefined,
     onValueChange: (event, instant) => onChange(fromInstant(instant)),
   };

@@ -28,6 +28,15 @@
       textarea {
         field-sizing: content;
       }
+      #waiting {
+        margin: auto;
+        padding: 32px;
+        color: #475569;
+        font:
+          15px/1.5 system-ui,
+          sans-serif;
+        text-align: center;
+      }
     </style>
     <script>
       if (window.innerWidth > 700) {
@@ -36,6 +45,10 @@
     </script>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p id="waiting">
+        Bundling Chicory. The first time takes a minute or two.
+      </p>
+    </div>
   </body>
 </html>

@@ -24,7 +24,11 @@ export default function Header({
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-      <Column gap="none" grow style={!onBack && styles.firstInRow}>
+      <Column
+        gap="none"
+        grow
+        style={[styles.titles, !onBack && styles.firstInRow]}
+      >
         <Text
           variant={large ? 'title' : 'header'}
           role="heading"
@@ -55,6 +59,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
+  titles: { paddingVertical: space.xs },
   firstInRow: { paddingLeft: space.md },
   // The white rim makes the circle look smaller than its target.
   iconAction: {

@@ -12,7 +12,6 @@ export { default as DetailRow } from './DetailRow';
 export { default as Divider } from './Divider';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorState } from './ErrorState';
-export { default as Header } from './Header';
 export { default as HeroCard } from './HeroCard';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';

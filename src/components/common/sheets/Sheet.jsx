@@ -10,7 +10,7 @@ import {
   useId,
   useSyncExternalStore,
 } from 'react';
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import useBackHandler from '../../../hooks/useBackHandler';
 import SheetPanel from './SheetPanel';
 
@@ -38,7 +38,8 @@ export default function Sheet({ visible, onClose, ...props }) {
   useBackHandler(isOpen, onClose);
   useEffect(() => {
     if (isOpen) {
-      Keyboard.dismiss();
+      // React Native's own Keyboard cannot close the rich-text editor's.
+      KeyboardController.dismiss();
     }
   }, [isOpen]);
 
