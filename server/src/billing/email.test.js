@@ -23,7 +23,10 @@ test('emails an invoice with its PDF', async () => {
 
   assert.equal(subject, 'Invoice 0001 from Birchwood Clinic');
   assert.equal(attachments[0].filename, 'Invoice 0001.pdf');
-  assert.match(pagesOf(attachments[0].content)[0], /Balance \(CAD\) \$113\.00/);
+  assert.match(
+    (await pagesOf(attachments[0].content))[0],
+    /Balance \(CAD\) \$113\.00/,
+  );
 });
 
 test('shows the same rounded taxes in the list, the email and the PDF', async () => {
@@ -42,7 +45,7 @@ test('shows the same rounded taxes in the list, the email and the PDF', async ()
   const [{ text, attachments }] = await inboxOf(clinic);
 
   assert.equal(items[0].tax, '28.04');
-  for (const shown of [text, pagesOf(attachments[0].content)[0]]) {
+  for (const shown of [text, (await pagesOf(attachments[0].content))[0]]) {
     assert.match(shown, /QST 9\.975%:? \$17\.96/);
     assert.match(shown, /HST 13%:? \$10\.08/);
   }
@@ -94,7 +97,7 @@ test('emails a receipt that shows the payment', async () => {
   );
   const [{ attachments }] = await inboxOf(clinic);
   assert.match(
-    pagesOf(attachments[0].content)[0],
+    (await pagesOf(attachments[0].content))[0],
     /Receipt 0001[^]*Cash Jan 6, 2027 \$113\.00/,
   );
 });
