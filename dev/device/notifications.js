@@ -1,6 +1,7 @@
 /** The phone's notification tray, as the list `shown`. */
 export default function createNotifications() {
   const tray = new Map();
+  const waiting = new Map();
   const handlers = new Set();
   let isAllowed = true;
   let launchData = null;
@@ -8,7 +9,20 @@ export default function createNotifications() {
   return {
     isAllowed: async () => isAllowed,
     requestPermission: async () => isAllowed,
-    clear: async () => tray.clear(),
+
+    async schedule(notification, at) {
+      waiting.set(notification.id, { ...notification, at });
+    },
+
+    async cancel(id) {
+      tray.delete(id);
+      waiting.delete(id);
+    },
+
+    async clear() {
+      tray.clear();
+      waiting.clear();
+    },
 
     async show(notification) {
       if (isAllowed) {
@@ -26,6 +40,10 @@ export default function createNotifications() {
 
     get shown() {
       return [...tray.values()];
+    },
+
+    get scheduled() {
+      return [...waiting.values()];
     },
 
     setAllowed(allowed) {

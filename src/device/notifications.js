@@ -1,7 +1,9 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AuthorizationStatus,
   EventType,
+  TriggerType,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { colors } from '../theme';
@@ -11,12 +13,20 @@ const CHANNELS = {
     name: 'Bookings, messages and video',
     importance: AndroidImportance.HIGH,
   },
+  recording: {
+    name: 'Recording in progress',
+    importance: AndroidImportance.LOW,
+  },
+  recordingAlerts: {
+    name: 'Recording warnings',
+    importance: AndroidImportance.HIGH,
+  },
 };
 
 const allows = ({ authorizationStatus }) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
-async function toNotifee({ channel, ...notification }) {
+async function toNotifee({ channel, ongoing = false, ...notification }) {
   await notifee.createChannel({
     id: channel,
     sound: 'default',
@@ -28,10 +38,12 @@ async function toNotifee({ channel, ...notification }) {
       channelId: channel,
       smallIcon: 'ic_notification',
       color: colors.brand,
+      ongoing,
+      autoCancel: !ongoing,
       // Without it a tap does not open the app.
       pressAction: { id: 'default' },
     },
-    ios: { sound: 'default' },
+    ios: ongoing ? {} : { sound: 'default' },
   };
 }
 
@@ -39,10 +51,20 @@ export default {
   isAllowed: () => notifee.getNotificationSettings().then(allows),
   requestPermission: () => notifee.requestPermission().then(allows),
 
-  /** Takes `{id, channel, title, data}`. One with the same id is replaced. */
+  /** Takes `{id, channel, title, data, ongoing}`. One with the same id is replaced. */
   show: async notification =>
     notifee.displayNotification(await toNotifee(notification)),
 
+  /** Shows it at `timestamp`. Android may be late: exact alarms need a permission. */
+  schedule: async (notification, timestamp) =>
+    notifee.createTriggerNotification(await toNotifee(notification), {
+      type: TriggerType.TIMESTAMP,
+      timestamp,
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    }),
+
+  /** Takes back one that is shown or scheduled. */
+  cancel: id => notifee.cancelNotification(id),
   clear: () => notifee.cancelAllNotifications(),
 
   /** Hears the `data` of each one tapped, and of the one that launched the app. */

@@ -1,2 +1,16 @@
-// STARTER(recorder)
-export default {};
+import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { Platform } from 'react-native';
+import play from './play';
+import prepareRecorder from './prepareRecorder';
+
+const ANDROID_13 = 33;
+
+export default {
+  /** From Android 13, expo-audio refuses to record unless it may notify. */
+  needsNotifications:
+    Platform.OS === 'android' && Platform.Version >= ANDROID_13,
+  requestMicrophone: async () =>
+    (await requestRecordingPermissionsAsync()).granted,
+  prepareRecorder,
+  play,
+};

@@ -1,2 +1,7 @@
-// STARTER(recorder)
-export default {};
+import ConsentScreen from './ConsentScreen';
+import ScribeJobScreen from './ScribeJobScreen';
+
+export default {
+  Scribe: ConsentScreen,
+  ScribeJob: ScribeJobScreen,
+};

@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { Column, Icon, Text, Touchable } from '../../components/common';
 import navigationRef from '../../navigation/navigationRef';
+import ReturnBar from '../../navigation/ReturnBar';
 import useCurrentRouteName from '../../navigation/useCurrentRouteName';
-import { colors, space } from '../../theme';
+import { colors } from '../../theme';
 import CallTimer from './CallTimer';
 import useCall from './useCall';
 
@@ -14,10 +13,15 @@ export default function CallBar() {
   if (!call.joined || routeName === 'VideoCall') {
     return null;
   }
-  const words = call.waiting.length > 0 ? 'Someone is waiting' : 'Video visit';
   return (
-    <Touchable
-      label={`${words}. Return to the call`}
+    <ReturnBar
+      icons={[
+        call.cameraOn ? 'video' : 'video-off',
+        call.microphoneOn ? 'microphone' : 'microphone-off',
+      ]}
+      words={call.waiting.length > 0 ? 'Someone is waiting' : 'Video visit'}
+      destination="the call"
+      color={colors.callTile}
       onPress={() =>
         navigationRef.navigate(
           'VideoCall',
@@ -25,33 +29,8 @@ export default function CallBar() {
           { pop: true },
         )
       }
-      style={styles.bar}
     >
-      <Icon
-        name={call.cameraOn ? 'video' : 'video-off'}
-        color={colors.onBrand}
-      />
-      <Icon
-        name={call.microphoneOn ? 'microphone' : 'microphone-off'}
-        color={colors.onBrand}
-      />
-      <Column grow>
-        <Text variant="label" color={colors.onBrand}>
-          {words}
-        </Text>
-      </Column>
       {call.startedAt !== null && <CallTimer startedAt={call.startedAt} />}
-      <Icon name="chevron-right" color={colors.onBrand} />
-    </Touchable>
+    </ReturnBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.gutter,
-    backgroundColor: colors.callTile,
-  },
-});

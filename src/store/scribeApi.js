@@ -1,0 +1,34 @@
+import api from './api';
+
+const scribeApi = api.injectEndpoints({
+  endpoints: build => ({
+    getScribeJob: build.query({
+      query: id => ({ url: `/scribe-jobs/${id}` }),
+      providesTags: ['ScribeJob'],
+    }),
+    listUnfinishedScribeJobs: build.query({
+      query: params => ({ url: '/scribe-jobs', params }),
+      providesTags: ['ScribeJob'],
+    }),
+    getEvidence: build.query({
+      query: noteId => ({ url: `/notes/${noteId}/evidence` }),
+      providesTags: ['ScribeJob'],
+    }),
+    retryScribeJob: build.mutation({
+      query: id => ({ url: `/scribe-jobs/${id}/retry`, method: 'POST' }),
+      invalidatesTags: ['ScribeJob', 'Task', 'Home'],
+    }),
+    discardScribeJob: build.mutation({
+      query: id => ({ url: `/scribe-jobs/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['ScribeJob', 'Note', 'Task', 'Home'],
+    }),
+  }),
+});
+
+export const {
+  useDiscardScribeJobMutation,
+  useGetEvidenceQuery,
+  useGetScribeJobQuery,
+  useListUnfinishedScribeJobsQuery,
+  useRetryScribeJobMutation,
+} = scribeApi;
