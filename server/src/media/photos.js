@@ -1,40 +1,52 @@
-import { PHOTO_SIDE_PIXELS } from '@chicory/domain/media';
-import sharp from 'sharp';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { isPhoto } from '@chicory/domain/media';
+import { refused } from '../http/errors.js';
 
-// A 48-megapixel phone camera fits. A small file that unpacks to more does not.
-const MAX_INPUT_PIXELS = 50_000_000;
-const THUMBNAIL_SIDE_PIXELS = 720;
-
-// Each photo is read once, so a cache would only hold memory.
-sharp.cache(false);
+const ENCODER = new URL('./encodePhoto.js', import.meta.url);
+const ENCODING_LIMIT_MS = 25_000;
 
 let lastTurn = Promise.resolve();
 
-function encodeWithin(source, side) {
-  return (
-    sharp(source, {
-      autoOrient: true,
-      failOn: 'error',
-      limitInputPixels: MAX_INPUT_PIXELS,
-    })
-      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-      // Optimised coding would hold the whole picture in memory once more.
-      .jpeg({ quality: 88, optimiseCoding: false, force: false })
-      .toBuffer()
-  );
+/**
+ * Runs `store`, after any other chunk that ends a photo if this one does. Call
+ * it outside the transaction, so that a photo waits without holding a connection.
+ */
+export function inPhotoTurn({ mime, size, offset, bytes }, store) {
+  if (!isPhoto(mime) || offset + bytes.length < size) {
+    return store();
+  }
+  const turn = lastTurn.then(store);
+  lastTurn = Promise.allSettled([turn]);
+  return turn;
 }
 
 /**
- * Encodes a photo afresh, which leaves its place, time and camera behind.
- * Rejects when it is damaged or has too many pixels. Photos take turns, so
- * memory does not grow with how many arrive at once.
+ * Encodes a photo afresh, which leaves its place, time and camera behind. Gives
+ * `{photo, thumbnail}`. A process of its own does the work, because the memory
+ * that decoding takes is not given back until the process ends.
  */
-export function cleanPhoto(path) {
-  const turn = lastTurn.then(async () => {
-    const photo = await encodeWithin(path, PHOTO_SIDE_PIXELS);
-    const thumbnail = await encodeWithin(photo, THUMBNAIL_SIDE_PIXELS);
-    return { photo, thumbnail };
+export async function cleanPhoto(path) {
+  const encoder = fork(ENCODER, [path], {
+    execArgv: [],
+    serialization: 'advanced',
+    stdio: 'ignore',
+    timeout: ENCODING_LIMIT_MS,
   });
-  lastTurn = Promise.allSettled([turn]);
-  return turn;
+  let result;
+  encoder.once('message', message => {
+    result = message;
+  });
+  await once(encoder, 'close');
+
+  if (!result) {
+    throw new Error('The photo encoder ended without an answer');
+  }
+  if (result.isUnreadable) {
+    throw refused(
+      'unreadable_photo',
+      'This photo is damaged or larger than 50 megapixels.',
+    );
+  }
+  return result;
 }

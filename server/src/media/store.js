@@ -1,10 +1,30 @@
 import { createReadStream } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
+import { access, constants, mkdir, open, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { StartupError } from '../startup.js';
 
 // A photo arrives as its 'original', which is never served: it holds metadata.
 const VARIANTS = ['file', 'original', 'thumbnail'];
+
+const makeFolder = folder => mkdir(folder, { recursive: true, mode: 0o700 });
+
+/** A new file outlasts a power cut only once its folder's list is on disk too. */
+async function syncFolder(folder) {
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
+export async function requireWritable(directory) {
+  try {
+    await makeFolder(directory);
+    await access(directory, constants.W_OK);
+  } catch (error) {
+    throw new StartupError(
+      `MEDIA_DIR is not a folder that can be written to (${error.code}).`,
+    );
+  }
+}
 
 /** Files on disk, by key. Every API process must be given the same directory. */
 export default function createMediaStore(directory) {
@@ -23,7 +43,7 @@ export default function createMediaStore(directory) {
     /** Replaces all from `offset` on, and resolves once the disk has it. */
     async write(key, variant, bytes, offset = 0) {
       const target = pathOf(key, variant);
-      await mkdir(path.dirname(target), { recursive: true, mode: 0o700 });
+      await makeFolder(path.dirname(target));
       const file = await open(target, 'a', 0o600);
       try {
         await file.truncate(offset);
@@ -31,6 +51,9 @@ export default function createMediaStore(directory) {
         await file.datasync();
       } finally {
         await file.close();
+      }
+      if (offset === 0) {
+        await syncFolder(path.dirname(target));
       }
     },
 
