@@ -2,17 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
 import { withConnection } from '../../server/src/database/connect.js';
 import { migrateDatabase } from '../../server/src/database/migrations.js';
+import { readDatabaseUrl } from '../../server/src/settings.js';
 
 const serverUrl =
   process.env.DATABASE_URL ||
   `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432`;
 
 /** The database that DATABASE_URL names, if it names one. */
-export const devDatabaseName =
-  decodeURIComponent(new URL(serverUrl).pathname.slice(1)) || 'chicory_dev';
+export const devDatabaseName = decodeURIComponent(
+  URL.parse(serverUrl)?.pathname.slice(1) || 'chicory_dev',
+);
 
 function urlOf(name) {
-  const url = new URL(serverUrl);
+  const url = new URL(readDatabaseUrl({ DATABASE_URL: serverUrl }));
   url.pathname = name;
   url.username ||= userInfo().username;
   return url.href;

@@ -14,7 +14,14 @@ const count = z.coerce
   .int('is not a whole number')
   .min(0, 'is negative');
 
-const databaseSettings = z.object({ DATABASE_URL: required });
+const databaseSettings = z.object({
+  DATABASE_URL: required.pipe(
+    z.url({
+      protocol: /^postgres(ql)?$/,
+      error: 'is not an address like postgres://user:password@host:5432/name',
+    }),
+  ),
+});
 
 const serverSettings = databaseSettings.extend({
   TOKEN_SECRET: secret(32),
@@ -31,7 +38,9 @@ const serverSettings = databaseSettings.extend({
     )
     .default('info'),
   REQUESTS_PER_MINUTE: count.default(6000),
-  SMTP_URL: optional,
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'is not an smtp(s) address' })
+    .optional(),
   MAIL_FROM: optional,
   PUSH_URL: address.optional(),
   PUSH_KEY: optional,

@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import pg from 'pg';
+import { openPool } from './pool.js';
 
-const POOL_SIZE = 12;
-const CONNECT_TIMEOUT_MS = 5000;
+// One connection listens for socket events, and hears a heartbeat every five
+// seconds. The rest are lent for one query or transaction at a time.
+const POOL = { size: 12, silenceLimitMs: 30_000 };
 
 const sessions = new WeakMap();
 const announcements = new WeakMap();
@@ -30,21 +31,11 @@ export async function withSavepoint(tx, work) {
 }
 
 export function openDatabase(url, logger) {
-  const pool = new pg.Pool({
-    connectionString: url,
-    max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
+  const pool = openPool(url, logger, POOL);
   const listeners = [];
 
-  // Unheard, a dropped connection would end the process. The pool replaces it.
-  const logDrop = err => logger.warn({ err }, 'A database connection dropped');
-  pool.on('error', logDrop);
-  pool.on('connect', connection => {
-    connection.on('error', logDrop);
-    // One Drizzle object a connection lets transactions reuse prepared queries.
-    sessions.set(connection, wrap(connection));
-  });
+  // One Drizzle object a connection lets transactions reuse prepared queries.
+  pool.on('connect', connection => sessions.set(connection, wrap(connection)));
 
   async function transaction(work) {
     const connection = await pool.connect();

@@ -3,11 +3,13 @@ const NETWORK_CODES = [
   'ECONNRESET',
   'EPIPE',
   'ETIMEDOUT',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
   'ENOTFOUND',
   'EAI_AGAIN',
 ];
-// Connection exceptions, insufficient resources, and shutdowns.
-const OUTAGE_STATES = /^(08|53|57P)/;
+// Lost connections, deadlocks, lack of resources, shutdowns and timeouts.
+const OUTAGE_STATES = /^(08|40P01|53|57|25P03)/;
 // pg gives these failures no code.
 const OUTAGE_MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
@@ -28,3 +30,9 @@ export function isOutage(error) {
 export const isBadValue = error => /^22/.test(driverError(error).code);
 
 export const isStillReferenced = error => driverError(error).code === '23503';
+
+/** A new row under an id that is in use. */
+export function isTakenId(error) {
+  const { code, constraint } = driverError(error);
+  return code === '23505' && constraint.endsWith('_pkey');
+}

@@ -1,8 +1,9 @@
-import { Logger, run, runOnce } from 'graphile-worker';
+import { Logger, parseCrontab, run, runOnce } from 'graphile-worker';
 import appointmentJobs from '../appointments/jobs.js';
 import authJobs, { schedule as authSchedule } from '../auth/jobs.js';
 import billingJobs from '../billing/jobs.js';
 import clientJobs from '../clients/jobs.js';
+import { openPool } from '../database/pool.js';
 import { describeError } from '../logger.js';
 import mediaJobs, { schedule as mediaSchedule } from '../media/jobs.js';
 import memberJobs from '../members/jobs.js';
@@ -10,10 +11,32 @@ import messageJobs from '../messages/jobs.js';
 import notificationJobs from '../notifications/jobs.js';
 import scribeJobs, { schedule as scribeSchedule } from '../scribe/jobs.js';
 import videoJobs, { schedule as videoSchedule } from '../video/jobs.js';
+import abandonedJobs, { schedule as abandonedSchedule } from './abandoned.js';
 
-const JOBS_AT_ONCE = 6;
+// Jobs that wait on another server have slots of their own, so that a server
+// that hangs holds up no other kind of job.
+const OUTSIDE_LANES = [
+  {
+    slots: 3,
+    names: [
+      'emailInvoice',
+      'emailMessageNotice',
+      'emailNotification',
+      'emailVisit',
+      'sendInvite',
+    ],
+  },
+  { slots: 3, names: ['pushNotification', 'textNotification'] },
+  { slots: 2, names: ['draftFromRecording'] },
+];
+const SLOTS_FOR_THE_REST = 2;
+
+// For taking and finishing jobs; their own queries use the requests' pool. Each
+// lane keeps one connection, on which it hears of a scheduled job every minute.
+const QUEUE_POOL = { size: 7, silenceLimitMs: 75_000 };
 
 const AREAS = [
+  abandonedJobs,
   appointmentJobs,
   authJobs,
   billingJobs,
@@ -27,6 +50,7 @@ const AREAS = [
 ];
 
 const SCHEDULE = [
+  ...abandonedSchedule,
   ...authSchedule,
   ...mediaSchedule,
   ...scribeSchedule,
@@ -46,30 +70,51 @@ function withPrivateFailures(name, job, logger) {
   };
 }
 
-function workerOptions(adapters) {
-  const jobs = AREAS.flatMap(area => Object.entries(area(adapters)));
+function listJobs(adapters) {
+  return AREAS.flatMap(area => Object.entries(area(adapters))).map(
+    ([name, job]) => [name, withPrivateFailures(name, job, adapters.logger)],
+  );
+}
+
+function workerOptions(pgPool, jobs) {
   return {
-    pgPool: adapters.database.pool,
+    pgPool,
     noHandleSignals: true,
     logger: new Logger(() => () => {}),
-    taskList: Object.fromEntries(
-      jobs.map(([name, job]) => [
-        name,
-        withPrivateFailures(name, job, adapters.logger),
-      ]),
-    ),
+    taskList: Object.fromEntries(jobs),
   };
 }
 
-export function startWorker(adapters) {
-  return run({
-    ...workerOptions(adapters),
-    concurrency: JOBS_AT_ONCE,
-    crontab: SCHEDULE.join('\n'),
-  });
+export async function startWorker(adapters) {
+  const { settings, logger } = adapters;
+  const pool = openPool(settings.DATABASE_URL, logger, QUEUE_POOL);
+  const jobs = listJobs(adapters);
+  const mainLane = { slots: SLOTS_FOR_THE_REST, schedule: SCHEDULE };
+  const laneOf = name =>
+    OUTSIDE_LANES.find(lane => lane.names.includes(name)) ?? mainLane;
+
+  function startLane(lane) {
+    const { slots, schedule = [] } = lane;
+    const ownJobs = jobs.filter(([name]) => laneOf(name) === lane);
+    return run({
+      ...workerOptions(pool, ownJobs),
+      concurrency: slots,
+      parsedCronItems: parseCrontab(schedule.join('\n')),
+    });
+  }
+  const lanes = await Promise.all([mainLane, ...OUTSIDE_LANES].map(startLane));
+
+  return {
+    async stop() {
+      await Promise.all(lanes.map(lane => lane.stop()));
+      // The last job's outcome may be waiting for a connection. The pool serves
+      // in order, so this lets it have one before the pool ends.
+      await pool.query('select').finally(() => pool.end());
+    },
+  };
 }
 
 /** Runs the jobs that are due, and returns when none is left. */
 export function runDueJobs(adapters) {
-  return runOnce(workerOptions(adapters));
+  return runOnce(workerOptions(adapters.database.pool, listJobs(adapters)));
 }

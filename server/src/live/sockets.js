@@ -1,9 +1,9 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { loadMemberActor } from '../access/actors.js';
 import { readAccessToken } from '../auth/tokens.js';
 import { ApiError } from '../http/errors.js';
 import { listAudience } from './audience.js';
+import { createFanOut } from './fanOut.js';
 
 const MAX_EVENT_BYTES = 100_000;
 
@@ -20,6 +20,14 @@ export function disconnectSignIn(io, signInId) {
   io.in(signInRoom(signInId)).disconnectSockets(true);
 }
 
+/**
+ * While this process was not listening, its phones may have missed a change or
+ * a sign-out. One that reconnects is checked afresh, and reloads what it shows.
+ */
+function makePhonesReconnect(io) {
+  io.of('/').sockets.forEach(socket => socket.conn.close());
+}
+
 /** Sets `app.io`, and passes each committed change on as a kind and an id. */
 export function attachSockets(app, { database, clock }) {
   const logFailure = err =>
@@ -28,7 +36,10 @@ export function attachSockets(app, { database, clock }) {
     // Long polling would tie a phone to one process.
     transports: ['websocket'],
     maxHttpBufferSize: MAX_EVENT_BYTES,
-    adapter: createAdapter(database.pool, { errorHandler: logFailure }),
+    adapter: createFanOut(database.pool, {
+      onListening: () => makePhonesReconnect(io),
+      onError: logFailure,
+    }),
   });
   app.decorate('io', io);
 
