@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { create } from '../../dev/testing/records';
 import { sitAsHost } from '../../dev/testing/video';
+import { startRecording } from '../scribe/support';
 import { press } from '../support';
 import { afterThisTest } from '../support/cleanUp';
 import { joinRoom, openCameraCheck } from './support';
@@ -69,6 +70,14 @@ test('says so, and holds nothing, when another app has the camera', async () => 
   await press('Join visit');
   await screen.findByText(/The camera or microphone did not start/);
   expect(video.hardware.inCallMode).toBe(false);
+});
+
+test('does not join while the scribe has the microphone', async () => {
+  const { app, author, client } = await startRecording();
+  const room = await create(author, '/video-rooms', { clientId: client.id });
+  await app.goTo('VideoRoom', { roomId: room.id });
+  await screen.findByText('A scribe recording is open');
+  expect(joinButton()).toBeDisabled();
 });
 
 test('does not join a second room during a call', async () => {

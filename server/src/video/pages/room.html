@@ -51,9 +51,7 @@
           <button
             id="microphone"
             class="round"
-            type="button"
             role="switch"
-            aria-checked="true"
             aria-label="Microphone"
           >
             <svg viewBox="0 0 24 24" aria-hidden="true">
@@ -62,26 +60,14 @@
               <path class="slash" d="M4 3l16 18" />
             </svg>
           </button>
-          <button
-            id="camera"
-            class="round"
-            type="button"
-            role="switch"
-            aria-checked="true"
-            aria-label="Camera"
-          >
+          <button id="camera" class="round" role="switch" aria-label="Camera">
             <svg viewBox="0 0 24 24" aria-hidden="true">
               <rect x="3" y="6.5" width="12.5" height="11" rx="2.5" />
               <path d="M15.5 10.5L21 7.5v9l-5.5-3" />
               <path class="slash" d="M3 3l16 18" />
             </svg>
           </button>
-          <button
-            id="leave"
-            class="round danger"
-            type="button"
-            aria-label="Leave the visit"
-          >
+          <button id="leave" class="round danger" aria-label="Leave the visit">
             <svg viewBox="0 0 24 24" aria-hidden="true">
               <path
                 class="solid"
