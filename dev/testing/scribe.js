@@ -3,8 +3,7 @@ import { AUDIO_MIME } from '@chicory/domain/media';
 import { sampleAudio } from '../scribe/sampleAudio.js';
 import { bodyOf } from './caller.js';
 import { uploadFile } from './media.js';
-import { createPractice } from './practice.js';
-import { addClient } from './records.js';
+import { addClient, createClinic } from './records.js';
 
 export function uploadAudio(member, audio = sampleAudio()) {
   return uploadFile(member, { mime: AUDIO_MIME, bytes: Buffer.from(audio) });
@@ -12,7 +11,7 @@ export function uploadAudio(member, audio = sampleAudio()) {
 
 /** A practitioner with the scribe turned on, and a client of theirs. */
 export async function createScribeUser(apiUrl, memberDetails) {
-  const practice = await createPractice(apiUrl);
+  const practice = await createClinic(apiUrl);
   const member = await practice.addMember('practitioner', {
     scribeEnabled: true,
     ...memberDetails,

@@ -1,7 +1,7 @@
 import { loadPlatformActor } from '../access/actors.js';
 import { isOutage } from '../database/failures.js';
 import { queueRun } from './changes.js';
-import { ScribeFailure } from './failure.js';
+import { RunEnded, ScribeFailure } from './failure.js';
 import { runPipeline } from './pipeline.js';
 import { discardRecordings, listNotesPastRetention } from './retention.js';
 import {
@@ -9,7 +9,6 @@ import {
   handBackRun,
   HEARTBEAT_MS,
   requeueStalled,
-  RunEnded,
   startRun,
   updateRun,
 } from './runs.js';

@@ -6,6 +6,7 @@ import { forbidden, refused } from '../http/errors.js';
 import { claimMedia, deleteMediaWhere } from '../media/claims.js';
 import { media } from '../media/tables.js';
 import { dropEmptyScribeNote, startScribeNote } from '../notes/aiDrafts.js';
+import { lockVisit } from '../notes/drafts.js';
 import { closeTask } from '../tasks/automatic.js';
 import { announceJob, queueRun } from './changes.js';
 import { findJob, requireJob } from './queries.js';
@@ -82,6 +83,8 @@ export async function discardJob(tx, actor, id) {
   if (!job) {
     return;
   }
+  // Keeps another recording from joining the note while it is dropped.
+  await lockVisit(tx, job);
   const recordingCount = await tx.$count(
     scribeJobs,
     eq(scribeJobs.noteId, job.noteId),

@@ -16,7 +16,7 @@ The sections of the note:
 ${sections.map(describeSection).join('\n')}
 
 Rules:
-- Write each symptom, allergy, medication, past illness, finding, diagnosis and plan once, as a short third-person sentence in its section. Leave out small talk and questions.
+- Write each symptom, allergy, medication, past illness, finding, diagnosis and plan once, as a short third-person sentence in its section. Leave out questions, and all that is not about health.
 - Write only what was said, in its language. Keep numbers, left and right exactly.
 - A section that was not discussed is an empty list.
 
@@ -33,13 +33,13 @@ export const transcriptOf = passages =>
 function exampleFor(sections) {
   const passages = [
     'Cold out, is it? Yes, very. What brings you in? Um, my left thumb is stiff. Since when? June.',
-    'How was your trip? Great, we saw whales.',
-    "Any tingling? No, I haven't had any. Okay, I'd like you to wear a splint at night.",
+    'How was your trip? Great, we saw whales. Is your son still in Rome? No, he came home.',
+    "Do you take anything? Yes, aspirin. Okay, I'd like you to wear a splint at night.",
   ].map((text, index) => ({ number: index + 1, text }));
   const draft = Object.fromEntries(sections.map(({ title }) => [title, []]));
   draft[sections[0].title].push(
-    { text: 'Reports a stiff left thumb since June.', passages: [1] },
-    { text: 'Denies tingling.', passages: [3] },
+    { text: 'Stiff left thumb since June.', passages: [1] },
+    { text: 'Takes aspirin.', passages: [3] },
   );
   draft[sections.at(-1).title].push({
     text: 'Splint at night.',

@@ -131,6 +131,14 @@ test('keeps typed text when its job is discarded', async () => {
   assert.equal(await storedText(member, note), 'My own words.');
 });
 
+test("keeps a visit's other recording when one is discarded", async () => {
+  const { practice, member, client, record } = await createScribeUser(api.url);
+  const visit = await practice.addVisit(member, client);
+  const first = await record({ appointmentId: visit.id });
+  await discard(member, await record({ appointmentId: visit.id }));
+  assert.deepEqual(await whatIsKept(first), ALL);
+});
+
 test('does not bring back a discarded job that is sent again', async () => {
   const { member, newJob } = await createScribeUser(api.url);
   const job = await newJob();

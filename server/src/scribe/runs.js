@@ -3,6 +3,7 @@ import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { loadPlatformActor } from '../access/actors.js';
 import { openTask } from '../tasks/automatic.js';
 import { announceJob, queueRun } from './changes.js';
+import { RunEnded } from './failure.js';
 import { scribeJobs } from './tables.js';
 
 // A run is one worker's turn at a job. The queue would hold a killed worker's job
@@ -10,9 +11,6 @@ import { scribeJobs } from './tables.js';
 
 export const HEARTBEAT_MS = 5000;
 const STALLED_AFTER_MS = 60_000;
-
-/** The job was discarded, or given to another run. */
-export class RunEnded extends Error {}
 
 const isHeldBy = run =>
   and(eq(scribeJobs.id, run.id), eq(scribeJobs.runId, run.runId));

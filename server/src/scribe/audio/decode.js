@@ -1,11 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { stat } from 'node:fs/promises';
-import { ScribeFailure } from '../failure.js';
+import { RunEnded, ScribeFailure } from '../failure.js';
 import { FRAME_BYTES, SAMPLE_RATE_HZ } from './pcm.js';
 
 /** A quarter of a second. A file killed sooner may lack one whole frame. */
 const SMALLEST_USEFUL_BYTES = 2000;
+/** The signal that stops the server often reaches ffmpeg first. */
+const INTERRUPTED_EXIT_CODE = 255;
 
 function ffmpegArguments(path, range) {
   return [
@@ -46,7 +48,10 @@ export async function* decodeFrames(path, range) {
   const closed = once(ffmpeg, 'close');
   try {
     yield* inFrames(ffmpeg.stdout);
-    const [exitCode] = await closed;
+    const [exitCode, signal] = await closed;
+    if (signal || exitCode === INTERRUPTED_EXIT_CODE) {
+      throw new RunEnded();
+    }
     if (exitCode !== 0) {
       throw new ScribeFailure('The recording could not be read.');
     }

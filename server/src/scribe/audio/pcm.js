@@ -1,6 +1,6 @@
 /** Decoded audio is 16-bit mono at the rate that Whisper models take. */
 export const SAMPLE_RATE_HZ = 16_000;
-export const SAMPLE_BYTES = 2;
+const SAMPLE_BYTES = 2;
 
 export const FRAME_MS = 30;
 export const FRAME_SAMPLES = (SAMPLE_RATE_HZ * FRAME_MS) / 1000;
