@@ -3,6 +3,7 @@ import findChromium from '../testing/chromium.js';
 
 export default defineConfig({
   testMatch: '*.pictures.js',
+  globalSetup: '../preview/build.js',
   outputDir: '../../test-results/pictures',
   workers: 1,
   reporter: 'list',

@@ -6,7 +6,8 @@ import { runExpo } from './serve.js';
 
 const OUTPUT = join(import.meta.dirname, '../../build/preview');
 
-async function buildPreview() {
+/** Bundles the preview into build/preview, and leaves no bundler running. */
+export default async function buildPreview() {
   const child = runExpo([
     'export',
     '--platform',
@@ -32,9 +33,7 @@ async function sendFile(request, response) {
   }
 }
 
-/** Bundles the preview once and serves it on a free port, with no bundler left running. */
-export async function startBuiltPreview() {
-  await buildPreview();
+export async function serveBuiltPreview() {
   const server = createServer(sendFile).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {

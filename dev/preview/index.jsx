@@ -1,3 +1,5 @@
+// First, as styles copy the text sizes while the app loads.
+import './textSize.js';
 import { registerRootComponent } from 'expo';
 import App from '../../App.jsx';
 import pushService from '../../src/device/pushService.js';

@@ -1,8 +1,15 @@
 import axe from 'axe-core';
 
-/** What axe finds wrong with a Playwright page, one line a problem. */
-export default async function findAccessProblems(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => globalThis.axe.run());
-  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+/** What axe finds wrong with a Playwright page, by all its rules or by `runOnly`. */
+export default async function findAccessProblems(page, runOnly) {
+  if (!(await page.evaluate(() => 'axe' in globalThis))) {
+    await page.evaluate(axe.source);
+  }
+  const violations = await page.evaluate(
+    async options => (await globalThis.axe.run(options)).violations,
+    { runOnly, resultTypes: ['violations'] },
+  );
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html}`),
+  );
 }

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { seedDemo } from '../demo/index.js';
 import { DEMO_LOGINS } from '../demo/people.js';
-import { startBuiltPreview } from '../preview/build.js';
+import buildPreview, { serveBuiltPreview } from '../preview/build.js';
 import { PASSWORD } from '../secrets.js';
 import { startTestApi } from './testApi.js';
 
@@ -44,8 +44,12 @@ function drive(page, url) {
 /** Playwright's `test`, with the preview in front of a demo practice of its own. */
 export const test = base.extend({
   preview: [
-    async ({}, provide) => {
-      const preview = await startBuiltPreview();
+    async ({}, provide, { config }) => {
+      // The pictures bundle once for the whole run.
+      if (!config.globalSetup) {
+        await buildPreview();
+      }
+      const preview = await serveBuiltPreview();
       await provide(preview);
       preview.close();
     },

@@ -1,3 +1,5 @@
+import { setTextScale, textScale } from '../textSize.js';
+
 const SIZES = { '390 × 844': [390, 844], '360 × 640': [360, 640] };
 
 export default () => ({
@@ -10,6 +12,9 @@ export default () => ({
         [window.frameElement.width, window.frameElement.height] = SIZES[size];
       },
     },
+    textScale === 1
+      ? { label: 'Double the text', press: () => setTextScale(2) }
+      : { label: 'Back to normal text', press: () => setTextScale(1) },
     { label: 'Restart the app', press: () => window.parent.location.reload() },
   ],
 });

@@ -1,7 +1,6 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { type } from '../../theme';
-
-export const MAX_TEXT_SCALE = 2;
+import { MAX_TEXT_SCALE } from './textScale';
 
 export default function Text({
   variant = 'body',

@@ -31,6 +31,7 @@ export { default as SectionLabel } from './SectionLabel';
 export { default as SettingsRow } from './SettingsRow';
 export { default as Skeleton } from './Skeleton';
 export { default as SkeletonCards } from './SkeletonCards';
+export { default as StackingRow } from './StackingRow';
 export { default as StatusPill } from './StatusPill';
 export { default as Text } from './Text';
 export { default as TextButton } from './TextButton';
@@ -59,4 +60,5 @@ export { default as SwitchField } from './forms/SwitchField';
 export { default as TextField } from './forms/TextField';
 export { default as TimeField } from './forms/TimeField';
 
+export { useLargeText, useTextScale } from './textScale';
 export { default as toast } from '../../utils/toast';

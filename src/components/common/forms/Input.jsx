@@ -3,7 +3,8 @@ import { StyleSheet, TextInput } from 'react-native';
 import { colors, space, TOUCH_TARGET, type } from '../../../theme';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
-import Text, { MAX_TEXT_SCALE } from '../Text';
+import Text from '../Text';
+import { MAX_TEXT_SCALE } from '../textScale';
 import FieldBox from './FieldBox';
 import FieldFrame from './FieldFrame';
 
