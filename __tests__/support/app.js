@@ -26,6 +26,13 @@ export async function launchApp(options = {}) {
     goOffline: () => act(async () => app.setOnline(false)),
     goOnline: () => act(async () => app.setOnline(true)),
     synced: () => app.services.sync.run(),
+    queries: () => Object.values(app.store.getState().api.queries),
+
+    /** Waits until no screen is waiting for a reply. */
+    loaded: () =>
+      waitFor(() =>
+        expect(app.queries().map(query => query.status)).not.toContain('pending'),
+      ),
 
     async stepAway(minutes) {
       await act(async () => app.device.appState.set('background'));

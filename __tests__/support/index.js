@@ -4,4 +4,5 @@ export { addClient, create } from '../../dev/testing/records';
 export { launchApp, openApp } from './app';
 export { setNow, setPhoneClock } from './clock';
 export { press, type } from './gestures';
+export { recordRequests } from './requests';
 export { apiUrl, createClinic, createPractice, server } from './server';

@@ -7,11 +7,6 @@ import toast from '../../src/utils/toast';
 import { afterThisTest } from './cleanUp';
 import { apiUrl } from './server';
 
-function findServices() {
-  const { store } = screen.UNSAFE_getByType(Provider).props;
-  return store.dispatch((dispatch, getState, services) => services);
-}
-
 /** One run of the app's process, from launch until `kill`. */
 export default async function startApp(disk, { offline = false, prepare }) {
   const device = createDevice(disk);
@@ -34,5 +29,7 @@ export default async function startApp(disk, { offline = false, prepare }) {
   }
 
   afterThisTest(kill);
-  return { device, disk, faults, services: findServices(), setOnline, kill };
+  const { store } = screen.UNSAFE_getByType(Provider).props;
+  const services = store.dispatch((dispatch, getState, extra) => extra);
+  return { device, disk, faults, store, services, setOnline, kill };
 }

@@ -58,7 +58,10 @@ async function runAppTests(files) {
       '--runTestsByPath',
       ...files,
     ],
-    { TEST_API_URLS: apis.map(api => api.url).join(' ') },
+    {
+      TEST_API_URLS: apis.map(api => api.url).join(' '),
+      TEST_DATABASE_URLS: apis.map(api => api.settings.DATABASE_URL).join(' '),
+    },
   );
   await Promise.all(apis.map(api => api.close()));
 }
