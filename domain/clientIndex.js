@@ -5,6 +5,16 @@ import {
   sortNameOf,
 } from './search.js';
 
+export const INITIALS = [...'abcdefghijklmnopqrstuvwxyz'];
+
+/** A name that sorts before "a" is filed under it, and one after "z" under that. */
+export function initialOf(sortName) {
+  if (sortName < 'a') {
+    return 'a';
+  }
+  return sortName < 'z' ? sortName[0] : 'z';
+}
+
 /** Folding is the slow part of a search, so it is done once, before any. */
 export function toIndexEntry(client) {
   return {
@@ -13,16 +23,6 @@ export function toIndexEntry(client) {
     searchText: searchTextOf(client),
     client,
   };
-}
-
-/** The index with this client added or replaced, at their place in the alphabet. */
-export function placeInIndex(entries, client) {
-  const placed = toIndexEntry(client);
-  const others = entries.filter(entry => entry.id !== placed.id);
-  const comesBefore = ({ sortName, id }) =>
-    sortName === placed.sortName ? id < placed.id : sortName < placed.sortName;
-  const at = others.filter(comesBefore).length;
-  return [...others.slice(0, at), placed, ...others.slice(at)];
 }
 
 /** The clients that the server would find for the same query. */

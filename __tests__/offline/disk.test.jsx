@@ -29,7 +29,7 @@ beforeEach(async () => {
 test('writes no client’s name in the clear', () => {
   const written = readFilesAndStorage(app);
 
-  expect(written).toMatch(/\.clients$/m);
+  expect(written).toMatch(/\.clients\.q$/m);
   expect(written).not.toMatch(/winifred|quillfeather/i);
 });
 

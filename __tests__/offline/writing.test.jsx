@@ -1,11 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  addClient,
-  createClinic,
-  openApp,
-  press,
-  type,
-} from '../support';
+import { addClient, createClinic, openApp, press, type } from '../support';
 import runSql from '../support/runSql';
 
 let app;

@@ -31,7 +31,9 @@ export async function launchApp(options = {}) {
     /** Waits until no screen is waiting for a reply. */
     loaded: () =>
       waitFor(() =>
-        expect(app.queries().map(query => query.status)).not.toContain('pending'),
+        expect(app.queries().map(query => query.status)).not.toContain(
+          'pending',
+        ),
       ),
 
     async stepAway(minutes) {

@@ -28,6 +28,7 @@ import notificationRoutes from './notifications/routes.js';
 import practiceRoutes from './practices/routes.js';
 import scribeRoutes from './scribe/routes.js';
 import singleSignOnRoutes from './singleSignOn/routes.js';
+import syncRoutes from './sync/routes.js';
 import taskRoutes from './tasks/routes.js';
 import videoRoutes from './video/routes.js';
 
@@ -50,6 +51,7 @@ const AREAS = [
   practiceRoutes,
   scribeRoutes,
   singleSignOnRoutes,
+  syncRoutes,
   taskRoutes,
   videoRoutes,
 ];

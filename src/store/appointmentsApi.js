@@ -1,28 +1,13 @@
 import api, { pagedQuery } from './api';
+import showReplyIn from './showReplyIn';
 
 // A visit carries the names of these records, so it reloads when one of them changes.
 const VISIT_TAGS = ['Appointment', 'Client', 'Service', 'Location'];
 
-/** Shows the saved visit at once, so that the next action names its new version. */
-async function keepSavedVisit(input, { dispatch, queryFulfilled }) {
-  const [{ value: saved }] = await Promise.allSettled([queryFulfilled]);
-  if (saved) {
-    dispatch(
-      api.util.upsertQueryEntries([
-        {
-          endpointName: 'getAppointment',
-          arg: saved.data.id,
-          value: saved.data,
-        },
-      ]),
-    );
-  }
-}
-
 function visitMutation(query) {
   return {
     query,
-    onQueryStarted: keepSavedVisit,
+    onQueryStarted: showReplyIn('getAppointment'),
     invalidatesTags: ['Appointment', 'Home', 'Task', 'Activity'],
   };
 }

@@ -5,8 +5,8 @@ const clientsApi = api.injectEndpoints({
     listClients: build.infiniteQuery({
       ...pagedQuery(params => ({ url: '/clients', params })),
       providesTags: ['Client'],
-      // Each letter of a search is a query of its own.
-      keepUnusedDataFor: 10,
+      // Each letter of a search is a query of its own, which the cache answers.
+      keepUnusedDataFor: 0,
     }),
     getClient: build.query({
       query: id => ({ url: `/clients/${id}` }),

@@ -3,22 +3,9 @@ import { accessKeyOf } from '../services/core/cache/createShelves';
 import toast from '../utils/toast';
 import api from './api';
 import startLiveUpdates from './liveUpdates';
+import refreshCachedAnswers from './refreshCachedAnswers';
 
 const { onFocus, onOnline } = api.internalActions;
-
-const refreshCachedAnswers = store => next => action => {
-  const result = next(action);
-  if (action.meta?.baseQueryMeta?.needsRefresh) {
-    const { endpointName, originalArgs } = action.meta.arg;
-    store.dispatch(
-      api.endpoints[endpointName].initiate(originalArgs, {
-        forceRefetch: true,
-        subscribe: false,
-      }),
-    );
-  }
-  return result;
-};
 
 const followRefusals = services => () => next => action => {
   const failure = isRejectedWithValue(action) ? action.payload : null;
@@ -42,7 +29,11 @@ export default function createStore(services) {
         // Each would walk thousands of cached clients on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(refreshCachedAnswers, followRefusals(services), api.middleware),
+      }).concat(
+        refreshCachedAnswers(),
+        followRefusals(services),
+        api.middleware,
+      ),
   });
 }
 

@@ -1,19 +1,10 @@
 import api, { pagedQuery } from './api';
-
-/** Every change answers with the whole invoice, which is shown at once. */
-async function showAnswer(_, { dispatch, queryFulfilled }) {
-  const [{ value: answer }] = await Promise.allSettled([queryFulfilled]);
-  if (answer) {
-    dispatch(
-      api.util.updateQueryData('getInvoice', answer.data.id, () => answer.data),
-    );
-  }
-}
+import showReplyIn from './showReplyIn';
 
 function change(query) {
   return {
     query,
-    onQueryStarted: showAnswer,
+    onQueryStarted: showReplyIn('getInvoice'),
     invalidatesTags: ['Invoice', 'Home', 'Activity'],
   };
 }

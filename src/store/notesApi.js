@@ -3,7 +3,7 @@ import api, { pagedQuery } from './api';
 const notesApi = api.injectEndpoints({
   endpoints: build => ({
     getNoteTemplates: build.query({
-      query: () => ({ url: '/note-templates' }),
+      query: () => ({ url: '/note-templates', allPages: true }),
       transformResponse: ({ items }) => items,
       providesTags: ['NoteTemplate'],
     }),

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { Button } from '../../components/common';
 import useCan from '../../hooks/useCan';
 import { useListNotesInfiniteQuery } from '../../store/notesApi';
@@ -19,9 +19,11 @@ export default function VisitNoteAction({ appointment, variant }) {
   const navigation = useNavigation();
   const charts = useCan('chart');
   const draftId = useVisitDraftId(appointment.id);
+  // Home needs one request, and offers this only before the visit has begun.
+  const isOnHome = useRoute().name === 'Home';
   const { data } = useListNotesInfiniteQuery(
     { appointmentId: appointment.id },
-    { skip: !charts },
+    { skip: !charts || isOnHome },
   );
 
   if (!charts) {

@@ -1,43 +1,51 @@
-import { placeInIndex, searchIndex } from '@chicory/domain/clientIndex';
-import { idIn, recordUrl, without } from './records';
+import {
+  INITIALS,
+  initialOf,
+  searchIndex,
+  toIndexEntry,
+} from '@chicory/domain/clientIndex';
+import { idIn, recordUrl } from './records';
 
-function changeEntries(shelf, change) {
-  return shelf.update(
-    'clients',
-    clients => clients && { ...clients, entries: change(clients.entries) },
-  );
-}
+const FIRST_PAGE = 50;
+
+export const initialOfEntry = entry => initialOf(entry.sortName);
 
 const clientList = {
   url: /^\/clients$/,
 
-  async answer({ shelf, params: { q = '', archived = false } }) {
-    const clients = await shelf.read('clients');
-    return (
-      clients && {
-        items: searchIndex(clients.entries, q).filter(
-          client => client.archived === archived,
-        ),
-        nextCursor: null,
+  async answer({ shelf, isOffline, params: { q = '', archived = false } }) {
+    // Online the server's pages follow, so the rest need not be read.
+    const wanted = isOffline ? Infinity : FIRST_PAGE;
+    let found = [];
+    for (const initial of INITIALS) {
+      const entries = await shelf.clients.read(initial);
+      if (!entries) {
+        return undefined;
       }
-    );
+      found = found.concat(
+        searchIndex(entries, q).filter(client => client.archived === archived),
+      );
+      if (found.length >= wanted) {
+        break;
+      }
+    }
+    return { items: found.slice(0, wanted), nextCursor: null };
   },
 };
 
 const oneClient = {
   url: recordUrl('/clients'),
 
-  async answer({ shelf, url }) {
-    const clients = await shelf.read('clients');
-    const id = idIn(url);
-    return clients?.entries.find(entry => entry.id === id)?.client;
-  },
+  answer: async ({ shelf, url }) =>
+    (await shelf.clients.find(idIn(url)))?.client,
 
   remember: ({ shelf }, client) =>
-    changeEntries(shelf, entries => placeInIndex(entries, client)),
+    shelf.clients.patch({
+      records: [toIndexEntry(client)],
+      keyOf: initialOfEntry,
+    }),
 
-  forget: ({ shelf, url }) =>
-    changeEntries(shelf, entries => without(entries, idIn(url))),
+  forget: ({ shelf, url }) => shelf.clients.remove(idIn(url)),
 };
 
 export default [clientList, oneClient];

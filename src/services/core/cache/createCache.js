@@ -39,11 +39,14 @@ export default function createCache({ device, http, session, crashes }) {
     /** What the server would say to a read, or undefined if that is unknown. */
     async answer(request, { isOffline = true } = {}) {
       const { rule, ...lookup } = lookUp(request);
-      return rule?.offlineOnly && !isOffline ? undefined : rule?.answer(lookup);
+      return rule?.answer({ ...lookup, isOffline });
     },
 
     /** Asks the server, and keeps what the cache should hold of its reply. */
-    async fetch({ allPages, ...request }) {
+    async fetch({ allPages, ...config }) {
+      // Named now, or a switch between two pages would mix two practices.
+      const practiceId = session.state.get().practice?.id;
+      const request = { practiceId, ...config };
       const { rule, ...lookup } = lookUp(request);
       try {
         const data = allPages

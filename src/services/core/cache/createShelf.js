@@ -1,8 +1,9 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import createGroups from './createGroups';
 
 /**
- * One member's cached data: a few named parts, each an encrypted file that is
- * read when first needed.
+ * One member's cached data: named parts, each an encrypted file that is read
+ * when first needed. A part that is set to undefined loses its file.
  */
 export default function createShelf({ load, save }) {
   const parts = new Map();
@@ -14,6 +15,12 @@ export default function createShelf({ load, save }) {
     return parts.get(part);
   }
 
+  function write(part, value) {
+    parts.set(part, Promise.resolve(value));
+    return save(part, value);
+  }
+
+  /** Writes nothing if the change leaves the part as it was. */
   async function update(part, change) {
     const before = read(part);
     const after = before.then(value =>
@@ -28,5 +35,11 @@ export default function createShelf({ load, save }) {
     }
   }
 
-  return { read, update };
+  const files = { read, write, update };
+  return {
+    read,
+    update,
+    visits: createGroups(files, { name: 'visits', sortedBy: 'start' }),
+    clients: createGroups(files, { name: 'clients', sortedBy: 'sortName' }),
+  };
 }

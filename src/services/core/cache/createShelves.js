@@ -26,6 +26,13 @@ export default function createShelves(device) {
     }
   }
 
+  async function save(name, value) {
+    const path = await pathOf(name);
+    await (value === undefined
+      ? files.remove(path)
+      : files.writeText(path, await seal.close(value)));
+  }
+
   function open(key) {
     const shelf = createShelf({
       load: part => load(`${key}.${part}`),
@@ -34,8 +41,7 @@ export default function createShelves(device) {
           // Skipped after a sign-out, and when a newer value waits its turn.
           const isLatest = value === (await shelf.read(part));
           if (isLatest && shelves.get(key) === shelf) {
-            const path = await pathOf(`${key}.${part}`);
-            await files.writeText(path, await seal.close(value));
+            await save(`${key}.${part}`, value);
           }
         }),
     });

@@ -1,17 +1,10 @@
-import { toIndexEntry } from '@chicory/domain/clientIndex';
-import { addDays } from '@chicory/domain/dates';
-import { createPracticeTime } from '@chicory/domain/practiceTime';
 import createQueue from '../../../utils/createQueue';
 import createState from '../../../utils/createState';
 import { Failure } from '../failures';
-import fetchAllPages from '../fetchAllPages';
 import { accessKeyOf } from './createShelves';
 import { LISTS, listsFor } from './listRule';
+import syncGroups from './syncGroups';
 
-const DAYS_BACK = 30;
-const DAYS_AHEAD = 90;
-const CLIENTS_A_PAGE = 1000;
-const VISITS_A_PAGE = 500;
 const SYNC_EVERY_MS = 15 * 60 * 1000;
 const FRESH_FOR_MS = 5 * 60 * 1000;
 
@@ -31,33 +24,6 @@ export default function createSync(services) {
     }
   }
 
-  async function fetchAll(url, practiceId, params) {
-    return (await fetchAllPages(http, { url, practiceId, params })).items;
-  }
-
-  async function syncClients(shelf, { id: practiceId }) {
-    const { stamp } = (await http.get('/clients/stamp', { practiceId })).data;
-    if (stamp === (await shelf.read('clients'))?.stamp) {
-      return;
-    }
-    const lists = await Promise.all(
-      [false, true].map(archived =>
-        fetchAll('/clients', practiceId, { archived, limit: CLIENTS_A_PAGE }),
-      ),
-    );
-    const entries = lists.flat().map(toIndexEntry);
-    await shelf.update('clients', () => ({ stamp, entries }));
-  }
-
-  async function syncCalendar(shelf, { id: practiceId, offsets }) {
-    const today = createPracticeTime(offsets).dateOf(new Date());
-    const from = addDays(today, -DAYS_BACK);
-    const to = addDays(today, DAYS_AHEAD);
-    const params = { from, to, limit: VISITS_A_PAGE };
-    const visits = await fetchAll('/appointments', practiceId, params);
-    await shelf.update('calendar', () => ({ from, to, visits }));
-  }
-
   async function showLastSync() {
     const { member } = session.state.get();
     const syncedAt = member && (await cache.shelfOf(member).read('syncedAt'));
@@ -72,8 +38,7 @@ export default function createSync(services) {
     }
     const shelf = cache.shelfOf(member);
     await Promise.all([
-      syncClients(shelf, practice),
-      syncCalendar(shelf, practice),
+      syncGroups({ http, shelf, practice }),
       ...listsFor(member).map(cache.fetch),
     ]);
     await shelf.update('syncedAt', () => new Date().toISOString());

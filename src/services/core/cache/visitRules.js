@@ -1,15 +1,9 @@
 import { isOpen } from '@chicory/domain/appointmentStatus';
 import { addDays } from '@chicory/domain/dates';
-import { idIn, mergeById, recordUrl, without } from './records';
+import { datesIn } from '@chicory/domain/syncedDays';
+import { idIn, recordUrl } from './records';
 
-const byStart = (a, b) => Date.parse(a.start) - Date.parse(b.start);
-
-function changeVisits(shelf, change) {
-  return shelf.update(
-    'calendar',
-    calendar => calendar && { ...calendar, visits: change(calendar.visits) },
-  );
-}
+export const dateOfVisit = time => visit => time.dateOf(visit.start);
 
 function toFilter({ from, to, memberId, locationId, open }, time) {
   const first = time.startOfDay(from);
@@ -22,14 +16,18 @@ function toFilter({ from, to, memberId, locationId, open }, time) {
     (!open || isOpen(visit));
 }
 
+async function readDays(shelf, dates) {
+  const days = await Promise.all(dates.map(shelf.visits.read));
+  return days.length > 0 && days.every(Boolean) ? days.flat() : undefined;
+}
+
 /** The visits of a range of dates, or undefined if it is not all cached. */
 export async function findVisits({ shelf, time }, range) {
-  const calendar = await shelf.read('calendar');
-  const isCovered =
-    calendar && range.from >= calendar.from && range.to <= calendar.to;
-  return isCovered
-    ? calendar.visits.filter(toFilter(range, time)).sort(byStart)
-    : undefined;
+  if (!range.from || !range.to) {
+    return undefined;
+  }
+  const visits = await readDays(shelf, datesIn(range));
+  return visits?.filter(toFilter(range, time));
 }
 
 const visitRange = {
@@ -42,13 +40,11 @@ const visitRange = {
 
   async remember({ shelf, time, params }, { items, nextCursor }) {
     if (params.from && params.to && !nextCursor) {
-      const isInRange = toFilter(params, time);
-      const ids = new Set(items.map(visit => visit.id));
-      await changeVisits(shelf, visits =>
-        mergeById(visits, items).filter(
-          visit => ids.has(visit.id) || !isInRange(visit),
-        ),
-      );
+      await shelf.visits.patch({
+        records: items,
+        keyOf: dateOfVisit(time),
+        isGone: toFilter(params, time),
+      });
     }
   },
 };
@@ -56,35 +52,28 @@ const visitRange = {
 const oneVisit = {
   url: recordUrl('/appointments'),
 
-  async answer({ shelf, url }) {
-    const calendar = await shelf.read('calendar');
-    const id = idIn(url);
-    return calendar?.visits.find(visit => visit.id === id);
-  },
+  answer: ({ shelf, url }) => shelf.visits.find(idIn(url)),
 
-  remember: ({ shelf }, visit) =>
-    changeVisits(shelf, visits => mergeById(visits, [visit])),
+  remember: ({ shelf, time }, visit) =>
+    shelf.visits.patch({ records: [visit], keyOf: dateOfVisit(time) }),
 
-  forget: ({ shelf, url }) =>
-    changeVisits(shelf, visits => without(visits, idIn(url))),
+  forget: ({ shelf, url }) => shelf.visits.remove(idIn(url)),
 };
 
 const visitsOfClient = {
   url: /^\/clients\/[0-9a-f-]{36}\/appointments$/,
-  // The cached months are only a part of a client's visits.
-  offlineOnly: true,
 
-  async answer({ shelf, url, params }) {
-    const calendar = await shelf.read('calendar');
-    if (!calendar) {
+  async answer({ shelf, url, params, isOffline }) {
+    // The cached months are only a part of a client's visits.
+    const cached =
+      isOffline && (await readDays(shelf, await shelf.visits.listKeys()));
+    if (!cached) {
       return undefined;
     }
-    const clientId = url.split('/')[2];
+    const clientId = idIn(url);
     const now = new Date().toISOString();
     const isUpcoming = visit => isOpen(visit) && visit.end > now;
-    const visits = calendar.visits
-      .filter(visit => visit.clientId === clientId)
-      .sort(byStart);
+    const visits = cached.filter(visit => visit.clientId === clientId);
     const items =
       params.when === 'upcoming'
         ? visits.filter(isUpcoming)

@@ -1,0 +1,16 @@
+import { addDays, daysBetween } from './dates.js';
+
+const DAYS_BACK = 30;
+const DAYS_AHEAD = 90;
+
+export const SYNCED_DAYS = DAYS_BACK + 1 + DAYS_AHEAD;
+
+/** The part of the calendar that a phone keeps. */
+export function syncedRange(today) {
+  return { from: addDays(today, -DAYS_BACK), to: addDays(today, DAYS_AHEAD) };
+}
+
+export function datesIn({ from, to }) {
+  const length = daysBetween(from, to) + 1;
+  return Array.from({ length }, (_, index) => addDays(from, index));
+}
