@@ -8,8 +8,9 @@ export async function startGateway() {
   let isDown = false;
 
   const server = createServer(async (request, response) => {
-    const message = await json(request);
-    if (!isDown) {
+    // A sender may be killed mid-request.
+    const message = await json(request).catch(() => null);
+    if (message && !isDown) {
       received.push({
         channel: request.url.slice(1),
         key: request.headers['idempotency-key'],

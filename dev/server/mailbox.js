@@ -37,6 +37,8 @@ export async function startMailbox() {
       done();
     },
   });
+  // A sender that is killed mid-message is no fault of the mailbox.
+  smtp.on('error', () => {});
   const server = smtp.listen(0, '127.0.0.1');
   await once(server, 'listening');
 
