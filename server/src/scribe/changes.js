@@ -10,11 +10,11 @@ export function announceJob(tx, job) {
 }
 
 /** One attempt is enough: `requeueStalled` picks up a run that dies. */
-export function queueRun(tx, id, runAt) {
+export function queueRun(tx, id) {
   return queueJob(
     tx,
     'draftFromRecording',
     { id },
-    { key: `scribe:${id}`, maxAttempts: 1, runAt },
+    { key: `scribe:${id}`, maxAttempts: 1 },
   );
 }

@@ -1,6 +1,5 @@
 import { loadPlatformActor } from '../access/actors.js';
 import { isOutage } from '../database/failures.js';
-import { queueRun } from './changes.js';
 import { RunEnded, ScribeFailure } from './failure.js';
 import { runPipeline } from './pipeline.js';
 import { discardRecordings, listNotesPastRetention } from './retention.js';
@@ -13,9 +12,6 @@ import {
   updateRun,
 } from './runs.js';
 
-/** A run takes minutes, and mail and notifications need workers too. */
-const MAX_RUNS_AT_ONCE = 2;
-const WAIT_FOR_TURN_MS = 5000;
 /** Ends the loop if a recording is itself what stops the server. */
 const MAX_RUNS_OF_A_JOB = 5;
 
@@ -26,7 +22,6 @@ export const schedule = [
 
 export default function scribeJobs(adapters) {
   const { database, clock, logger } = adapters;
-  let activeRunCount = 0;
 
   async function withHeartbeat(run, work) {
     const ended = new AbortController();
@@ -65,24 +60,11 @@ export default function scribeJobs(adapters) {
 
   return {
     async draftFromRecording({ id }, { abortSignal: shutdown }) {
-      if (activeRunCount === MAX_RUNS_AT_ONCE) {
-        await queueRun(
-          database.db,
-          id,
-          new Date(Date.now() + WAIT_FOR_TURN_MS),
+      const run = await startRun(database.db, id, clock.now());
+      if (run) {
+        await withHeartbeat(run, ended =>
+          carryOut(run, AbortSignal.any([ended, shutdown])),
         );
-        return;
-      }
-      activeRunCount += 1;
-      try {
-        const run = await startRun(database.db, id, clock.now());
-        if (run) {
-          await withHeartbeat(run, ended =>
-            carryOut(run, AbortSignal.any([ended, shutdown])),
-          );
-        }
-      } finally {
-        activeRunCount -= 1;
       }
     },
 
