@@ -1,16 +1,3 @@
--- Phones compare the stamp to learn whether their copy of the clients is current.
-CREATE FUNCTION stamp_clients() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  INSERT INTO client_stamps (practice_id, stamp)
-  VALUES (coalesce(NEW.practice_id, OLD.practice_id), pg_current_xact_id() || '@' || now())
-  ON CONFLICT (practice_id) DO UPDATE SET stamp = excluded.stamp
-  WHERE client_stamps.stamp <> excluded.stamp;
-  RETURN NULL;
-END $$;
---> statement-breakpoint
-CREATE TRIGGER stamp_clients AFTER INSERT OR UPDATE OR DELETE ON clients
-FOR EACH ROW EXECUTE FUNCTION stamp_clients();
---> statement-breakpoint
 -- Names are folded for search in JavaScript alone, so a client written by plain
 -- SQL is handed to a job.
 CREATE FUNCTION queue_client_folding() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -1,11 +1,9 @@
 import { searchTerms, sortNameOf } from '@chicory/domain/search';
 import { and, eq, inArray, like, sql } from 'drizzle-orm';
 import { preparedInScope, seesClient } from '../access/scope.js';
-import { clientTies } from '../access/tables.js';
-import { digestOf } from '../auth/tokens.js';
 import { readCursor, toPage } from '../database/paging.js';
 import { notFound } from '../http/errors.js';
-import { clients, clientStamps } from './tables.js';
+import { clients } from './tables.js';
 
 const BEFORE_FIRST_CLIENT = ['', '00000000-0000-0000-0000-000000000000'];
 
@@ -98,26 +96,4 @@ export async function listNamesakes(db, actor, person) {
       ),
     );
   return { items, nextCursor: null };
-}
-
-/** Changes whenever the actor's list of clients may have. */
-export async function getClientStamp(db, actor) {
-  const [practice] = await db
-    .select()
-    .from(clientStamps)
-    .where(eq(clientStamps.practiceId, actor.practiceId));
-  const scope = actor.seesAllClients
-    ? 'all'
-    : await fingerprintOwnClients(db, actor);
-  return { stamp: digestOf(JSON.stringify([practice?.stamp, scope])) };
-}
-
-async function fingerprintOwnClients(db, actor) {
-  const [{ fingerprint }] = await db
-    .select({
-      fingerprint: sql`sum(uuid_hash_extended(${clientTies.clientId}, 0))`,
-    })
-    .from(clientTies)
-    .where(eq(clientTies.memberId, actor.id));
-  return fingerprint;
 }

@@ -14,6 +14,4 @@ export const clientReply = z.object({
   version: z.number(),
 });
 
-export const stampReply = z.object({ stamp: z.string() });
-
 export const deletionReply = z.object({ archived: z.boolean() });

@@ -7,13 +7,8 @@ import {
 import { idParams } from '@chicory/domain/schemas/common';
 import { pageOf } from '../http/replies.js';
 import { createClient, deleteClient, updateClient } from './operations.js';
-import {
-  getClientStamp,
-  listClients,
-  listNamesakes,
-  requireClient,
-} from './queries.js';
-import { clientReply, deletionReply, stampReply } from './replies.js';
+import { listClients, listNamesakes, requireClient } from './queries.js';
+import { clientReply, deletionReply } from './replies.js';
 
 export default async function clientRoutes(app, { database }) {
   app.get(
@@ -26,15 +21,6 @@ export default async function clientRoutes(app, { database }) {
       config: { access: 'member' },
     },
     ({ actor, query }) => listClients(database.db, actor, query),
-  );
-
-  app.get(
-    '/clients/stamp',
-    {
-      schema: { response: { 200: stampReply } },
-      config: { access: 'member' },
-    },
-    ({ actor }) => getClientStamp(database.db, actor),
   );
 
   app.get(

@@ -26,8 +26,6 @@ async function strangers(grants) {
 
 const sees = async (member, client) =>
   (await member.get(`/clients/${client.id}`)).status === 200;
-const stampOf = async member =>
-  (await bodyOf(member.get('/clients/stamp'))).stamp;
 const NAMESAKES =
   '/clients/namesakes?firstName=maelle&lastName=COTE&dob=1990-01-01';
 
@@ -73,27 +71,4 @@ test('finds a namesake whatever the case and accents', async () => {
 test('does not warn of a namesake outside the scope', async () => {
   const { practitioner } = await strangers();
   assert.deepEqual((await practitioner.get(NAMESAKES)).body.items, []);
-});
-
-test('keeps the stamp while the member’s clients stay the same', async () => {
-  const { clinic, book } = await strangers();
-  const before = await stampOf(clinic.owner);
-  await book();
-  assert.equal(await stampOf(clinic.owner), before);
-});
-
-test('changes the stamp when a client enters the scope', async () => {
-  const { practitioner, book } = await strangers();
-  const before = await stampOf(practitioner);
-  await book();
-  assert.notEqual(await stampOf(practitioner), before);
-});
-
-test('changes the stamp when the web platform edits a client', async () => {
-  const { clinic, client } = await strangers();
-  const before = await stampOf(clinic.owner);
-  await api.query("update clients set address = 'Moved' where id = $1", [
-    client.id,
-  ]);
-  assert.notEqual(await stampOf(clinic.owner), before);
 });

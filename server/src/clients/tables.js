@@ -37,12 +37,6 @@ export const clients = pgTable(
   ],
 );
 
-/** Changes with every write to a practice's clients. Only a trigger writes it. */
-export const clientStamps = pgTable('client_stamps', {
-  practiceId: practiceId().primaryKey(),
-  stamp: text().notNull(),
-});
-
 /** The column that ties a record to its client, and so gives them a history. */
 export const clientId = () =>
   uuid()
