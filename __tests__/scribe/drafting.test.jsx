@@ -35,6 +35,20 @@ async function haveJobRefused() {
   return scene;
 }
 
+async function expectNoAudioOnServer({ app, author }, recording) {
+  const { clientId, kind, consentAt, parts } = recording;
+  await waitFor(() => expect(keptRecording(app)).toBeUndefined());
+  const { body } = await author.post('/scribe-jobs', {
+    id: uuid(),
+    clientId,
+    kind,
+    consentAt,
+    audioKeys: [parts[0].key],
+    durationSec: 1,
+  });
+  expect(body.code).toBe('media_missing');
+}
+
 const waitUntilGone = (author, path) =>
   waitFor(async () => expect((await author.get(path)).status).toBe(404));
 
@@ -87,21 +101,27 @@ test('Discard while recording turns the microphone off and deletes the audio', a
 });
 
 test('Discard deletes audio that was uploaded but never drafted', async () => {
-  const { app, author } = await haveJobRefused();
-  const { clientId, kind, consentAt, parts } = keptRecording(app);
+  const scene = await haveJobRefused();
+  const recording = keptRecording(scene.app);
 
   await discard();
-  await waitFor(() => expect(keptRecording(app)).toBeUndefined());
 
-  const { body } = await author.post('/scribe-jobs', {
-    id: uuid(),
-    clientId,
-    kind,
-    consentAt,
-    audioKeys: [parts[0].key],
-    durationSec: 1,
-  });
-  expect(body.code).toBe('media_missing');
+  await expectNoAudioOnServer(scene, recording);
+});
+
+test('Discard deletes a chunk that was still on its way', async () => {
+  const scene = await startRecording();
+  const { app } = scene;
+  app.faults.script({ method: 'POST', path: '/media', answer: 'hold' });
+  await press('Stop and draft');
+  await waitForRequest(app, 'POST', '/media');
+  const recording = keptRecording(app);
+
+  await discard();
+  app.faults.release();
+  await app.services.uploads.chunkSettled();
+
+  await expectNoAudioOnServer(scene, recording);
 });
 
 test('Discard deletes a job that was still on its way', async () => {

@@ -79,6 +79,17 @@ test('a phone call at 12:00 is shown, and Resume keeps the earlier audio', async
   expect(job.audioKeys).toHaveLength(2);
 });
 
+test('a phone call that came and went while the app slept is shown too', async () => {
+  const { app } = await startRecording();
+
+  setPhoneClock(Date.now() + 2 * MINUTE_MS);
+  app.device.audio.recorder().miss(2 * MINUTE_MS);
+
+  expect(
+    await screen.findByText('Recording was interrupted'),
+  ).toBeOnTheScreen();
+});
+
 test('an interruption raises a notification, for a phone that is locked', async () => {
   const { app } = await startRecording();
   app.device.audio.recorder().interrupt();
@@ -108,7 +119,7 @@ test('Android’s own Stop button keeps the time that passed with timers stopped
   setPhoneClock(Date.now() + 10 * MINUTE_MS);
   app.device.audio.recorder().endByItself();
 
-  await screen.findByText('Stopped from the notification');
+  await screen.findByText('Stopped from outside Chicory');
   await expectTimer(/^10:\d\d$/);
 });
 

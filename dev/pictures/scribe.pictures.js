@@ -57,7 +57,8 @@ test('from consent to a checked draft', async ({ app, page, demo }) => {
   await see(page, 'Pause');
   await skipUntilLeft(page, 4);
   await app.snap('scribe-near-limit');
-  await skipUntilLeft(page, 0);
+  await skipUntilLeft(page, 0.02);
+  await see(page, 'Recording reached its limit');
   await app.snap('scribe-limit');
   await page.route('**/media?*', route => route.abort());
   await setConnected(page, false);
@@ -88,7 +89,7 @@ test('the evidence for a draft', async ({ app, page, demo }) => {
   await see(page, 'Sources for');
   await app.snap('scribe-draft');
   await app.press(/Sources for .* in Plan/);
-  await page.getByText('Discard draft').scrollIntoViewIfNeeded();
+  await page.getByText('Discard draft').evaluate(end => end.scrollIntoView());
   await app.snap('scribe-statements');
   await app.press(/^Step-downs/);
   await app.snap('scribe-source');

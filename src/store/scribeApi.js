@@ -18,15 +18,10 @@ const scribeApi = api.injectEndpoints({
       query: id => ({ url: `/scribe-jobs/${id}/retry`, method: 'POST' }),
       invalidatesTags: ['ScribeJob', 'Task', 'Home'],
     }),
-    discardScribeJob: build.mutation({
-      query: id => ({ url: `/scribe-jobs/${id}`, method: 'DELETE' }),
-      invalidatesTags: ['ScribeJob', 'Note', 'Task', 'Home'],
-    }),
   }),
 });
 
 export const {
-  useDiscardScribeJobMutation,
   useGetEvidenceQuery,
   useGetScribeJobQuery,
   useListUnfinishedScribeJobsQuery,

@@ -56,6 +56,11 @@ export default async function createRecorder(files, microphone) {
       run = null;
     },
 
+    /** As when iOS has paused for a phone call and carried on by itself. */
+    miss(ms) {
+      run.startedAt += ms;
+    },
+
     skipUntilLeft(secondsLeft) {
       if (run) {
         run.startedAt = Date.now() - (run.limitSec - secondsLeft) * 1000;

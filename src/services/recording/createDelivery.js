@@ -49,6 +49,7 @@ export default function createDelivery(services, { rows, audioFiles }) {
     const { key, practiceId } = recording;
     const audioKeys = audioKeysOf(recording);
     await audioFiles.remove(recording);
+    await uploads.chunkSettled();
     // The audio goes first, so that a job still on its way finds none.
     await http.post(
       '/scribe-jobs/discarded-audio',

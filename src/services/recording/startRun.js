@@ -1,4 +1,5 @@
 const READ_EVERY_MS = 200;
+const MOST_MISSED_SEC = 5;
 
 /**
  * Records one unbroken run, and watches it. `onHalt(cause)` is called when the
@@ -11,6 +12,9 @@ export default function startRun(recorder, { limitSec, onReading, onHalt }) {
   let seconds = 0;
   let readAt = Date.now();
   let timer;
+
+  const expectedSeconds = () =>
+    seconds + Math.max(Date.now() - readAt, 0) / 1000;
 
   function halt(cause) {
     clearInterval(timer);
@@ -26,8 +30,11 @@ export default function startRun(recorder, { limitSec, onReading, onHalt }) {
   }
 
   function check() {
+    const expected = expectedSeconds();
     const { isRecording, decibels } = read();
-    if (isRecording) {
+    // iOS can suspend the app for a phone call, and restart the recorder after it.
+    const hasMissedTime = expected - seconds > MOST_MISSED_SEC;
+    if (isRecording && !hasMissedTime) {
       onReading({ seconds, decibels });
     } else {
       halt('interrupted');
@@ -35,7 +42,7 @@ export default function startRun(recorder, { limitSec, onReading, onHalt }) {
   }
 
   function onEnd({ failed }) {
-    seconds += Math.max(Date.now() - readAt, 0) / 1000;
+    seconds = expectedSeconds();
     halt(failed ? 'interrupted' : 'stoppedOutside');
   }
 

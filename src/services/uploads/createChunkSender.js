@@ -22,6 +22,7 @@ function outcomeOf(failure) {
 /** Sends one chunk at a time, which leaves room for the app's other requests. */
 export default function createChunkSender({ http, files, rows, pathOf }) {
   let isSending = false;
+  let lastChunk = Promise.resolve();
   let retryTimer;
   let retryMs = FIRST_RETRY_MS;
 
@@ -63,7 +64,8 @@ export default function createChunkSender({ http, files, rows, pathOf }) {
     isSending = true;
     try {
       for (let upload = nextUpload(); upload; upload = nextUpload()) {
-        await rows.change(upload.key, await sendChunk(upload).catch(outcomeOf));
+        lastChunk = sendChunk(upload).catch(outcomeOf);
+        await rows.change(upload.key, await lastChunk);
       }
     } finally {
       isSending = false;
@@ -81,5 +83,10 @@ export default function createChunkSender({ http, files, rows, pathOf }) {
     }
   }
 
-  return { resume, stop: () => clearTimeout(retryTimer) };
+  return {
+    resume,
+    /** A removed file can still have one chunk on its way. This waits for it. */
+    chunkSettled: () => lastChunk,
+    stop: () => clearTimeout(retryTimer),
+  };
 }

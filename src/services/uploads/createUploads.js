@@ -15,7 +15,7 @@ export default function createUploads(services) {
   const sender = createChunkSender({ http, files, rows, pathOf });
 
   /** Takes the file over. Adding a key again, as after a crash, is harmless. */
-  async function add({ key, path, mime }) {
+  async function add({ key, path, mime, practiceId }) {
     const { user, practice } = session.state.get();
     const file = `${folderName(user.id)}/${key}.${extensionOf(mime)}`;
     const target = `${files.documents}/${file}`;
@@ -26,8 +26,12 @@ export default function createUploads(services) {
 
     const upload = { key, mime, size: await files.size(target) };
     if (!rows.get(key)) {
-      const practiceId = practice.id;
-      await rows.put({ ...upload, ...NOT_STARTED, file, practiceId });
+      await rows.put({
+        ...upload,
+        ...NOT_STARTED,
+        file,
+        practiceId: practiceId ?? practice.id,
+      });
     }
     sender.resume();
     return upload;
@@ -99,6 +103,15 @@ export default function createUploads(services) {
     return () => stops.forEach(stop => stop());
   }
 
-  const { state } = rows;
-  return { state, add, finished, progressOf, retry, remove, pathOf, start };
+  return {
+    state: rows.state,
+    chunkSettled: sender.chunkSettled,
+    add,
+    finished,
+    progressOf,
+    retry,
+    remove,
+    pathOf,
+    start,
+  };
 }

@@ -18,7 +18,7 @@ const CAUSES = {
       'A call or another app took the microphone. Earlier audio is saved.',
   },
   stoppedOutside: {
-    title: 'Stopped from the notification',
+    title: 'Stopped from outside Chicory',
     message: 'The audio so far is saved.',
   },
   appClosed: {

@@ -28,7 +28,7 @@ export default function Recorder({ recording }) {
           label="Pause"
           icon="pause"
           variant="outlined"
-          style={styles.control}
+          style={styles.pause}
           onPress={pause}
         />
       )}
@@ -38,7 +38,7 @@ export default function Recorder({ recording }) {
           icon="microphone"
           variant="outlined"
           disabled={access.isBlocked}
-          style={styles.control}
+          style={styles.pause}
           onPress={askAndResume}
         />
       )}
@@ -46,7 +46,7 @@ export default function Recorder({ recording }) {
         label={isLive || canResume ? 'Stop and draft' : 'Draft the note'}
         icon={isLive || canResume ? 'stop' : 'creation'}
         disabled={!isLive && recording.parts.length === 0}
-        style={styles.control}
+        style={styles.stop}
         onPress={stop}
       />
     </Row>
@@ -73,5 +73,6 @@ export default function Recorder({ recording }) {
 
 const styles = StyleSheet.create({
   // Wide enough that Pause and Resume take the same room.
-  control: { flexGrow: 1, flexBasis: 160 },
+  pause: { minWidth: 132 },
+  stop: { flexGrow: 1 },
 });
