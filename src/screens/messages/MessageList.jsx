@@ -87,7 +87,7 @@ export default function MessageList({ query, messages, unsent }) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.messages}
-      aria-label="Conversation"
+      accessibilityLabel="Conversation"
     />
   );
 }

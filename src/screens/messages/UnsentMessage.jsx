@@ -54,7 +54,7 @@ export default function UnsentMessage({ message }) {
         <Text
           variant="caption"
           color={color}
-          aria-live={failure ? 'polite' : 'off'}
+          accessibilityLiveRegion={failure ? 'polite' : 'none'}
           style={styles.status}
         >
           {describeStatus(message, upload, isOnline)}

@@ -11,7 +11,7 @@ export default function WaitingList({ room }) {
   }
   return (
     <Card>
-      <Text role="heading" variant="overline" aria-live="polite">
+      <Text role="heading" variant="overline" accessibilityLiveRegion="polite">
         Waiting room
       </Text>
       {call.waiting.map((guest, place) => (
