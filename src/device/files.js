@@ -56,7 +56,6 @@ export default {
   },
 
   writeBytes: (path, bytes) => fs.writeFile(path, toBase64(bytes), 'base64'),
-  appendBytes: (path, bytes) => fs.appendFile(path, toBase64(bytes), 'base64'),
   readText: async path =>
     recode(await fs.readFile(path, 'base64'), 'base64', 'utf8'),
   writeText: (path, text) =>

@@ -1,7 +1,18 @@
 import { Linking, Platform } from 'react-native';
 
+async function open(url) {
+  try {
+    await Linking.openURL(url);
+  } catch (error) {
+    // iOS asks before it dials, and reports Cancel as a failure to open.
+    if (!(await Linking.canOpenURL(url))) {
+      throw error;
+    }
+  }
+}
+
 export default {
-  open: url => Linking.openURL(url),
+  open,
   openAppSettings: () => Linking.openSettings(),
 
   // iOS has no public link to its passcode page.

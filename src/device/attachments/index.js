@@ -1,6 +1,7 @@
+import { askForCamera } from '../mediaPermissions';
 import PdfView from './PdfView';
 import { pickPdfs } from './documents';
-import { askForCamera, pickPhotos, takePhoto } from './photos';
+import { pickPhotos, takePhoto } from './photos';
 
 /** Each picker resolves to `[{path, name}]`, which is empty if it was closed. */
 export default { askForCamera, takePhoto, pickPhotos, pickPdfs, PdfView };

@@ -1,6 +1,5 @@
 import { PHOTO_SIDE_PIXELS } from '@chicory/domain/media';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { VisionCamera } from 'react-native-vision-camera';
 import pathOf from './pathOf';
 
 // A quality below 1 in the compatible mode turns HEIC into JPEG and drops GPS.
@@ -19,11 +18,7 @@ function filesOf({ assets = [], errorCode }) {
   return assets.map(asset => ({ path: pathOf(asset.uri) }));
 }
 
-// The picker never asks: denied, it fails on Android and shows black on iOS.
-export function askForCamera() {
-  return VisionCamera.requestCameraPermission();
-}
-
+/** The picker never asks for the camera. Denied, it fails on Android and shows black on iOS. */
 export async function takePhoto() {
   return filesOf(
     await launchCamera({ ...OPTIONS, presentationStyle: 'fullScreen' }),

@@ -6,19 +6,18 @@ import {
   Sheet,
   Text,
 } from '../../../components/common';
-import useDevice from '../../../hooks/useDevice';
+import useContactLinks from '../../../hooks/useContactLinks';
 import { useGetClientQuery } from '../../../store/clientsApi';
 
 export default function ContactSheet({ room, visible, onClose }) {
-  const { links } = useDevice();
+  const { call } = useContactLinks();
   // Asked for before the sheet opens, because it is needed most when the network has gone.
   const query = useGetClientQuery(room.clientId);
 
   function dialProps(text) {
-    const link = dialLinkOf(text);
     return {
       value: text || 'None on file',
-      onPress: link ? () => links.open(link) : undefined,
+      onPress: dialLinkOf(text) ? () => call(text) : undefined,
     };
   }
 
