@@ -26,6 +26,8 @@ const CHANNELS = {
 const allows = ({ authorizationStatus }) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
+const isAllowed = () => notifee.getNotificationSettings().then(allows);
+
 async function toNotifee({ channel, ongoing = false, ...notification }) {
   await notifee.createChannel({
     id: channel,
@@ -48,8 +50,10 @@ async function toNotifee({ channel, ongoing = false, ...notification }) {
 }
 
 export default {
-  isAllowed: () => notifee.getNotificationSettings().then(allows),
-  requestPermission: () => notifee.requestPermission().then(allows),
+  isAllowed,
+  // On Android, asking sends the app to the background even when it is allowed.
+  requestPermission: async () =>
+    (await isAllowed()) || allows(await notifee.requestPermission()),
 
   /** Takes `{id, channel, title, data, ongoing}`. One with the same id is replaced. */
   show: async notification =>
