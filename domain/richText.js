@@ -13,6 +13,15 @@ const BRACKET_OF_NO_TAG =
 // PostgreSQL cannot store a NUL or half of an emoji.
 const UNPRINTABLE = /(?!\s)[\p{Cc}\p{Cs}]/gu;
 
+function styleInside(tag, outer) {
+  return {
+    bold: outer.bold || BOLD_TAGS.includes(tag),
+    italic: outer.italic || ITALIC_TAGS.includes(tag),
+    isCode: outer.isCode || CODE_TAGS.includes(tag),
+    list: LIST_TAGS.includes(tag) ? tag : outer.list,
+  };
+}
+
 function addText(line, text, { bold, italic }) {
   const last = line.runs.at(-1);
   const words = !last || last.text.endsWith(' ') ? text.trimStart() : text;
@@ -38,8 +47,7 @@ const hasText = line => line.runs.length > 0;
  */
 export function linesOf(html) {
   const lines = [];
-  const openTags = [];
-  const inside = tags => openTags.findLast(tag => tags.includes(tag));
+  const styles = [{ bold: false, italic: false, isCode: false, list: null }];
   let line = { list: null, runs: [] };
 
   function endLine() {
@@ -49,27 +57,28 @@ export function linesOf(html) {
 
   const parser = new Parser({
     onopentag(tag) {
-      openTags.push(tag);
+      styles.push(styleInside(tag, styles.at(-1)));
       if (tag === 'br' || (BLOCK_TAG.test(tag) && hasText(line))) {
         endLine();
       }
     },
     onclosetag(tag) {
-      openTags.pop();
+      // Text that ends inside a tag closes it without having opened it.
+      if (styles.length > 1) {
+        styles.pop();
+      }
       if (BLOCK_TAG.test(tag) && hasText(line)) {
         endLine();
       }
     },
     ontext(text) {
-      if (inside(CODE_TAGS)) {
+      const style = styles.at(-1);
+      if (style.isCode) {
         return;
       }
-      addText(line, text.replace(UNPRINTABLE, '').replace(/\s+/g, ' '), {
-        bold: Boolean(inside(BOLD_TAGS)),
-        italic: Boolean(inside(ITALIC_TAGS)),
-      });
+      addText(line, text.replace(UNPRINTABLE, '').replace(/\s+/g, ' '), style);
       if (hasText(line)) {
-        line.list = inside(LIST_TAGS) ?? null;
+        line.list = style.list;
       }
     },
   });

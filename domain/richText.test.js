@@ -98,3 +98,10 @@ test('loses no typed word', () => {
     SEEDED,
   );
 });
+
+test('keeps the words of markup nested 25,000 deep', () => {
+  assert.equal(
+    cleanHtml('<b>a'.repeat(25_000)),
+    `<p><b>${'a'.repeat(25_000)}</b></p>`,
+  );
+});
