@@ -1,3 +1,4 @@
+import { canAdmit } from '@chicory/domain/team';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { audit } from '../access/audit.js';
 import { users } from '../auth/tables.js';
@@ -13,6 +14,7 @@ async function findInvite(db, condition) {
       ...getTableColumns(invites),
       practiceName: practices.name,
       inviterName: users.name,
+      inviter: { role: members.role, active: members.active },
     })
     .from(invites)
     .innerJoin(practices, eq(practices.id, invites.practiceId))
@@ -39,7 +41,11 @@ export async function openLink(db, key, now) {
     db,
     and(eq(invites.keyDigest, digestOf(key)), gt(invites.expiresAt, now)),
   );
-  return invite && { ...invite, user: await findUser(db, invite.email) };
+  // Or an admin could leave themselves a way back in.
+  if (!invite?.inviter.active || !canAdmit(invite.inviter, invite.role)) {
+    return null;
+  }
+  return { ...invite, user: await findUser(db, invite.email) };
 }
 
 /** Uses up the link. False if it was used or withdrawn since it was opened. */

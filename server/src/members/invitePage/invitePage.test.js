@@ -5,7 +5,11 @@ import { PASSWORD } from '../../../../dev/secrets.js';
 import { apiForTests } from '../../../../dev/testing/apiForTests.js';
 import { createCaller } from '../../../../dev/testing/caller.js';
 import { createPractice } from '../../../../dev/testing/practice.js';
-import { invite, latestInviteLink } from '../../../../dev/testing/team.js';
+import {
+  changeMember,
+  invite,
+  latestInviteLink,
+} from '../../../../dev/testing/team.js';
 
 const api = await apiForTests();
 
@@ -109,3 +113,17 @@ test('shows a practice’s name as text', async () => {
     /<h1>Join &lt;b&gt;Mind &amp; Body/,
   );
 });
+
+for (const [what, changes] of [
+  ['deactivated', { active: false }],
+  ['no longer an admin', { role: 'practitioner' }],
+]) {
+  test(`closes a link once its sender is ${what}`, async () => {
+    const practice = await createPractice(api.url);
+    const owner = await practice.addMember('owner');
+    const admin = await practice.addMember('admin');
+    const { link } = await invite(api, admin, { role: 'frontdesk' });
+    await changeMember(owner, admin, changes);
+    assert.equal((await accept(link)).status, 404);
+  });
+}
