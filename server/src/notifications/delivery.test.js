@@ -8,6 +8,7 @@ import {
 } from '../../../dev/testing/notifications.js';
 import { create } from '../../../dev/testing/records.js';
 import { sitAsGuest } from '../../../dev/testing/seats.js';
+import { changeMember } from '../../../dev/testing/team.js';
 
 const api = await apiForTests();
 
@@ -122,5 +123,21 @@ test('retries a push that the gateway refused, without repeating the email', asy
   assert.deepEqual(
     [(await receivedAt(push)).length, (await receivedAt(email)).length],
     [1, 1],
+  );
+});
+
+test('tells the admins when a client cancels on a deactivated practitioner', async () => {
+  const { owner, practitioner, platform, book } = await createClientWithApp(
+    api.url,
+  );
+  const visit = await book();
+  await api.runJobs();
+  await changeMember(owner, practitioner, { active: false });
+  await platform.post(`/appointments/${visit.id}/cancel`, {});
+
+  const mails = await receivedAt(owner.email);
+  assert.deepEqual(
+    mails.map(mail => mail.subject),
+    ['A booking was cancelled'],
   );
 });

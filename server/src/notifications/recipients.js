@@ -3,15 +3,10 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { clientTies } from '../access/tables.js';
 import { members } from '../members/tables.js';
 
-/** A message is for the client's practitioners, or for the admins if there is none. */
-function whoAnswersFor(team) {
-  const practitioners = team.filter(member => member.treatsClient);
-  return practitioners.length > 0
-    ? practitioners
-    : team.filter(member => can(member, 'managePractice'));
-}
-
-/** The members whom an event concerns. The front desk hears of what clients do. */
+/**
+ * The practitioner of the visit, or else those of the client. What a client does
+ * also reaches the front desk, and the admins if no such practitioner is active.
+ */
 export async function listRecipients(
   db,
   { notification, clientId, memberId, actorId },
@@ -35,14 +30,16 @@ export async function listRecipients(
       and(eq(members.practiceId, notification.practiceId), members.active),
     );
 
-  const concerned = memberId
-    ? team.filter(member => member.id === memberId)
-    : whoAnswersFor(team);
-  const tellsFrontDesk =
-    actorId === null && notification.event !== 'video_waiting';
+  const concerned = team.filter(member =>
+    memberId ? member.id === memberId : member.treatsClient,
+  );
+  const isByClient = actorId === null;
+  const tellsAdmins = isByClient && concerned.length === 0;
+  const tellsFrontDesk = isByClient && notification.event !== 'video_waiting';
   return team.filter(
     member =>
       concerned.includes(member) ||
+      (tellsAdmins && can(member, 'managePractice')) ||
       (tellsFrontDesk && member.role === 'frontdesk'),
   );
 }
