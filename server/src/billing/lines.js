@@ -5,6 +5,7 @@ import { invalid, notFound } from '../http/errors.js';
 
 const LARGEST_TOTAL = '9999999.99';
 
+/** No foreign key guards a line, so the lock keeps these from being deleted meanwhile. */
 async function requireAll(tx, actor, { table, noun, ids }) {
   const wanted = [...new Set(ids.filter(Boolean))];
   const rows = await tx
@@ -12,7 +13,8 @@ async function requireAll(tx, actor, { table, noun, ids }) {
     .from(table)
     .where(
       and(eq(table.practiceId, actor.practiceId), inArray(table.id, wanted)),
-    );
+    )
+    .for('key share');
   if (rows.length < wanted.length) {
     throw notFound(noun);
   }

@@ -115,3 +115,13 @@ test('writes an audit row for a new client', async () => {
   );
   assert.deepEqual(rows, [{ action: 'client.create', actor_id: member.id }]);
 });
+
+test('refuses the id of a client whom the web platform added', async () => {
+  const owner = await (await createPractice(api.url)).addMember('owner');
+  const [{ id }] = await api.query(
+    "insert into clients (practice_id, first_name, last_name) values ($1, 'Ana', 'Reyes') returning id",
+    [owner.practiceId],
+  );
+  const { status, body } = await owner.post('/clients', newClient({ id }));
+  assert.deepEqual([status, body.code], [422, 'id_taken']);
+});

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import { refused } from '../http/errors.js';
+import { idTaken } from '../http/errors.js';
 import { prepared } from './prepared.js';
 import { claimedIds } from './tables.js';
 
@@ -29,10 +29,7 @@ export async function claimId(tx, actor, kind, input) {
     .from(claimedIds)
     .where(eq(claimedIds.id, input.id));
   if (claim.digest !== digest) {
-    throw refused(
-      'id_taken',
-      'This was already saved with other details. Open it to make changes.',
-    );
+    throw idTaken();
   }
   return false;
 }

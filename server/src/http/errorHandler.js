@@ -1,5 +1,10 @@
-import { isBadValue, isOutage } from '../database/failures.js';
-import { ApiError, invalid, tooLarge } from './errors.js';
+import {
+  isBadValue,
+  isOutage,
+  isStillReferenced,
+  isTakenId,
+} from '../database/failures.js';
+import { ApiError, idTaken, invalid, notFound, tooLarge } from './errors.js';
 
 function fieldsOf({ validation, validationContext }) {
   const fields = {};
@@ -23,6 +28,14 @@ function toApiError(error) {
   }
   if (error.statusCode < 500 || isBadValue(error)) {
     return new ApiError(400, 'invalid', 'This request could not be read.');
+  }
+  // Ids that the server or the web platform made were never claimed.
+  if (isTakenId(error)) {
+    return idTaken();
+  }
+  // A record that the request names was deleted after it had been checked.
+  if (isStillReferenced(error)) {
+    return notFound('record');
   }
   if (isOutage(error)) {
     return new ApiError(

@@ -29,6 +29,12 @@ export const tooLarge = message => new ApiError(413, 'too_large', message);
 export const refused = (code, message, details) =>
   new ApiError(422, code, message, details);
 
+export const idTaken = () =>
+  refused(
+    'id_taken',
+    'This was already saved with other details. Open it to make changes.',
+  );
+
 export const notSetUp = feature =>
   refused('not_set_up', `${feature} is not set up for your practice.`);
 
