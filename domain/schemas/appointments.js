@@ -7,6 +7,7 @@ import {
   id,
   instant,
   pageQuery,
+  queryFlag,
   plainDate,
   requiredText,
   text,
@@ -97,7 +98,7 @@ export const appointmentQuery = pageQuery
     to: plainDate.optional(),
     memberId: id.optional(),
     locationId: id.optional(),
-    open: z.stringbool().default(false),
+    open: queryFlag,
   })
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],

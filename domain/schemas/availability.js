@@ -22,7 +22,7 @@ const endsAfterStart = z.refine(
 const span = z.object({
   start: clockTime,
   end: endTime,
-  locationId: blankable(id).default(null),
+  locationId: blankable(id).optional(),
 });
 
 const spanOnDays = span.extend({

@@ -4,6 +4,7 @@ import {
   email,
   id,
   pageQuery,
+  queryFlag,
   phone,
   plainDate,
   requiredText,
@@ -31,7 +32,7 @@ export const clientChanges = clientFields
 
 export const clientQuery = pageQuery.extend({
   q: text(200).default(''),
-  archived: z.stringbool().default(false),
+  archived: queryFlag,
 });
 
 export const namesakeQuery = clientFields

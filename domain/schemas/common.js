@@ -4,6 +4,11 @@ import { dialLinkOf } from '../dialLink.js';
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 1000;
 
+// What is left of an emoji when a field cuts text at its limit.
+const HALF_CHARACTERS = /\p{Cs}/gu;
+// Phones wrap an address copied from the contacts in direction marks.
+const INVISIBLE_MARKS = /\p{Cf}/gu;
+
 export const id = z.uuid('Choose one').toLowerCase();
 export const version = z.int32().min(1);
 export const idParams = z.object({ id });
@@ -12,6 +17,7 @@ export const idParams = z.object({ id });
 export function text(maxLength) {
   return z
     .string('Enter some text')
+    .overwrite(value => value.replace(HALF_CHARACTERS, ''))
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters`)
     .refine(
@@ -33,6 +39,7 @@ export function blankable(schema) {
 }
 
 export const email = text(254)
+  .overwrite(value => value.replace(INVISIBLE_MARKS, '').trim())
   .toLowerCase()
   .regex(
     /^[^\s@<>(),;:"]+@[^\s@<>(),;:".]+(\.[^\s@<>(),;:".]+)+$/,
@@ -61,6 +68,11 @@ export const instant = z.iso
 export const clockTime = z
   .string('Choose a time')
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Choose a time');
+
+export const queryFlag = z
+  .enum(['true', 'false'], 'Use true or false')
+  .pipe(z.stringbool())
+  .default(false);
 
 export const pageQuery = z.object({
   cursor: z.string().max(4000).optional(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, pageQuery, text } from './common.js';
+import { id, pageQuery, queryFlag, text } from './common.js';
 
 export const MAX_BODY_LENGTH = 5000;
 export const MAX_ATTACHMENTS = 5;
@@ -30,5 +30,5 @@ export const newMessage = z
 export const readMark = z.object({ position: z.int32().min(1) });
 
 export const threadQuery = pageQuery.extend({
-  unread: z.stringbool().default(false),
+  unread: queryFlag,
 });

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { id, pageQuery, requiredText, text, version } from './common.js';
+import {
+  id,
+  pageQuery,
+  queryFlag,
+  requiredText,
+  text,
+  version,
+} from './common.js';
 
 const MAX_SECTIONS = 30;
 const MAX_NOTE_CHARACTERS = 100_000;
@@ -53,7 +60,7 @@ export const noteSigning = z.object({
 export const noteQuery = pageQuery.extend({
   clientId: id.optional(),
   appointmentId: id.optional(),
-  unsigned: z.stringbool().default(false),
+  unsigned: queryFlag,
 });
 
 export const newAddendum = z.object({

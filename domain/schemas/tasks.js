@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { id, pageQuery, plainDate, requiredText, version } from './common.js';
+import {
+  id,
+  pageQuery,
+  queryFlag,
+  plainDate,
+  requiredText,
+  version,
+} from './common.js';
 
 export const newTask = z
   .object({
@@ -17,5 +24,5 @@ export const newTask = z
 export const taskChanges = z.object({ done: z.boolean(), version });
 
 export const taskQuery = pageQuery.extend({
-  done: z.stringbool().default(false),
+  done: queryFlag,
 });

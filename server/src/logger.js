@@ -12,7 +12,9 @@ export function describeError(error) {
   return {
     type: error.constructor.name,
     code: error.code ?? error.cause?.code,
-    frames: afterMessage.match(/(?<=^ {4}at ).*:\d+\)?$/gm) ?? [],
+    frames:
+      afterMessage.match(/(?<=^ {4}at ).*(\.[cm]?js|node:\S+):\d+:\d+\)?$/gm) ??
+      [],
   };
 }
 

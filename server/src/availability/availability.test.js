@@ -164,3 +164,17 @@ test('refuses extra hours that have no times', async () => {
   const { body } = await addException(member, { available: true });
   assert.deepEqual(body.fields, { start: 'Choose a time' });
 });
+
+test('keeps the location when a change names only the times', async () => {
+  const [owner] = await newTeam('owner');
+  const locationId = randomUUID();
+  await owner.post('/locations', { id: locationId, name: 'Annex' });
+  const [{ id, version }] = (await addHours(owner, { locationId })).body.hours;
+
+  const { body } = await owner.patch(`/availability/hours/${id}`, {
+    version,
+    start: '10:00',
+    end: '12:00',
+  });
+  assert.equal(body.locationId, locationId);
+});

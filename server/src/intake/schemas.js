@@ -1,10 +1,18 @@
 import { id, requiredText, text } from '@chicory/domain/schemas/common';
 import { z } from 'zod';
 
+const MAX_PARTS = 200;
+
 const value = z.union([text(10_000), z.number(), z.boolean(), z.null()]);
 /** Labelled values, such as a medicine's name and dose. */
-const group = z.record(text(500), value);
-const list = z.array(z.union([value, group])).max(200);
+const group = z
+  .record(text(500), value)
+  .refine(
+    values => Object.keys(values).length <= MAX_PARTS,
+    `Send at most ${MAX_PARTS} labelled values`,
+  )
+  .meta({ maxProperties: MAX_PARTS });
+const list = z.array(z.union([value, group])).max(MAX_PARTS);
 
 const answer = z.union(
   [value, list, group],
