@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { notFound } from '../http/errors.js';
 import { practiceParams, practiceRecordParams } from '../practices/schemas.js';
 import { requireAttachment, requireAttachmentOfClient } from './attachments.js';
+import { inPhotoTurn } from './photos.js';
 import { receiveChunk, registerUpload } from './receive.js';
 import { uploadReply } from './replies.js';
 
@@ -30,8 +31,9 @@ export default async function mediaRoutes(app, { database, mediaStore }) {
 
   async function upload({ actor, query, body }) {
     await registerUpload(database.db, actor, query);
-    return database.transaction(tx =>
-      receiveChunk(tx, actor, mediaStore, { ...query, bytes: body }),
+    const chunk = { ...query, bytes: body };
+    return inPhotoTurn(chunk, () =>
+      database.transaction(tx => receiveChunk(tx, actor, mediaStore, chunk)),
     );
   }
 
