@@ -5,10 +5,22 @@ import { createAdapter } from '@socket.io/postgres-adapter';
  * is called whenever it gets a connection, at start and after each outage.
  */
 export function createFanOut(pool, { onListening, onError }) {
+  let isListening = false;
+
   async function connect() {
     const connection = await pool.connect();
-    // The adapter replaces a lost connection but keeps its place in the pool.
-    connection.once('end', () => connection.release());
+    if (isListening) {
+      // A connection lost during LISTEN is replaced twice, which would double
+      // every event. Refusing would only make the adapter ask again.
+      connection.release();
+      return new Promise(() => {});
+    }
+    isListening = true;
+    // The adapter does not give a lost connection's place back to the pool.
+    connection.once('end', () => {
+      isListening = false;
+      connection.release();
+    });
     onListening();
     return connection;
   }

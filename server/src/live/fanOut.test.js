@@ -1,23 +1,48 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
+import { EventEmitter } from 'node:events';
 import { test } from 'node:test';
-import { apiForTests } from '../../../dev/testing/apiForTests.js';
-import { eventually } from '../../../dev/testing/eventually.js';
+import { setImmediate as settle } from 'node:timers/promises';
+import { Server } from 'socket.io';
+import { createFanOut } from './fanOut.js';
 
-const api = await apiForTests();
+const LONGEST_RECONNECTION_MS = 3000;
 
-async function findListener() {
-  const [listener] = await api.query(
-    "select pid from pg_stat_activity where datname = current_database() and query like 'LISTEN%'",
-  );
-  return listener;
+/** Gives the connections on loan, once the first was lost during its LISTEN. */
+async function loseFirstConnection(context) {
+  context.mock.timers.enable({ apis: ['setTimeout', 'setInterval'] });
+  const lent = new Set();
+  let count = 0;
+
+  async function connect() {
+    count += 1;
+    const connection = Object.assign(new EventEmitter(), {
+      isLost: count === 1,
+      release: () => lent.delete(connection),
+      async query() {
+        if (connection.isLost) {
+          connection.emit('end');
+          throw new Error('Connection terminated unexpectedly');
+        }
+      },
+    });
+    lent.add(connection);
+    return connection;
+  }
+
+  const pool = { connect, query: async () => {} };
+  new Server().adapter(createFanOut(pool, { onListening() {} }));
+  await settle();
+  context.mock.timers.tick(LONGEST_RECONNECTION_MS);
+  await settle();
+  return [...lent];
 }
 
-test('gives a lost listening connection’s place back to the pool', async () => {
-  const { pid } = await eventually(findListener);
-  const [[removed]] = await Promise.all([
-    once(api.database.pool, 'remove'),
-    api.query('select pg_terminate_backend($1)', [pid]),
-  ]);
-  assert.equal(removed.processID, pid);
+test('gives a lost connection’s place back to the pool', async context => {
+  const lent = await loseFirstConnection(context);
+  assert.equal(lent.filter(({ isLost }) => isLost).length, 0);
+});
+
+test('listens again on one connection, so that no event comes twice', async context => {
+  const lent = await loseFirstConnection(context);
+  assert.equal(lent.filter(({ isLost }) => !isLost).length, 1);
 });

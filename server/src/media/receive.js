@@ -118,14 +118,7 @@ async function finish(tx, store, { key, mime, size }) {
   if (!isPhoto(mime)) {
     return size;
   }
-  const { photo, thumbnail } = await cleanPhoto(
-    store.pathOf(key, 'original'),
-  ).catch(() => {
-    throw refused(
-      'unreadable_photo',
-      'This photo is damaged or larger than 50 megapixels.',
-    );
-  });
+  const { photo, thumbnail } = await cleanPhoto(store.pathOf(key, 'original'));
   await store.write(key, 'file', photo);
   await store.write(key, 'thumbnail', thumbnail);
   await queueJob(tx, 'removeOriginalPhoto', { key });
