@@ -49,6 +49,24 @@ async function toNotifee({ channel, ongoing = false, ...notification }) {
   };
 }
 
+let onTap = null;
+let unheardTap = null;
+
+async function hear({ type, detail }) {
+  if (type !== EventType.PRESS) {
+    return;
+  }
+  if (onTap) {
+    onTap(detail.notification.data);
+  } else {
+    unheardTap = detail.notification.data;
+  }
+}
+
+// iOS reports the launching tap a second after this import, even if nothing is drawn yet.
+notifee.onBackgroundEvent(hear);
+notifee.onForegroundEvent(hear);
+
 export default {
   isAllowed,
   // On Android, asking sends the app to the background even when it is allowed.
@@ -73,18 +91,18 @@ export default {
 
   /** Hears the `data` of each one tapped, and of the one that launched the app. */
   onPress(handler) {
-    async function hear({ type, detail }) {
-      if (type === EventType.PRESS) {
-        handler(detail.notification.data);
-      }
+    onTap = handler;
+    if (unheardTap) {
+      handler(unheardTap);
+      unheardTap = null;
     }
-    // iOS reports the launching tap as an ordinary event.
     if (Platform.OS === 'android') {
       notifee
         .getInitialNotification()
         .then(launch => launch && handler(launch.notification.data));
     }
-    notifee.onBackgroundEvent(hear);
-    return notifee.onForegroundEvent(hear);
+    return () => {
+      onTap = null;
+    };
   },
 };
