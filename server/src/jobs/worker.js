@@ -4,6 +4,7 @@ import authJobs, { schedule as authSchedule } from '../auth/jobs.js';
 import billingJobs from '../billing/jobs.js';
 import clientJobs from '../clients/jobs.js';
 import { openPool } from '../database/pool.js';
+import intakeJobs, { schedule as intakeSchedule } from '../intake/jobs.js';
 import { describeError } from '../logger.js';
 import mediaJobs, { schedule as mediaSchedule } from '../media/jobs.js';
 import memberJobs from '../members/jobs.js';
@@ -41,6 +42,7 @@ const AREAS = [
   authJobs,
   billingJobs,
   clientJobs,
+  intakeJobs,
   mediaJobs,
   memberJobs,
   messageJobs,
@@ -52,6 +54,7 @@ const AREAS = [
 const SCHEDULE = [
   ...abandonedSchedule,
   ...authSchedule,
+  ...intakeSchedule,
   ...mediaSchedule,
   ...scribeSchedule,
   ...videoSchedule,
