@@ -36,7 +36,7 @@ const CLIENTS = [
 ];
 
 const STREETS = ['Logan Ave', 'Broadview Ave', 'Dundas St E', 'Carlaw Ave'];
-const CONTACTS = ['Sam (partner)', 'Elena (sister)', 'Omar (friend)'];
+const CONTACTS = ['Sam (partner)', 'Elena (sister)', 'Omar (friend)', 'Luc (father)', 'Ruth (cousin)', 'Nadia (sister)', 'Peter (partner)'];
 
 export default async function seedClients({ members }) {
   const clients = [];
@@ -54,5 +54,6 @@ export default async function seedClients({ members }) {
     });
     clients.push(client);
   }
-  return { clients };
+  const clientNamed = name => clients.find(client => client.firstName === name);
+  return { clients, clientNamed };
 }

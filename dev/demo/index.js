@@ -1,3 +1,4 @@
+import { addDays } from '@chicory/domain/dates';
 import { timeIn } from '../../server/src/practices/zones.js';
 import { createPractice } from '../testing/practice.js';
 import seedBilling from './billing.js';
@@ -49,6 +50,7 @@ export async function seedDemo(api) {
   }
 
   const time = timeIn(practice.timezone);
+  const today = time.dateOf(api.clock.now());
   const demo = {
     api,
     at,
@@ -56,7 +58,8 @@ export async function seedDemo(api) {
     platform: practice.platform,
     members,
     time,
-    today: time.dateOf(api.clock.now()),
+    today,
+    daysAgo: (days, clockTime) => time.toInstant(addDays(today, -days), clockTime),
   };
   for (const step of STEPS) {
     Object.assign(demo, await step(demo));

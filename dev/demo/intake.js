@@ -1,56 +1,73 @@
-import { addDays } from '@chicory/domain/dates';
 import { bodyOf } from '../testing/caller.js';
 import { create } from '../testing/records.js';
 
-const PHYSIOTHERAPY = [
-  {
-    question: 'What brings you in?',
-    answer:
-      'Pain at the front of my right knee since I increased my running distance. It is worse going down stairs.',
-  },
-  { question: 'Pain today, from 0 to 10', answer: 5 },
-  {
-    question: 'What makes it worse?',
-    answer: ['Stairs', 'Squatting', 'Sitting for a long time'],
-  },
-  { question: 'Have you had surgery in this area?', answer: false },
-  {
-    question: 'Current medication',
-    answer: [{ Name: 'Naproxen', Dose: '220 mg as needed' }],
-  },
-  { question: 'Anything else we should know?', answer: null },
+const CONSENT = {
+  title: 'Consent to treatment',
+  answers: [
+    { question: 'I consent to assessment and treatment', answer: true },
+  ],
+};
+
+const physiotherapyIntake = (complaint, worseWith) => ({
+  title: 'Physiotherapy intake',
+  answers: [
+    { question: 'What brings you in?', answer: complaint },
+    { question: 'Pain today, from 0 to 10', answer: 5 },
+    { question: 'What makes it worse?', answer: worseWith },
+    { question: 'Have you had surgery in this area?', answer: false },
+    {
+      question: 'Current medication',
+      answer: [{ Name: 'Naproxen', Dose: '220 mg as needed' }],
+    },
+    { question: 'Anything else we should know?', answer: null },
+  ],
+});
+
+const SHOULDER = physiotherapyIntake(
+  'My left shoulder hurts when I reach up, and my neck is stiff after a day at my desk.',
+  ['Reaching overhead', 'Lying on that side'],
+);
+
+const KNEE = physiotherapyIntake(
+  'Pain at the front of my right knee since I increased my running distance. It is worse going down stairs.',
+  ['Stairs', 'Squatting', 'Sitting for a long time'],
+);
+
+const CHECK_IN = {
+  title: 'Monthly check-in',
+  answers: [
+    {
+      question: 'What would you like to work on next?',
+      answer: 'I sleep better, but I still worry the night before a meeting.',
+    },
+    { question: 'Are the visits helping?', answer: true },
+    {
+      question: 'Over the last two weeks',
+      answer: { 'Feeling on edge': 'Several days', 'Low mood': 'Not at all' },
+    },
+  ],
+};
+
+// Client, form, days ago, time, and who has reviewed it.
+const SUBMISSIONS = [
+  ['Maëlle', CONSENT, 36, '12:05', 'physio'],
+  ['Maëlle', SHOULDER, 36, '12:20', 'physio'],
+  ['Siobhán', CONSENT, 1, '17:45'],
+  ['Ana Lucía', CHECK_IN, 0, '07:35'],
+  ['Alexandria-Josephine', KNEE, 0, '08:10'],
 ];
 
-const COUNSELLING = [
-  {
-    question: 'What would you like support with?',
-    answer: 'Trouble sleeping and constant worry since changing jobs.',
-  },
-  { question: 'Have you seen a counsellor before?', answer: true },
-  {
-    question: 'Over the last two weeks',
-    answer: { 'Feeling on edge': 'Most days', 'Low mood': 'Several days' },
-  },
-];
-
-export default async function seedIntake({
-  platform,
-  clients,
-  members,
-  at,
-  time,
-  today,
-}) {
-  const submit = (client, title, answers) =>
-    create(platform, '/intake-forms', { clientId: client.id, title, answers });
-
-  await at(time.toInstant(addDays(today, -1), '16:40'), async () => {
-    const consent = await submit(clients[0], 'Consent to treatment', [
-      { question: 'I consent to assessment and treatment', answer: true },
-    ]);
-    await bodyOf(members.physio.post(`/intake-forms/${consent.id}/review`));
-  });
-  await submit(clients[0], 'Physiotherapy intake', PHYSIOTHERAPY);
-  await submit(clients[2], 'Counselling intake', COUNSELLING);
-  await submit(clients[4], 'Physiotherapy intake', PHYSIOTHERAPY);
+export default async function seedIntake(demo) {
+  for (const [firstName, form, daysAgo, clockTime, reviewer] of SUBMISSIONS) {
+    const sentAt = Date.parse(demo.daysAgo(daysAgo, clockTime));
+    await demo.at(Math.min(sentAt, demo.api.clock.now()), async () => {
+      const { id } = await create(demo.platform, '/intake-forms', {
+        clientId: demo.clientNamed(firstName).id,
+        ...form,
+      });
+      if (reviewer) {
+        await bodyOf(demo.members[reviewer].post(`/intake-forms/${id}/review`));
+      }
+    });
+  }
 }

@@ -1,12 +1,11 @@
-import { MINUTE_MS, addDays } from '@chicory/domain/dates';
+import { MINUTE_MS } from '@chicory/domain/dates';
 import { readUpTo, sendMessage } from '../testing/messages.js';
 import { deskPhoto, handout } from './attachments.js';
 
 const CLIENT = 'client';
 
 /** By the client's first name: when, who writes, what, and any attachment. */
-async function conversations({ api, time, today }) {
-  const daysAgo = (days, clock) => time.toInstant(addDays(today, -days), clock);
+async function conversations({ api, daysAgo }) {
   const minutesAgo = minutes => new Date(api.clock.now() - minutes * MINUTE_MS);
   const exercises = await handout('Neck and shoulder exercises', [
     'Chin tucks: hold for 5 seconds, 10 times, morning and evening.',
@@ -15,8 +14,8 @@ async function conversations({ api, time, today }) {
     'Stop if pain passes 4 out of 10 or spreads down the arm.',
   ]);
   const referral = await handout('Referral from Dr. Amin', [
-    'Left total knee replacement, six weeks ago.',
-    'Please assess and treat for range of motion and gait.',
+    'Mechanical low back pain after lifting. No red flags.',
+    'Please assess and treat, with a graded return to activity.',
   ]);
 
   return {
@@ -24,7 +23,7 @@ async function conversations({ api, time, today }) {
       [
         daysAgo(3, '15:12'),
         'physio',
-        'Good work today. Here is the plan we went through. Twice a day is plenty.',
+        'Hello Maëlle, here is the plan we went through. Twice a day is plenty.',
         exercises,
       ],
       [daysAgo(3, '18:40'), CLIENT, 'Thank you! I’ll start tonight.'],
@@ -65,7 +64,7 @@ async function conversations({ api, time, today }) {
       [
         daysAgo(4, '16:45'),
         'owner',
-        'How did the hip feel after the longer walk?',
+        'How did your back feel after the longer walk?',
       ],
       [
         daysAgo(1, '19:18'),
@@ -96,7 +95,7 @@ export default async function seedMessages(demo) {
   const senders = { ...members, [CLIENT]: platform };
 
   for (const [firstName, lines] of Object.entries(await conversations(demo))) {
-    const client = demo.clients.find(one => one.firstName === firstName);
+    const client = demo.clientNamed(firstName);
     const team = Object.values(members).filter(
       ({ id, role }) =>
         role !== 'practitioner' || id === client.primaryPractitionerId,

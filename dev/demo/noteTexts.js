@@ -71,7 +71,19 @@ const SHOULDER = [
   ],
 ];
 
-export const PHYSIO_COURSES = [KNEE, BACK, SHOULDER];
+/** By the client's first name. Their forms and messages tell the same story. */
+export const PHYSIO_COURSES = {
+  'Alexandria-Josephine': KNEE,
+  Farah: SHOULDER,
+  Grace: BACK,
+  Isaac: KNEE,
+  Łukasz: KNEE,
+  Mael: BACK,
+  Maëlle: SHOULDER,
+  Noah: KNEE,
+  Siobhán: BACK,
+  Walter: SHOULDER,
+};
 
 export const MASSAGE_COURSE = [
   [

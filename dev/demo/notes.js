@@ -18,11 +18,8 @@ function courseOf(visit, { services, clients }) {
   if (visit.serviceId === services.massage.id) {
     return { templateName: 'SOAP note', course: MASSAGE_COURSE };
   }
-  const position = clients.findIndex(client => client.id === visit.clientId);
-  return {
-    templateName: 'SOAP note',
-    course: PHYSIO_COURSES[position % PHYSIO_COURSES.length],
-  };
+  const { firstName } = clients.find(client => client.id === visit.clientId);
+  return { templateName: 'SOAP note', course: PHYSIO_COURSES[firstName] };
 }
 
 /** A signed note for each completed visit, but for each member's latest, which is half written. */
@@ -49,7 +46,7 @@ export default async function seedNotes(demo) {
     if (
       visit === completed.findLast(({ memberId }) => memberId === author.id)
     ) {
-      await writeNote(author, visit, template, texts.slice(0, 2));
+      await demo.at(visit.end, () => writeNote(author, visit, template, texts.slice(0, 2)));
       continue;
     }
     const note = await demo.at(visit.end, async () =>
