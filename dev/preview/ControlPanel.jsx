@@ -37,11 +37,14 @@ function Control({ control, onOutcome }) {
   return <button onClick={() => run(press)}>{label}</button>;
 }
 
-function Area({ title, controls }) {
+function Area({ title, notes = [], controls }) {
   const [outcome, setOutcome] = useState('');
   return (
     <section>
       <h2>{title}</h2>
+      {notes.map(note => (
+        <p key={note}>{note}</p>
+      ))}
       {controls.map(control => (
         <Control key={control.label} control={control} onOutcome={setOutcome} />
       ))}

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import App from '../../App.jsx';
 import pushService from '../../src/device/pushService.js';
 import createDevice from '../device/index.js';
+import DatePicker from './BrowserDatePicker.jsx';
 import RichTextInput from './BrowserRichTextInput.jsx';
 import showControls from './ControlPanel.jsx';
 import openDisk from './disk.js';
@@ -14,8 +15,8 @@ const apiUrl = window.CHICORY_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
 
 async function start() {
   const [disk] = await Promise.all([openDisk(), loadFonts()]);
-  // These two work in a browser, so the preview has the real ones.
-  const device = { ...createDevice(disk), pushService, RichTextInput };
+  // For these, a browser can do better than the stand-ins that Jest uses.
+  const device = { ...createDevice(disk), pushService, DatePicker, RichTextInput };
   registerRootComponent(() => <App device={device} apiUrl={apiUrl} />);
   showControls({ device, apiUrl });
   // For Playwright and the browser's console, which steer the stand-ins too.

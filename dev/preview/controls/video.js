@@ -1,20 +1,5 @@
-import axios from 'axios';
-import { DEMO_LOGINS } from '../../demo/people.js';
-import { PASSWORD } from '../../secrets.js';
 import { sitAsGuest } from '../../testing/seats.js';
-
-/** The demo practice's open rooms, as its owner sees them. */
-async function listRooms(baseURL) {
-  const login = { email: DEMO_LOGINS.owner.email, password: PASSWORD };
-  const { data: tokens } = await axios.post('/auth/login', login, { baseURL });
-  const api = axios.create({
-    baseURL,
-    headers: { Authorization: `Bearer ${tokens.accessToken}` },
-  });
-  const { data: me } = await api.get('/me');
-  const headers = { 'X-Practice-Id': me.memberships[0].practice.id };
-  return (await api.get('/video-rooms', { headers })).data.items;
-}
+import asDemoOwner from '../asDemoOwner.js';
 
 export default function videoControls({ device, apiUrl }) {
   const { hardware, provider } = device.video;
@@ -22,7 +7,8 @@ export default function videoControls({ device, apiUrl }) {
   let guest = null;
 
   async function arrive() {
-    const [room] = await listRooms(apiUrl);
+    const { owner } = await asDemoOwner(apiUrl);
+    const [room] = (await owner.get('/video-rooms')).data.items;
     if (!room) {
       return 'Start video or a quick session first.';
     }

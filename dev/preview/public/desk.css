@@ -44,6 +44,7 @@ section {
 }
 
 h2,
+section p,
 output {
   width: 100%;
   margin: 0;

@@ -28,6 +28,10 @@
       textarea {
         field-sizing: content;
       }
+      /* A phone breaks a word that is too long for its row. */
+      [dir='auto'] {
+        min-width: 0;
+      }
       #waiting {
         margin: auto;
         padding: 32px;
