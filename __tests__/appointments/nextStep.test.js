@@ -1,8 +1,5 @@
 import { createPracticeTime } from '@chicory/domain/practiceTime';
-import {
-  nextStepOf,
-  nextVisitId,
-} from '../../src/screens/appointments/nextStep';
+import { nextStepOf } from '../../src/screens/appointments/nextStep';
 
 const time = createPracticeTime([{ from: 0, minutes: 0 }]);
 const now = new Date('2027-01-06T10:20:00Z');
@@ -58,14 +55,4 @@ test.each([
   ['a colleague’s visit', undefined, visitAt('14'), COLLEAGUE],
 ])('the next step of %s is %s', (what, step, visit, member) => {
   expect(nextStepOf(visit, { member, now, time })).toBe(step);
-});
-
-test('a member’s own next visit comes before a colleague’s earlier one', () => {
-  const visits = [
-    visitAt('09'),
-    visitAt('10', { memberId: 'daniel' }),
-    visitAt('14'),
-  ];
-
-  expect(nextVisitId(visits, PRACTITIONER, now)).toBe('14');
 });

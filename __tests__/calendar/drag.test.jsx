@@ -6,7 +6,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import Draggable from '../../src/screens/calendar/grid/Draggable';
-import { DAY_SCALE } from '../../src/screens/calendar/grid/measures';
+import { MINUTE_HEIGHT } from '../../src/screens/calendar/grid/measures';
 import { openApp, press } from '../support';
 import { at, clinicWithVisit, savedVisits } from '../support/visits';
 
@@ -15,7 +15,7 @@ const FRAMES = 60;
 function drag(visit, { minutes = 0, across = 0 }) {
   const frames = Array.from({ length: FRAMES + 1 }, (_, frame) => ({
     translationX: (across * frame) / FRAMES,
-    translationY: (minutes * DAY_SCALE.minuteHeight * frame) / FRAMES,
+    translationY: (minutes * MINUTE_HEIGHT * frame) / FRAMES,
   }));
   return act(async () =>
     fireGestureHandler(getByGestureTestId(`drag ${visit.id}`), frames),
@@ -83,7 +83,7 @@ test('the frames of a drag render nothing', async () => {
   const onRender = jest.fn();
   const onDrop = jest.fn();
   const block = { visit: { id: 'any' }, columnIndex: 0, from: 600, frame: {} };
-  const grid = { columns: [{}], columnWidth: 300, scale: DAY_SCALE };
+  const grid = { columns: [{}], columnWidth: 300 };
   render(
     <Profiler id="block" onRender={onRender}>
       <Draggable block={block} grid={grid} enabled onDrop={onDrop} />

@@ -36,6 +36,15 @@ test('the week reaches to Sunday', async () => {
   expect(await findVisit()).toBeOnTheScreen();
 });
 
+test('a day of the week opens from its heading', async () => {
+  await openCalendar((await createClinic()).owner);
+  await press('Week');
+
+  await press('Friday, January 8');
+
+  expect(screen.getByText('Fri, Jan 8, 2027')).toBeOnTheScreen();
+});
+
 test('the agenda lists visits under their day', async () => {
   await openCalendar((await clinicWithVisit('2027-01-12 11:00')).owner);
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { createClinic, openApp, press } from '../support';
+import { createClinic, openApp, press, type } from '../support';
 
 /** Android's back button: the latest listener goes first, and may keep the press. */
 function fitBackButton() {
@@ -30,4 +30,14 @@ test('Android’s back button closes only the top sheet', async () => {
   await pressBack();
 
   expect(screen.getByRole('heading', { name: 'Add hours' })).toBeOnTheScreen();
+});
+
+test('Android’s back button asks before it leaves an edited form', async () => {
+  const pressBack = fitBackButton();
+  await openApp((await createClinic()).owner, { route: 'ClientForm' });
+  await type('First name', 'Mael');
+
+  await pressBack();
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { createClinic, openApp, press, type } from '../support';
 
 // Every form is built from the same parts. The service form stands for them all.
@@ -27,6 +29,24 @@ test('offers Next on each text field but the last', async () => {
   );
 
   expect(keys).toEqual(['next', 'next', 'done']);
+});
+
+test('moves on to the following field with Next', async () => {
+  await openServiceForm();
+
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+
+  const focused = TextInput.prototype.focus.mock.contexts.at(-1);
+  expect(focused.props['aria-label']).toBe('Length');
+});
+
+test('closes the keyboard when a sheet opens', async () => {
+  await openServiceForm();
+  KeyboardController.dismiss.mockClear();
+
+  await press(/^Tax,/);
+
+  expect(KeyboardController.dismiss).toHaveBeenCalled();
 });
 
 test('shows a failed save and keeps what was typed', async () => {
@@ -113,6 +133,18 @@ test('leaves an untouched form without asking', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Services' }),
   ).toBeOnTheScreen();
+});
+
+test('goes back one screen for a double tap', async () => {
+  await openServiceForm();
+  const back = screen.getByRole('button', { name: 'Back' });
+
+  await act(async () => {
+    fireEvent.press(back);
+    fireEvent.press(back);
+  });
+
+  expect(screen.getByRole('heading', { name: 'Services' })).toBeOnTheScreen();
 });
 
 test('turns saving off while offline', async () => {

@@ -8,7 +8,7 @@ import {
   press,
   type,
 } from '../support';
-import { pickDate } from './pickers';
+import { pick } from '../support/visits';
 
 test('leads a new practice to its first service', async () => {
   const owner = await (await createPractice()).addMember('owner');
@@ -86,7 +86,7 @@ test('lists the visits that a new holiday falls on', async () => {
   await openApp(owner, { route: 'Holidays' });
 
   await press('Add holiday');
-  await pickDate('Date', '2027-02-15');
+  await pick(/^Date,/, '2027-02-15');
 
   expect(
     await screen.findByText('1 visit falls on this holiday'),

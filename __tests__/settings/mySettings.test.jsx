@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { create, createClinic, openApp, press, type } from '../support';
-import { pickDate, pickTime } from './pickers';
+import { pick } from '../support/visits';
 
 async function openWithMondayMorning() {
   const member = await (await createClinic()).addMember('practitioner');
@@ -41,8 +41,8 @@ test('adds a second span to a day, at a location', async () => {
   await openWithMondayMorning();
 
   await press('Add hours on Monday');
-  await pickTime('From', '13:00');
-  await pickTime('Until', '17:30');
+  await pick(/^From,/, '13:00');
+  await pick(/^Until,/, '17:30');
   await press(/^Location,/);
   await press('Queen Street');
   await press('Save hours');
@@ -79,8 +79,8 @@ test('lists a vacation as one exception', async () => {
   await openWithMondayMorning();
 
   await press('Add exception');
-  await pickDate('First day', '2027-03-15');
-  await pickDate('Last day', '2027-03-19');
+  await pick(/^First day,/, '2027-03-15');
+  await pick(/^Last day,/, '2027-03-19');
   await press('Save exception');
 
   expect(await screen.findByText('Mar 15 – Mar 19, 2027')).toBeOnTheScreen();
@@ -91,7 +91,7 @@ test('adds extra hours on one date', async () => {
 
   await press('Add exception');
   await press('Extra hours');
-  await pickDate('First day', '2027-02-11');
+  await pick(/^First day,/, '2027-02-11');
   await press('Save exception');
   await screen.findByText('Exception saved');
 

@@ -36,8 +36,7 @@ function createDesk({ api, time, members: { frontdesk } }) {
 /** From before the calendar's history: one void invoice and three overdue ones. */
 async function seedOldInvoices(demo, { bill, take, pay }) {
   const { assessment, counselling, massage } = demo.services;
-  const daysAgo = (days, work) =>
-    demo.at(demo.daysAgo(days, '15:00'), work);
+  const daysAgo = (days, work) => demo.at(demo.daysAgo(days, '15:00'), work);
   const billTo = (firstName, lines) => {
     const client = demo.clientNamed(firstName);
     return bill({

@@ -36,7 +36,15 @@ const CLIENTS = [
 ];
 
 const STREETS = ['Logan Ave', 'Broadview Ave', 'Dundas St E', 'Carlaw Ave'];
-const CONTACTS = ['Sam (partner)', 'Elena (sister)', 'Omar (friend)', 'Luc (father)', 'Ruth (cousin)', 'Nadia (sister)', 'Peter (partner)'];
+const CONTACTS = [
+  'Sam (partner)',
+  'Elena (sister)',
+  'Omar (friend)',
+  'Luc (father)',
+  'Ruth (cousin)',
+  'Nadia (sister)',
+  'Peter (partner)',
+];
 
 export default async function seedClients({ members }) {
   const clients = [];

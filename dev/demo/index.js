@@ -59,7 +59,8 @@ export async function seedDemo(api) {
     members,
     time,
     today,
-    daysAgo: (days, clockTime) => time.toInstant(addDays(today, -days), clockTime),
+    daysAgo: (days, clockTime) =>
+      time.toInstant(addDays(today, -days), clockTime),
   };
   for (const step of STEPS) {
     Object.assign(demo, await step(demo));

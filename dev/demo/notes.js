@@ -46,7 +46,9 @@ export default async function seedNotes(demo) {
     if (
       visit === completed.findLast(({ memberId }) => memberId === author.id)
     ) {
-      await demo.at(visit.end, () => writeNote(author, visit, template, texts.slice(0, 2)));
+      await demo.at(visit.end, () =>
+        writeNote(author, visit, template, texts.slice(0, 2)),
+      );
       continue;
     }
     const note = await demo.at(visit.end, async () =>

@@ -108,7 +108,8 @@ function outcomeOf({ api, time, today }, visit, booked) {
   const index = booked.indexOf(visit);
   const date = time.dateOf(visit.start);
   const lastOfToday = booked.findLast(
-    ({ memberId, start }) => memberId === visit.memberId && time.dateOf(start) === today,
+    ({ memberId, start }) =>
+      memberId === visit.memberId && time.dateOf(start) === today,
   );
   // It stays open, so that there is a visit to complete in the evening too.
   if (visit === lastOfToday) {
@@ -132,7 +133,9 @@ async function settle(demo, visit, outcome) {
     return visit;
   }
   const isOver = new Date(visit.end) <= demo.api.clock.now();
-  const moment = isOver ? visit.end : demo.daysAgo(1, demo.time.timeOf(visit.end));
+  const moment = isOver
+    ? visit.end
+    : demo.daysAgo(1, demo.time.timeOf(visit.end));
   return demo.at(moment, () =>
     bodyOf(
       demo.members.frontdesk.post(`/appointments/${visit.id}/status`, {

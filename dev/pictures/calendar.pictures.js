@@ -28,7 +28,8 @@ test('calendar', async ({ app, demo, page }) => {
   await app.snap('calendar-clash');
   await app.press('Go back');
   await app.press('Week');
-  await app.snap('calendar-week-team');
+  // Overlapping visits share a day's width. Its heading opens them at full size.
+  await app.snap('calendar-week-team', { mayBeSmall: /\d\d to \d\d/ });
   await app.press('Agenda');
   await app.snap('calendar-agenda');
   await app.press(/^Practitioner,/);
@@ -80,7 +81,7 @@ test('a new booking', async ({ app }) => {
   await app.press(/^Siobhán/);
   await app.snap('appointment-under-way');
   await app.press('Back');
-  await app.press('New appointment');
+  await app.press('Book a visit');
   await app.snap('appointment-new');
   await app.press('Book visit');
   await app.snap('appointment-new-errors');
@@ -92,6 +93,4 @@ test('an empty practice’s calendar', async ({ app, demo }) => {
   await app.openTab('Calendar');
   await app.press('Agenda');
   await app.snap('calendar-empty');
-  await app.press('New appointment');
-  await app.snap('appointment-set-up');
 });

@@ -15,8 +15,6 @@ test('clients', async ({ app }) => {
   await app.press('Edit');
   await app.snap('clients-form');
   await app.press('Back');
-  await app.press('Back');
-  await app.press(/^Maëlle/);
   await app.press('Forms');
   await app.snap('clients-forms');
   await app.press(/Physiotherapy intake/);

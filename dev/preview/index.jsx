@@ -16,7 +16,12 @@ const apiUrl = window.CHICORY_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
 async function start() {
   const [disk] = await Promise.all([openDisk(), loadFonts()]);
   // For these, a browser can do better than the stand-ins that Jest uses.
-  const device = { ...createDevice(disk), pushService, DatePicker, RichTextInput };
+  const device = {
+    ...createDevice(disk),
+    pushService,
+    DatePicker,
+    RichTextInput,
+  };
   registerRootComponent(() => <App device={device} apiUrl={apiUrl} />);
   showControls({ device, apiUrl });
   // For Playwright and the browser's console, which steer the stand-ins too.

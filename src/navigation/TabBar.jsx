@@ -1,5 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { CountBadge, Icon, Text, Touchable } from '../components/common';
+import {
+  CountBadge,
+  Icon,
+  Text,
+  Touchable,
+  useLargeText,
+} from '../components/common';
 import { useGetHomeQuery } from '../store/homeApi';
 import { colors, fonts } from '../theme';
 
@@ -11,11 +17,10 @@ const ICONS = {
   Settings: 'cog',
 };
 
-// Five labels share one line, so they grow less than other text.
-const MAX_LABEL_SCALE = 1.25;
-
 function Tab({ name, selected, unread, onPress }) {
   const color = selected ? colors.brand : colors.muted;
+  // Five large labels do not fit on a line, so then only the open tab has one.
+  const isCrowded = useLargeText();
   return (
     <Touchable
       role="tab"
@@ -24,22 +29,23 @@ function Tab({ name, selected, unread, onPress }) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, isCrowded && selected && styles.widened]}
     >
       <Icon
         name={selected ? ICONS[name] : `${ICONS[name]}-outline`}
         size={24}
         color={color}
       />
-      <Text
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        style={selected && styles.selectedLabel}
-      >
-        {name}
-      </Text>
+      {(selected || !isCrowded) && (
+        <Text
+          variant="caption"
+          color={color}
+          numberOfLines={1}
+          style={selected && styles.selectedLabel}
+        >
+          {name}
+        </Text>
+      )}
       <CountBadge count={unread} style={styles.badge} />
     </Touchable>
   );
@@ -88,6 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
+  widened: { flex: 2 },
   selectedLabel: { fontFamily: fonts.extraBold },
   badge: {
     position: 'absolute',

@@ -30,16 +30,22 @@ export default function Chip({
       <View style={styles.chip}>
         {selected ? <BrandFill /> : <View style={styles.outline} />}
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1}>
-          {label}
-        </Text>
+        {Boolean(label) && (
+          <Text variant="label" color={color} numberOfLines={1}>
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+  },
   chip: {
     minHeight: 36,
     flexDirection: 'row',
@@ -47,6 +53,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: 14,
+    paddingVertical: space.xs,
     borderRadius: radii.round,
     backgroundColor: colors.card,
     overflow: 'hidden',

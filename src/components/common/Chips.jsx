@@ -4,7 +4,10 @@ import Chip from './Chip';
 
 const GROUP_ROLES = { radio: 'radiogroup', tab: 'tablist' };
 
-/** One choice among a few. `bleed` lets the line scroll under the page's gutter. */
+/**
+ * One choice among a few, on a line that scrolls or on lines that `wrap`.
+ * `bleed` lets the line scroll under the page's gutter.
+ */
 export default function Chips({
   label,
   options,
@@ -15,8 +18,10 @@ export default function Chips({
   wrap,
   bleed,
   style,
+  chipStyle,
 }) {
-  const group = { role: GROUP_ROLES[role], 'aria-label': label };
+  // A ScrollView ignores aria-label.
+  const group = { role: GROUP_ROLES[role], accessibilityLabel: label };
   const chips = options.map(option => (
     <Chip
       key={String(option.value)}
@@ -26,6 +31,7 @@ export default function Chips({
       selected={option.value === value}
       disabled={disabled}
       onPress={() => onChange(option.value)}
+      style={chipStyle}
     />
   ));
 

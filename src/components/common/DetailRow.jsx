@@ -3,15 +3,17 @@ import { colors, fonts, space } from '../../theme';
 import Column from './Column';
 import IconTile from './IconTile';
 import Text from './Text';
+import { useLargeText } from './textScale';
 import Touchable from './Touchable';
 
 export default function DetailRow({ icon, label, value, onPress, style }) {
+  const isLargeText = useLargeText();
   if (!value) {
     return null;
   }
   const content = (
     <>
-      {icon && <IconTile icon={icon} />}
+      {icon && !isLargeText && <IconTile icon={icon} />}
       <Column gap="none" grow>
         <Text variant="supporting">{label}</Text>
         <Text

@@ -28,7 +28,7 @@ function describe(error) {
       return {
         icon: 'alert-circle-outline',
         tone: 'red',
-        title: 'This didn’t load',
+        title: 'This did not load',
         message: messageOf(error),
       };
   }

@@ -4,6 +4,7 @@ import Column from './Column';
 import IconButton from './IconButton';
 import Text from './Text';
 import TextButton from './TextButton';
+import { useLargeText } from './textScale';
 
 function HeaderAction({ action }) {
   return action.icon ? (
@@ -19,20 +20,17 @@ export default function Header({
   large,
   onBack,
   action,
-  right,
+  secondAction,
 }) {
+  const isLargeText = useLargeText();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, large && styles.large]}>
       {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-      <Column
-        gap="none"
-        grow
-        style={[styles.titles, !onBack && styles.firstInRow]}
-      >
+      <Column gap="none" grow>
         <Text
-          variant={large ? 'title' : 'header'}
+          variant={large && !isLargeText ? 'title' : 'header'}
           role="heading"
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
         >
           {title}
         </Text>
@@ -42,7 +40,7 @@ export default function Header({
           </Text>
         )}
       </Column>
-      {right}
+      {secondAction && <HeaderAction action={secondAction} />}
       {action && <HeaderAction action={action} />}
     </View>
   );
@@ -55,17 +53,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     padding: space.xs,
+    paddingRight: space.md,
     backgroundColor: colors.card,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  titles: { paddingVertical: space.xs },
-  firstInRow: { paddingLeft: space.md },
+  // One height for every tab, with or without a subtitle.
+  large: { minHeight: 66, paddingLeft: space.gutter },
   // The white rim makes the circle look smaller than its target.
-  iconAction: {
-    marginRight: space.sm,
-    borderWidth: space.xs,
-    borderColor: colors.card,
-  },
-  textAction: { paddingHorizontal: space.md },
+  iconAction: { borderWidth: space.xs, borderColor: colors.card },
+  textAction: { alignItems: 'flex-end', paddingHorizontal: space.xs },
 });

@@ -32,7 +32,8 @@ function NextPage({ query }) {
   if (query?.isFetchingNextPage) {
     return (
       <ActivityIndicator
-        aria-label="Loading more"
+        accessible
+        accessibilityLabel="Loading more"
         color={colors.brand}
         style={styles.more}
       />

@@ -25,6 +25,7 @@ export default function OfflineBanner() {
       accessible
       role="alert"
       aria-live="polite"
+      wrap
       gap="sm"
       style={styles.banner}
     >
@@ -39,6 +40,7 @@ export default function OfflineBanner() {
 
 const styles = StyleSheet.create({
   banner: {
+    rowGap: 0,
     justifyContent: 'center',
     paddingHorizontal: space.gutter,
     paddingVertical: space.sm,

@@ -15,7 +15,7 @@ export default function Screen({
   title,
   subtitle,
   action,
-  headerRight,
+  secondAction,
   onBack,
   toolbar,
   scroll = true,
@@ -33,6 +33,13 @@ export default function Screen({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
 
+  function goBack() {
+    // The second of two quick taps would close the screen beneath as well.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   const footerBar = footer ? (
     <View style={[styles.footer, { paddingBottom: bottomInset }]}>
       <View style={!bareFooter && styles.footerContent}>{footer}</View>
@@ -45,9 +52,9 @@ export default function Screen({
         title={title}
         subtitle={subtitle}
         large={isTab}
-        onBack={isTab ? undefined : (onBack ?? navigation.goBack)}
+        onBack={isTab ? undefined : (onBack ?? goBack)}
         action={action}
-        right={headerRight}
+        secondAction={secondAction}
       />
       {!online && <OfflineBanner />}
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
@@ -82,7 +89,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.gutter,
     paddingTop: space.md,
-    paddingBottom: space.xs,
   },
   footer: {
     backgroundColor: colors.card,

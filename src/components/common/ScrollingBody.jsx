@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createContext, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -9,6 +9,9 @@ import useRefreshControl from './useRefreshControl';
 
 // Below the caret: the rest of its box and one line of error.
 const FIELD_CLEARANCE = 48;
+
+/** `reveal(view)` scrolls the screen to one of its views. */
+export const RevealContext = createContext(null);
 
 /** Keeps the footer above the keyboard, and the focused field above the footer. */
 export default function ScrollingBody({
@@ -21,10 +24,19 @@ export default function ScrollingBody({
 }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
+  const scroller = useRef(null);
+  const content = useRef(null);
+
+  function reveal(view) {
+    view.measureLayout(content.current, (left, top) =>
+      scroller.current.scrollTo({ y: top - space.xxxl }),
+    );
+  }
 
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scroller}
         bottomOffset={
           FIELD_CLEARANCE + (footer ? footerHeight - bottomInset : 0)
         }
@@ -36,7 +48,9 @@ export default function ScrollingBody({
         ]}
         {...scrollProps}
       >
-        <View style={[styles.content, style]}>{children}</View>
+        <View ref={content} collapsable={false} style={[styles.content, style]}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView

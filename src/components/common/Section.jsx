@@ -14,7 +14,7 @@ export default function Section({ title, action, footnote, children, style }) {
   return (
     <Column gap="sm" style={style}>
       {Boolean(title) && (
-        <Row spread style={[styles.aside, action && styles.withAction]}>
+        <Row spread wrap style={styles.aside}>
           <SectionLabel>{title}</SectionLabel>
           {action && <TextButton small style={styles.action} {...action} />}
         </Row>
@@ -41,8 +41,7 @@ export default function Section({ title, action, footnote, children, style }) {
 const styles = StyleSheet.create({
   aside: { paddingHorizontal: space.xs },
   // The action's tall target must not push the label away from its card.
-  withAction: { marginTop: -space.md, marginBottom: -space.sm },
-  action: { alignItems: 'flex-end' },
+  action: { alignItems: 'flex-end', marginVertical: -space.sm },
   card: { padding: 0 },
   // Each row has a line on top. The first falls on the card's own border, and
   // that of a row which draws nothing is clipped away.

@@ -4,6 +4,7 @@ import Column from './Column';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Text from './Text';
+import { useLargeText } from './textScale';
 import Touchable from './Touchable';
 
 export default function SettingsRow({
@@ -19,20 +20,30 @@ export default function SettingsRow({
   style,
   ...props
 }) {
+  // Large text takes the whole width: the picture goes, and the value moves below.
+  const isLargeText = useLargeText();
+  const picture =
+    left ?? (icon && <IconTile icon={icon} tone={danger ? 'red' : tone} />);
+  const shownValue = Boolean(value) && (
+    <Text
+      variant="label"
+      color={colors.secondary}
+      style={!isLargeText && styles.value}
+    >
+      {value}
+    </Text>
+  );
   const content = (
     <>
-      {left ?? (icon && <IconTile icon={icon} tone={danger ? 'red' : tone} />)}
+      {!isLargeText && picture}
       <Column gap="none" grow>
         <Text variant="strong" color={danger ? tones.red.text : colors.heading}>
           {label}
         </Text>
         {Boolean(hint) && <Text variant="supporting">{hint}</Text>}
+        {isLargeText && shownValue}
       </Column>
-      {Boolean(value) && (
-        <Text variant="label" color={colors.secondary} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isLargeText && shownValue}
       {right || (onPress && <Icon name="chevron-right" size={20} />)}
     </>
   );

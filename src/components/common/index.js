@@ -24,6 +24,7 @@ export { default as Pill } from './Pill';
 export { default as ProgressBar } from './ProgressBar';
 export { default as QueryView } from './QueryView';
 export { default as Row } from './Row';
+export { default as RowCard } from './RowCard';
 export { default as Screen } from './Screen';
 export { default as SearchField } from './SearchField';
 export { default as Section } from './Section';

@@ -34,7 +34,7 @@ export default function AppointmentScreen({ navigation, route }) {
 
   return (
     <Screen
-      title="Appointment"
+      title="Visit"
       subtitle={zoneNote}
       action={appointment && bookAgain}
       footer={

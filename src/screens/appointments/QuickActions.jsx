@@ -2,7 +2,7 @@ import { canMove, isOpen } from '@chicory/domain/appointmentStatus';
 import { canSchedule } from '@chicory/domain/bookingRights';
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Icon, Row, Text } from '../../components/common';
+import { Icon, Row, Text, useTextScale } from '../../components/common';
 import ActionTouchable from '../../components/common/ActionTouchable';
 import useNow from '../../hooks/useNow';
 import useSession from '../../hooks/useSession';
@@ -10,9 +10,17 @@ import { colors, fonts, radii, space, tones } from '../../theme';
 import StatusAction from './StatusAction';
 import statusMoves from './statusMoves';
 
+const TILE_WIDTH = 74;
+
 function Tile({ label, icon, color = colors.brand, ...props }) {
+  const flexBasis = TILE_WIDTH * useTextScale();
   return (
-    <ActionTouchable label={label} needsNetwork style={styles.tile} {...props}>
+    <ActionTouchable
+      label={label}
+      needsNetwork
+      style={[styles.tile, { flexBasis }]}
+      {...props}
+    >
       {isBusy => (
         <>
           {isBusy ? (
@@ -73,7 +81,6 @@ export default function QuickActions({ appointment, nextStep, onCancel }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: 76,
     minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',

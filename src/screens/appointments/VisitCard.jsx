@@ -53,13 +53,11 @@ export default function VisitCard({ appointment, showNextStep, showDate }) {
         <Row>
           {!showDate && <Avatar id={clientId} name={clientName} />}
           <Column gap="none" grow>
-            <Text variant="cardTitle" numberOfLines={2}>
+            <Text variant="cardTitle">
               {showDate ? time.format(start, 'ddd, MMM D, YYYY') : clientName}
             </Text>
-            <Text variant="supporting" numberOfLines={2}>
-              {serviceName}
-            </Text>
-            <Text variant="supporting" numberOfLines={2}>
+            <Text variant="supporting">{serviceName}</Text>
+            <Text variant="supporting">
               {isMine
                 ? locationName
                 : `${locationName} · ${appointment.memberName}`}

@@ -4,12 +4,6 @@ import { can, canUseScribe } from '@chicory/domain/permissions';
 
 const isAhead = (visit, now) => isOpen(visit) && new Date(visit.end) > now;
 
-/** Of a day's visits, the one under way or next: the member's own, if they have any left. */
-export function nextVisitId(visits, member, now) {
-  const ahead = visits.filter(visit => isAhead(visit, now));
-  return (ahead.find(visit => visit.memberId === member.id) ?? ahead[0])?.id;
-}
-
 function careStep(visit, { member, now, time }) {
   if (visit.status === 'completed') {
     return 'note';

@@ -37,7 +37,7 @@ function renderRow({ item }) {
   );
 }
 
-export default function AgendaView({ dates, query, onBook }) {
+export default function AgendaView({ dates, query, booking }) {
   const time = usePracticeTime();
   const holidaysInView = useHolidays(dates);
 
@@ -62,12 +62,7 @@ export default function AgendaView({ dates, query, onBook }) {
           icon="calendar-blank-outline"
           title="Nothing booked"
           message="There are no visits in these seven days."
-          action={{
-            label: 'Book a visit',
-            icon: 'plus',
-            needsNetwork: true,
-            onPress: onBook,
-          }}
+          action={booking}
         />
       }
     />

@@ -1,11 +1,12 @@
 import { addDays } from '@chicory/domain/dates';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chips, Row, Screen, TextButton } from '../../components/common';
+import { Chips, Row, Screen } from '../../components/common';
 import useToday from '../../hooks/useToday';
 import useZoneNote from '../../hooks/useZoneNote';
 import { useListAppointmentsQuery } from '../../store/appointmentsApi';
 import { space } from '../../theme';
+import useBookingAction from '../appointments/useBookingAction';
 import AgendaView from './AgendaView';
 import DayView from './DayView';
 import PeriodBar from './PeriodBar';
@@ -26,7 +27,7 @@ function withFormerMembers(practitioners, visits = []) {
   return [...people.values()];
 }
 
-export default function CalendarScreen({ navigation }) {
+export default function CalendarScreen() {
   const today = useToday();
   const zoneNote = useZoneNote();
   const [view, setView] = useState('day');
@@ -49,7 +50,7 @@ export default function CalendarScreen({ navigation }) {
   });
 
   const step = direction => setDate(addDays(date, direction * dates.length));
-  const book = () => navigation.navigate('AppointmentForm', { date, memberId });
+  const booking = useBookingAction({ date, memberId });
 
   function openDay(day) {
     setDate(day);
@@ -66,19 +67,8 @@ export default function CalendarScreen({ navigation }) {
     <Screen
       title="Calendar"
       subtitle={zoneNote}
-      headerRight={
-        <TextButton
-          label="Today"
-          onPress={returnToToday}
-          style={styles.today}
-        />
-      }
-      action={{
-        icon: 'plus',
-        label: 'New appointment',
-        needsNetwork: true,
-        onPress: book,
-      }}
+      secondAction={{ label: 'Today', onPress: returnToToday }}
+      action={booking}
       scroll={false}
     >
       <Row spread gap="sm" style={styles.choices}>
@@ -88,6 +78,7 @@ export default function CalendarScreen({ navigation }) {
           options={VIEWS}
           value={view}
           onChange={setView}
+          style={styles.views}
         />
         <PractitionerFilter {...filter} />
       </Row>
@@ -100,7 +91,7 @@ export default function CalendarScreen({ navigation }) {
           query={{ ...query, data: query.currentData }}
           practitioners={withFormerMembers(practitioners, query.currentData)}
           onOpenDay={openDay}
-          onBook={book}
+          booking={booking}
         />
       </SwipeArea>
     </Screen>
@@ -108,6 +99,6 @@ export default function CalendarScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  today: { paddingHorizontal: space.md },
+  views: { flexShrink: 1 },
   choices: { paddingHorizontal: space.gutter, paddingTop: space.xs },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { DAY_SCALE, MOST_SIDE_BY_SIDE } from './grid/measures';
+import { TOUCH_TARGET } from '../../theme';
+import { MOST_SIDE_BY_SIDE, TARGET_MINUTES } from './grid/measures';
 import TimeGrid from './grid/TimeGrid';
 import { weekOf } from './periods';
 import TeamStrip from './TeamStrip';
@@ -39,7 +40,8 @@ export default function DayView({
     <TimeGrid
       heading={heading}
       columns={shown.map(practitioner => ({ date, practitioner }))}
-      scale={DAY_SCALE}
+      rulerWidth={TOUCH_TARGET}
+      slotMinutes={TARGET_MINUTES}
       query={query}
     />
   );

@@ -7,13 +7,14 @@ import {
   Row,
   Text,
   Touchable,
+  useLargeText,
 } from '../../components/common';
 import { colors, space } from '../../theme';
 import { titleOfPeriod } from './periods';
 
 export default function PeriodBar({ date, dates, onStep, onJump }) {
   const [isPicking, setPicking] = useState(false);
-  const title = titleOfPeriod(dates);
+  const title = titleOfPeriod(dates, { withYear: !useLargeText() });
   const unit = dates.length === 1 ? 'day' : 'week';
 
   return (
@@ -28,7 +29,7 @@ export default function PeriodBar({ date, dates, onStep, onJump }) {
         onPress={() => setPicking(true)}
         style={styles.title}
       >
-        <Text variant="cardTitle" aria-live="polite" center>
+        <Text variant="cardTitle" accessibilityLiveRegion="polite" center>
           {title}
         </Text>
         <Icon name="menu-down" size={22} color={colors.brand} />

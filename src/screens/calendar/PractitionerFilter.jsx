@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip, OptionSheet } from '../../components/common';
+import { Chip, OptionSheet, useLargeText } from '../../components/common';
+import memberOption from '../../utils/memberOption';
 import firstNameOf from './firstNameOf';
 
 const EVERYONE = { value: null, label: 'Everyone' };
@@ -12,14 +13,11 @@ export default function PractitionerFilter({
   choose,
 }) {
   const [isOpen, setOpen] = useState(false);
+  const isLargeText = useLargeText();
   if (practitioners.length < 2) {
     return null;
   }
-  const people = practitioners.map(({ id, name, title }) => ({
-    value: id,
-    label: name,
-    hint: title,
-  }));
+  const people = practitioners.map(memberOption);
   const options = fitsEveryone ? [EVERYONE, ...people] : people;
   const { label } = options.find(({ value }) => value === memberId);
 
@@ -27,7 +25,7 @@ export default function PractitionerFilter({
     <>
       <Chip
         icon="filter-variant"
-        label={firstNameOf(label)}
+        label={isLargeText ? undefined : firstNameOf(label)}
         aria-label={`Practitioner, ${label}`}
         onPress={() => setOpen(true)}
         style={styles.chip}
@@ -45,5 +43,5 @@ export default function PractitionerFilter({
 }
 
 const styles = StyleSheet.create({
-  chip: { flexShrink: 1 },
+  chip: { maxWidth: '34%' },
 });

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, Row, Text, Touchable } from '../../components/common';
-import { colors, space } from '../../theme';
+import { colors, space, TOUCH_TARGET } from '../../theme';
 import firstNameOf from './firstNameOf';
-import { MAX_GRID_TEXT_SCALE, RULER_WIDTH } from './grid/measures';
 
 /** Names the day's columns, and turns to the rest of a team too large to fit. */
 export default function TeamStrip({
@@ -25,11 +24,7 @@ export default function TeamStrip({
               size={22}
               color={colors.brand}
             />
-            <Text
-              variant="caption"
-              color={colors.brand}
-              maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
-            >
+            <Text variant="caption" color={colors.brand}>
               {page + 1}/{pageCount}
             </Text>
           </Touchable>
@@ -44,11 +39,7 @@ export default function TeamStrip({
           style={styles.person}
         >
           <Avatar id={id} name={name} size={32} />
-          <Text
-            variant="label"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
-          >
+          <Text variant="label" numberOfLines={1}>
             {firstNameOf(name)}
           </Text>
         </View>
@@ -59,7 +50,7 @@ export default function TeamStrip({
 
 const styles = StyleSheet.create({
   strip: { paddingBottom: space.xs },
-  corner: { width: RULER_WIDTH },
+  corner: { width: TOUCH_TARGET },
   more: { alignItems: 'center', justifyContent: 'center' },
   person: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2 },
 });

@@ -1,12 +1,18 @@
 import { formatDate } from '@chicory/domain/dates';
 import { StyleSheet, View } from 'react-native';
-import { BrandFill, Row, Text, Touchable } from '../../components/common';
+import {
+  BrandFill,
+  Row,
+  Text,
+  Touchable,
+  useLargeText,
+} from '../../components/common';
 import useToday from '../../hooks/useToday';
 import { colors, radii, space } from '../../theme';
-import { MAX_GRID_TEXT_SCALE } from './grid/measures';
 
 function Day({ date, isToday, isMarked, onPress }) {
   const name = formatDate(date, 'dddd, MMMM D');
+  const weekday = name.slice(0, useLargeText() ? 1 : 3);
   const plainColor = isToday ? colors.brand : colors.heading;
 
   return (
@@ -16,20 +22,12 @@ function Day({ date, isToday, isMarked, onPress }) {
       onPress={onPress}
       style={styles.day}
     >
-      <Text
-        variant="overline"
-        color={isToday ? colors.brand : colors.muted}
-        maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
-      >
-        {formatDate(date, 'ddd')}
+      <Text variant="overline" color={isToday ? colors.brand : colors.muted}>
+        {weekday}
       </Text>
       <View style={[styles.number, isToday && styles.today]}>
         {isMarked && <BrandFill />}
-        <Text
-          variant="strong"
-          color={isMarked ? colors.onBrand : plainColor}
-          maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
-        >
+        <Text variant="strong" color={isMarked ? colors.onBrand : plainColor}>
           {formatDate(date, 'D')}
         </Text>
       </View>

@@ -23,8 +23,9 @@ export function datesInView(view, date) {
   return view === 'week' ? weekOf(date) : sevenDaysFrom(date);
 }
 
-export function titleOfPeriod(dates) {
+export function titleOfPeriod(dates, { withYear }) {
+  const last = formatDate(dates.at(-1), withYear ? 'MMM D, YYYY' : 'MMM D');
   return dates.length === 1
-    ? formatDate(dates[0], 'ddd, MMM D, YYYY')
-    : `${formatDate(dates[0], 'MMM D')} – ${formatDate(dates.at(-1))}`;
+    ? `${formatDate(dates[0], 'ddd')}, ${last}`
+    : `${formatDate(dates[0], 'MMM D')} – ${last}`;
 }

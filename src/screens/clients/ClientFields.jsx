@@ -1,8 +1,9 @@
 import { can } from '@chicory/domain/permissions';
 import { useNavigation } from '@react-navigation/native';
-import { SelectField, TextField } from '../../components/common';
+import { Card, SelectField, TextField } from '../../components/common';
 import useCan from '../../hooks/useCan';
 import { useGetMembersQuery } from '../../store/practiceApi';
+import memberOption from '../../utils/memberOption';
 import ClientIdentityFields from './ClientIdentityFields';
 
 function PrimaryPractitionerField({ currentId }) {
@@ -12,11 +13,7 @@ function PrimaryPractitionerField({ currentId }) {
       member =>
         member.id === currentId || (member.active && can(member, 'chart')),
     )
-    .map(member => ({
-      value: member.id,
-      label: member.name,
-      hint: member.title,
-    }));
+    .map(memberOption);
 
   return (
     <SelectField
@@ -32,11 +29,11 @@ export default function ClientFields({ form }) {
   const canAssign = useCan('assignClients');
 
   return (
-    <>
+    <Card>
       <ClientIdentityFields
         form={form}
         onOpenNamesake={client =>
-          navigation.push('Client', { clientId: client.id })
+          navigation.navigate('Client', { clientId: client.id })
         }
       />
       <TextField
@@ -45,7 +42,6 @@ export default function ClientFields({ form }) {
         optional
         multiline
         autoCapitalize="words"
-        autoComplete="off"
       />
       <TextField
         name="emergencyContact"
@@ -53,13 +49,12 @@ export default function ClientFields({ form }) {
         hint="Name, relationship and phone"
         optional
         autoCapitalize="words"
-        autoComplete="off"
       />
       {canAssign && (
         <PrimaryPractitionerField
           currentId={form.getValues('primaryPractitionerId')}
         />
       )}
-    </>
+    </Card>
   );
 }

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  Card,
   Column,
   EmptyState,
-  Icon,
   IconTile,
   List,
   Row,
+  RowCard,
   Text,
 } from '../../components/common';
 import useCan from '../../hooks/useCan';
@@ -21,21 +20,20 @@ function FormCard({ form }) {
   const open = () => navigation.navigate('IntakeForm', { formId: form.id });
 
   return (
-    <Card onPress={canOpen ? open : undefined}>
-      <Row>
-        <IconTile icon="clipboard-text-outline" />
-        <Column gap="xs" grow>
-          <Text variant="cardTitle">{form.title}</Text>
-          <Row gap="sm" wrap>
-            <Text variant="supporting">
-              {time.format(form.submittedAt, 'MMM D, YYYY')}
-            </Text>
-            <ReviewPill form={form} />
-          </Row>
-        </Column>
-        {canOpen && <Icon name="chevron-right" size={22} />}
-      </Row>
-    </Card>
+    <RowCard
+      picture={<IconTile icon="clipboard-text-outline" />}
+      onPress={canOpen ? open : undefined}
+    >
+      <Column gap="xs">
+        <Text variant="cardTitle">{form.title}</Text>
+        <Row gap="sm" wrap>
+          <Text variant="supporting">
+            {time.format(form.submittedAt, 'MMM D, YYYY')}
+          </Text>
+          <ReviewPill form={form} />
+        </Row>
+      </Column>
+    </RowCard>
   );
 }
 
@@ -50,6 +48,7 @@ export default function ClientFormsTab({ client, header }) {
       renderItem={({ item }) => <FormCard form={item} />}
       empty={
         <EmptyState
+          compact
           icon="clipboard-text-outline"
           title="No forms yet"
           message="Forms filled in through the client app appear here."

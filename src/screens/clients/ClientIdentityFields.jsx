@@ -2,9 +2,6 @@ import { DateField, TextField } from '../../components/common';
 import useToday from '../../hooks/useToday';
 import NamesakeNotice from './NamesakeNotice';
 
-// The phone would offer its owner's details, and learn the client's.
-const UNSUGGESTED = { autoComplete: 'off', autoCorrect: false };
-
 export default function ClientIdentityFields({ form, onOpenNamesake }) {
   const today = useToday();
 
@@ -14,13 +11,13 @@ export default function ClientIdentityFields({ form, onOpenNamesake }) {
         name="firstName"
         label="First name"
         autoCapitalize="words"
-        {...UNSUGGESTED}
+        autoCorrect={false}
       />
       <TextField
         name="lastName"
         label="Last name"
         autoCapitalize="words"
-        {...UNSUGGESTED}
+        autoCorrect={false}
       />
       <DateField
         name="dob"
@@ -37,14 +34,14 @@ export default function ClientIdentityFields({ form, onOpenNamesake }) {
         optional
         keyboardType="email-address"
         autoCapitalize="none"
-        {...UNSUGGESTED}
+        autoCorrect={false}
       />
       <TextField
         name="phone"
         label="Phone"
         optional
         keyboardType="phone-pad"
-        {...UNSUGGESTED}
+        autoCorrect={false}
       />
     </>
   );

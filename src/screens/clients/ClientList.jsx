@@ -38,7 +38,12 @@ export default function ClientList({
       empty={
         <EmptyState
           icon="account-multiple-outline"
-          action={{ label: 'Add client', needsNetwork: true, onPress: onAdd }}
+          action={{
+            label: 'Add client',
+            icon: 'plus',
+            needsNetwork: true,
+            onPress: onAdd,
+          }}
           {...emptyWords(q, archived)}
         />
       }

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Chips, QueryView, Screen } from '../../components/common';
 import useCan from '../../hooks/useCan';
 import { useGetClientQuery } from '../../store/clientsApi';
@@ -41,6 +42,7 @@ export default function ClientScreen({ navigation, route }) {
         options={TABS.filter(({ value }) => canChart || value !== 'notes')}
         value={tab}
         onChange={chosen => navigation.setParams({ tab: chosen })}
+        chipStyle={styles.tab}
       />
     </>
   );
@@ -72,3 +74,8 @@ export default function ClientScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Three to a line, so that every tab is in sight.
+  tab: { flexGrow: 1, minWidth: '30%' },
+});

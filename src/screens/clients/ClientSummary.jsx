@@ -10,6 +10,7 @@ import {
   Column,
   IconButton,
   Row,
+  StackingRow,
   StatusPill,
   Text,
   toast,
@@ -34,9 +35,9 @@ export default function ClientSummary({ client }) {
 
   return (
     <Card>
-      <Row>
+      <StackingRow>
         <Avatar id={id} name={fullName(client)} size={56} />
-        <Column gap="xs" grow>
+        <Column gap="xs" shrink>
           <Text variant="dialog">{fullName(client)}</Text>
           {dob && (
             <Text variant="supporting">
@@ -45,7 +46,7 @@ export default function ClientSummary({ client }) {
           )}
           {client.archived && <StatusPill status="archived" />}
         </Column>
-      </Row>
+      </StackingRow>
       <Row gap="sm" wrap>
         {client.archived ? (
           <Button

@@ -16,7 +16,12 @@ export default function ClientsScreen({ navigation }) {
     <Screen
       title="Clients"
       scroll={false}
-      action={{ label: 'New client', needsNetwork: true, onPress: addClient }}
+      action={{
+        label: 'New client',
+        icon: 'account-plus-outline',
+        needsNetwork: true,
+        onPress: addClient,
+      }}
       toolbar={
         <>
           <SearchField

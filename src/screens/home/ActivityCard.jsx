@@ -1,19 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  Card,
-  Column,
-  Icon,
-  IconTile,
-  Row,
-  Text,
-} from '../../components/common';
+import { IconTile, RowCard, Text } from '../../components/common';
 import useCan from '../../hooks/useCan';
 import usePracticeTime from '../../hooks/usePracticeTime';
 import useToday from '../../hooks/useToday';
 import routeToRecord from '../../navigation/routeToRecord';
 
 const LOOKS = {
-  booking_new: { title: 'New booking', icon: 'calendar-plus', tone: 'blue' },
+  booking_new: { title: 'Visit booked', icon: 'calendar-plus', tone: 'blue' },
   booking_rescheduled: {
     title: 'Visit rescheduled',
     icon: 'calendar-sync-outline',
@@ -68,18 +61,12 @@ export default function ActivityCard({ entry }) {
   }
 
   return (
-    <Card onPress={open}>
-      <Row>
-        <IconTile icon={icon} tone={tone} />
-        <Column gap="none" grow>
-          <Text variant="cardTitle">{title}</Text>
-          <Text numberOfLines={1}>{entry.clientName}</Text>
-          <Text variant="supporting">
-            {entry.actorName ? `${when} · by ${entry.actorName}` : when}
-          </Text>
-        </Column>
-        <Icon name="chevron-right" size={22} />
-      </Row>
-    </Card>
+    <RowCard picture={<IconTile icon={icon} tone={tone} />} onPress={open}>
+      <Text variant="cardTitle">{title}</Text>
+      <Text numberOfLines={2}>{entry.clientName}</Text>
+      <Text variant="supporting">
+        {entry.actorName ? `${when} · by ${entry.actorName}` : when}
+      </Text>
+    </RowCard>
   );
 }

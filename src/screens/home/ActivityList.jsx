@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { EmptyState, List } from '../../components/common';
 import { useListActivityInfiniteQuery } from '../../store/activityApi';
+import useBookingAction from '../appointments/useBookingAction';
 import ActivityCard from './ActivityCard';
 
 export default function ActivityList() {
-  const navigation = useNavigation();
+  const booking = useBookingAction();
   const activity = useListActivityInfiniteQuery();
 
   return (
@@ -16,11 +16,7 @@ export default function ActivityList() {
           icon="history"
           title="No activity yet"
           message="Bookings, payments, forms and messages appear here."
-          action={{
-            label: 'Book a visit',
-            needsNetwork: true,
-            onPress: () => navigation.navigate('AppointmentForm'),
-          }}
+          action={booking}
         />
       }
     />

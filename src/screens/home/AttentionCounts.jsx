@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Text, Touchable } from '../../components/common';
+import { Text, Touchable, useLargeText } from '../../components/common';
 import useCan from '../../hooks/useCan';
 import { colors, radii, space } from '../../theme';
 
 function Count({ label, count = '–', onPress }) {
+  const isLargeText = useLargeText();
   return (
     <Touchable
       label={`${label}, ${count}`}
       onPress={onPress}
-      style={styles.count}
+      style={[styles.count, isLargeText && styles.ownLine]}
     >
       <Text variant="dialog" color={colors.onBrand} center>
         {count}
@@ -61,6 +62,8 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    margin: -space.sm,
+    marginTop: 0,
     borderRadius: radii.card,
     backgroundColor: colors.onBrandShade,
   },
@@ -68,5 +71,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     paddingHorizontal: space.xs,
     paddingVertical: space.md,
+  },
+  ownLine: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 0,
   },
 });

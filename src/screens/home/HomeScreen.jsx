@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Chips, IconButton, Row, Screen } from '../../components/common';
+import { Chips, Screen } from '../../components/common';
 import useCan from '../../hooks/useCan';
 import useSession from '../../hooks/useSession';
 import useZoneNote from '../../hooks/useZoneNote';
@@ -27,26 +27,21 @@ export default function HomeScreen({ navigation }) {
       title="Home"
       subtitle={zoneNote ?? practice.name}
       scroll={false}
-      headerRight={
-        <Row gap="sm">
-          {canHoldVideo && (
-            <IconButton
-              variant="tinted"
-              icon="video-outline"
-              label="Video visits"
-              onPress={() => navigation.navigate('VideoRooms')}
-            />
-          )}
-          <IconButton
-            variant="tinted"
-            icon="receipt-text-outline"
-            label="Invoices"
-            onPress={() => navigation.navigate('Invoices')}
-          />
-        </Row>
+      secondAction={
+        canHoldVideo && {
+          icon: 'video-outline',
+          label: 'Video visits',
+          onPress: () => navigation.navigate('VideoRooms'),
+        }
       }
+      action={{
+        icon: 'receipt-text-outline',
+        label: 'Invoices',
+        onPress: () => navigation.navigate('Invoices'),
+      }}
       toolbar={
         <Chips
+          bleed
           role="tab"
           label="Home views"
           options={views}

@@ -33,7 +33,7 @@ function TaskWords({ task }) {
     <Column gap="xs" grow>
       <Text variant="cardTitle">{task.title}</Text>
       {task.clientName && (
-        <Text variant="supporting" numberOfLines={1}>
+        <Text variant="supporting" numberOfLines={2}>
           {task.clientName}
         </Text>
       )}

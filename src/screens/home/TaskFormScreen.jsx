@@ -1,6 +1,7 @@
 import { newTask } from '@chicory/domain/schemas/tasks';
 import { v4 as uuid } from 'uuid';
 import {
+  Card,
   DateField,
   FormScreen,
   TextField,
@@ -32,9 +33,11 @@ export default function TaskFormScreen({ navigation }) {
 
   return (
     <FormScreen title="New task" form={form} submitLabel="Save task">
-      <TextField name="title" label="Task" />
-      <DateField name="dueAt" label="Due date" />
-      <TaskLinkFields form={form} />
+      <Card>
+        <TextField name="title" label="Task" />
+        <DateField name="dueAt" label="Due date" />
+        <TaskLinkFields form={form} />
+      </Card>
     </FormScreen>
   );
 }

@@ -74,6 +74,7 @@ export default function TaskList() {
               message={`Done: ${justFinished.title}`}
               action={{
                 label: 'Undo',
+                needsNetwork: true,
                 onPress: () => setDone(justFinished, false),
               }}
             />
@@ -82,8 +83,14 @@ export default function TaskList() {
       }
       empty={
         <EmptyState
+          compact
           icon="checkbox-marked-circle-outline"
-          action={{ label: 'Add a task', needsNetwork: true, onPress: addTask }}
+          action={{
+            label: 'Add a task',
+            icon: 'plus',
+            needsNetwork: true,
+            onPress: addTask,
+          }}
           {...EMPTY[filter]}
         />
       }

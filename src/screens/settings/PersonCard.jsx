@@ -1,12 +1,18 @@
-import { Avatar, Card, Column, Row, Text } from '../../components/common';
+import {
+  Avatar,
+  Card,
+  Column,
+  StackingRow,
+  Text,
+} from '../../components/common';
 import { colors } from '../../theme';
 
 export default function PersonCard({ id, name, email, line }) {
   return (
     <Card>
-      <Row>
+      <StackingRow>
         <Avatar id={id} name={name} size={56} />
-        <Column gap="none" grow>
+        <Column gap="none" shrink>
           <Text variant="header">{name}</Text>
           {Boolean(line) && (
             <Text variant="label" color={colors.brand}>
@@ -15,7 +21,7 @@ export default function PersonCard({ id, name, email, line }) {
           )}
           <Text variant="supporting">{email}</Text>
         </Column>
-      </Row>
+      </StackingRow>
     </Card>
   );
 }

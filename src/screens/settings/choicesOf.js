@@ -1,15 +1,17 @@
-/** Options for a picker: `noneLabel`, what is in use, and a retired entry only if it is `chosenId`. */
+import onOffer from '../../utils/onOffer';
+
+/** Options for a picker that may also be left at `noneLabel`. */
 export default function choicesOf(
   entries = [],
   chosenId,
   noneLabel,
   labelOf = entry => entry.name,
 ) {
-  const offered = entries.filter(
-    entry => entry.active || entry.id === chosenId,
-  );
   return [
     { value: null, label: noneLabel },
-    ...offered.map(entry => ({ value: entry.id, label: labelOf(entry) })),
+    ...onOffer(entries, chosenId).map(entry => ({
+      value: entry.id,
+      label: labelOf(entry),
+    })),
   ];
 }

@@ -1,7 +1,7 @@
 import { PDF_MIME } from '@chicory/domain/media';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState, IconButton, Screen } from '../../components/common';
+import { EmptyState, Screen } from '../../components/common';
 import useDevice from '../../hooks/useDevice';
 import { colors } from '../../theme';
 import DownloadView from './DownloadView';
@@ -15,21 +15,18 @@ export default function PdfViewerScreen({ route }) {
   const [place, setPlace] = useState(null);
   const [readError, setReadError] = useState(null);
 
-  const shareButton = (
-    <IconButton
-      icon="share-variant-outline"
-      label="Share"
-      color={colors.brand}
-      disabled={!download.path}
-      onPress={() => share.file({ path: download.path, mime: PDF_MIME, title })}
-    />
-  );
+  const sharing = {
+    icon: 'share-variant-outline',
+    label: 'Share',
+    disabled: !download.path,
+    onPress: () => share.file({ path: download.path, mime: PDF_MIME, title }),
+  };
 
   return (
     <Screen
       title={title}
       subtitle={place && `Page ${place.page} of ${place.pageCount}`}
-      headerRight={canShare && shareButton}
+      action={canShare && sharing}
       background={colors.threadPage}
       scroll={false}
     >

@@ -5,6 +5,7 @@ import Text from '../Text';
 
 /** A label above a control, and its error or hint beneath. */
 export default function FieldFrame({
+  ref,
   label,
   optional,
   hint,
@@ -13,7 +14,7 @@ export default function FieldFrame({
   children,
 }) {
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={ref} style={[styles.frame, style]}>
       {Boolean(label) && (
         <Row spread>
           <Text variant="label">{label}</Text>
@@ -25,7 +26,7 @@ export default function FieldFrame({
         <Text
           variant="supporting"
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           color={tones.red.text}
         >
           {error}

@@ -1,18 +1,15 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';
+import { useTextScale } from '../textScale';
 
-const NARROWEST_FIELD = 120;
-
-/** Two short fields side by side. Large text stacks them. */
-export default function FieldPair({ children }) {
-  const { fontScale } = useWindowDimensions();
+/** Two short fields side by side, until large text needs more than their `widths`. */
+export default function FieldPair({ widths = [120, 120], children }) {
+  const textScale = useTextScale();
   return (
     <View style={styles.pair}>
-      {Children.map(children, field => (
-        <View
-          style={[styles.field, { flexBasis: NARROWEST_FIELD * fontScale }]}
-        >
+      {Children.map(children, (field, index) => (
+        <View style={[styles.field, { flexBasis: widths[index] * textScale }]}>
           {field}
         </View>
       ))}
@@ -22,5 +19,5 @@ export default function FieldPair({ children }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  field: { flexGrow: 1 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

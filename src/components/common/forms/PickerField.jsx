@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, space } from '../../../theme';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
+import { RevealContext } from '../ScrollingBody';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import FieldBox from './FieldBox';
@@ -20,11 +22,18 @@ export default function PickerField({
   onClear,
   ...frame
 }) {
-  const { error } = useField(name);
+  const { error, ref } = useField(name);
+  const reveal = useContext(RevealContext);
   const canClear = Boolean(onClear && text);
 
   return (
-    <FieldFrame label={label} error={error} {...frame}>
+    <FieldFrame
+      // A form focuses its first mistake. With no caret to take, this comes into view.
+      ref={view => ref(view && { focus: () => reveal?.(view) })}
+      label={label}
+      error={error}
+      {...frame}
+    >
       <FieldBox invalid={Boolean(error)}>
         <Touchable
           label={`${label}, ${text || placeholder}`}

@@ -11,6 +11,7 @@ import { colors, radii, space } from '../../../theme';
 import IconButton from '../IconButton';
 import Row from '../Row';
 import Text from '../Text';
+import { useLargeText } from '../textScale';
 import { useIsCovered } from './SheetHost';
 
 const FULL_HEIGHT = ['100%'];
@@ -21,11 +22,12 @@ const HeadingContext = createContext(null);
 
 function Heading() {
   const { title, close, onHeight } = useContext(HeadingContext);
+  const isLargeText = useLargeText();
   return (
     <View onLayout={event => onHeight(event.nativeEvent.layout.height)}>
       <View style={styles.grip} />
       <Row spread style={styles.heading}>
-        <Text variant="dialog" role="heading">
+        <Text variant={isLargeText ? 'cardTitle' : 'dialog'} role="heading">
           {title}
         </Text>
         <IconButton

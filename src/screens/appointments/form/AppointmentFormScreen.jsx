@@ -12,7 +12,7 @@ export default function AppointmentFormScreen({ route }) {
   const params = route.params ?? {};
   const query = useFormSources(params);
   const sources = query.data;
-  const title = params.appointmentId ? 'Edit appointment' : 'New appointment';
+  const title = params.appointmentId ? 'Edit visit' : 'New visit';
 
   if (sources && params.appointmentId) {
     return <EditVisitForm title={title} sources={sources} />;

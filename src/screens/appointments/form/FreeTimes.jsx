@@ -45,7 +45,7 @@ function Offers({ wanted, chosen }) {
   }
   return error ? (
     <Text variant="supporting">
-      They didn’t load. You can still choose a time above.
+      They did not load. You can still choose a time above.
     </Text>
   ) : (
     <Skeleton height={TOUCH_TARGET} radius={radii.control} />
@@ -65,7 +65,7 @@ export default function FreeTimes({ appointmentId, chosen }) {
         <Offers wanted={wanted} chosen={chosen} />
       ) : (
         <Text variant="supporting">
-          They show once the service, practitioner and location are chosen.
+          They appear once the service, practitioner and location are chosen.
         </Text>
       )}
     </Column>

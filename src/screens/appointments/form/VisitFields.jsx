@@ -1,24 +1,15 @@
 import { useWatch } from 'react-hook-form';
 import { Card, SelectField, TextField } from '../../../components/common';
 import useSession from '../../../hooks/useSession';
+import memberOption from '../../../utils/memberOption';
+import onOffer from '../../../utils/onOffer';
 import { bookableMembers } from './values';
 import WhenFields from './WhenFields';
-
-/** A retired record stays on offer only while the visit still names it. */
-function onOffer(records, chosenId) {
-  return records.filter(({ id, active }) => active || id === chosenId);
-}
 
 const serviceOption = ({ id, name, durationMin }) => ({
   value: id,
   label: name,
   hint: `${durationMin} min`,
-});
-
-const memberOption = ({ id, name, title }) => ({
-  value: id,
-  label: name,
-  hint: title,
 });
 
 const locationOption = ({ id, name, address, isVirtual }) => ({

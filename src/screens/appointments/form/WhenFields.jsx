@@ -1,11 +1,10 @@
 import { hasStarted } from '@chicory/domain/appointmentStatus';
 import { endOf } from '@chicory/domain/visitTimes';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import {
   Column,
   DateField,
-  Row,
+  FieldPair,
   Text,
   TimeField,
 } from '../../../components/common';
@@ -31,10 +30,10 @@ export default function WhenFields({ appointmentId, durationMin }) {
   return (
     <>
       <Column gap="xs">
-        <Row style={styles.fields}>
-          <DateField name="date" label="Date" style={styles.date} />
-          <TimeField name="startTime" label="Start time" style={styles.time} />
-        </Row>
+        <FieldPair widths={[160, 110]}>
+          <DateField name="date" label="Date" />
+          <TimeField name="startTime" label="Start time" />
+        </FieldPair>
         {facts.length > 0 && (
           <Text variant="supporting">{facts.join(' · ')}</Text>
         )}
@@ -43,9 +42,3 @@ export default function WhenFields({ appointmentId, durationMin }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { alignItems: 'flex-start' },
-  date: { flex: 3 },
-  time: { flex: 2 },
-});

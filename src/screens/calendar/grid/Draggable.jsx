@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, shadows, space } from '../../../theme';
+import { MINUTE_HEIGHT } from './measures';
 
 export const HOLD_MS = 300;
 const SNAP_MINUTES = 15;
@@ -19,7 +20,6 @@ const LIFTED_SCALE = 1.04;
  */
 export default function Draggable({ block, grid, enabled, onDrop, children }) {
   const { columnWidth } = grid;
-  const { minuteHeight } = grid.scale;
   const lastColumn = grid.columns.length - 1;
   const home = { columnIndex: block.columnIndex, minute: block.from };
   const place = useSharedValue(home);
@@ -44,7 +44,7 @@ export default function Draggable({ block, grid, enabled, onDrop, children }) {
     .onUpdate(({ translationX, translationY }) => {
       const columnIndex =
         home.columnIndex + Math.round(translationX / columnWidth);
-      const minutesMoved = translationY / minuteHeight;
+      const minutesMoved = translationY / MINUTE_HEIGHT;
       const snapped =
         Math.round((home.minute + minutesMoved) / SNAP_MINUTES) * SNAP_MINUTES;
       // A visit at 09:50 that is only carried sideways stays at 09:50.
@@ -67,7 +67,7 @@ export default function Draggable({ block, grid, enabled, onDrop, children }) {
       {
         translateX: (place.get().columnIndex - home.columnIndex) * columnWidth,
       },
-      { translateY: (place.get().minute - home.minute) * minuteHeight },
+      { translateY: (place.get().minute - home.minute) * MINUTE_HEIGHT },
       { scale: isLifted.get() ? LIFTED_SCALE : 1 },
     ],
   }));
@@ -84,7 +84,7 @@ export default function Draggable({ block, grid, enabled, onDrop, children }) {
 }
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute', paddingTop: 2, paddingLeft: 2, padding: 1 },
+  block: { position: 'absolute' },
   halo: {
     position: 'absolute',
     top: 0,

@@ -1,19 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '../../../components/common';
 import { space } from '../../../theme';
+import { MINUTE_HEIGHT } from './measures';
 
 const BLOCK_COUNT = 12;
 
-export default function LoadingBlocks({ scale }) {
+export default function LoadingBlocks() {
   return (
     <View
       accessible
       role="progressbar"
-      aria-label="Loading visits"
+      aria-label="Loading"
       style={styles.blocks}
     >
       {Array.from({ length: BLOCK_COUNT }, (_, index) => (
-        <Skeleton key={index} height={60 * scale.minuteHeight} />
+        <Skeleton key={index} height={60 * MINUTE_HEIGHT} />
       ))}
     </View>
   );

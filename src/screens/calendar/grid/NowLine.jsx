@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import useNow from '../../../hooks/useNow';
 import usePracticeTime from '../../../hooks/usePracticeTime';
 import { colors, radii } from '../../../theme';
+import { MINUTE_HEIGHT } from './measures';
 
-export default function NowLine({ grid: { columns, columnWidth, scale } }) {
+export default function NowLine({ grid: { columns, columnWidth } }) {
   const time = usePracticeTime();
   const now = useNow();
   const isToday = ({ date }) => date === time.dateOf(now);
@@ -12,7 +13,7 @@ export default function NowLine({ grid: { columns, columnWidth, scale } }) {
     return null;
   }
   const place = {
-    top: time.minutesOf(now) * scale.minuteHeight,
+    top: time.minutesOf(now) * MINUTE_HEIGHT,
     left: columns.findIndex(isToday) * columnWidth,
     width: columns.filter(isToday).length * columnWidth,
   };
@@ -31,15 +32,15 @@ export default function NowLine({ grid: { columns, columnWidth, scale } }) {
 const styles = StyleSheet.create({
   line: {
     position: 'absolute',
-    height: 1,
+    height: 2,
     backgroundColor: colors.danger,
     pointerEvents: 'none',
   },
   dot: {
-    width: 9,
-    height: 9,
+    width: 10,
+    height: 10,
     marginTop: -4,
-    marginLeft: -5,
+    marginLeft: -8,
     borderRadius: radii.round,
     backgroundColor: colors.danger,
   },

@@ -6,17 +6,21 @@ import useOnline from '../../../hooks/useOnline';
 import usePracticeTime from '../../../hooks/usePracticeTime';
 import { colors } from '../../../theme';
 import instantAt from './instantAt';
-import { boxOf } from './measures';
+import { boxOf, MINUTE_HEIGHT } from './measures';
 
 /** Long enough that a scroll does not light up the slot it starts on. */
 const PRESS_DELAY_MS = 80;
 
 /** One column's empty slots, each of which starts a booking, over its shaded time off. */
-export default function SlotColumn({ date, practitioner, timeOff, scale }) {
+export default function SlotColumn({
+  date,
+  practitioner,
+  timeOff,
+  slotMinutes,
+}) {
   const navigation = useNavigation();
   const time = usePracticeTime();
   const online = useOnline();
-  const { slotMinutes, minuteHeight } = scale;
   const minutes = Array.from(
     { length: DAY_MINUTES / slotMinutes },
     (_, index) => index * slotMinutes,
@@ -42,7 +46,7 @@ export default function SlotColumn({ date, practitioner, timeOff, scale }) {
   return (
     <View style={styles.column}>
       {timeOff.map(span => (
-        <View key={span.from} style={[styles.timeOff, boxOf(span, scale)]} />
+        <View key={span.from} style={[styles.timeOff, boxOf(span)]} />
       ))}
       {minutes.map(minute => (
         <Pressable
@@ -53,8 +57,9 @@ export default function SlotColumn({ date, practitioner, timeOff, scale }) {
           unstable_pressDelay={PRESS_DELAY_MS}
           onPress={() => book(minute)}
           style={({ pressed }) => [
-            { height: slotMinutes * minuteHeight },
-            minute % 60 === 0 ? styles.hour : styles.halfHour,
+            styles.slot,
+            { height: slotMinutes * MINUTE_HEIGHT },
+            minute % 60 !== 0 && styles.halfHour,
             pressed && styles.pressed,
           ]}
         />
@@ -64,14 +69,14 @@ export default function SlotColumn({ date, practitioner, timeOff, scale }) {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.hairline },
+  column: { flex: 1 },
   timeOff: {
     position: 'absolute',
     left: 0,
     right: 0,
     backgroundColor: colors.threadPage,
   },
-  hour: { borderTopWidth: 1, borderTopColor: colors.hairline },
-  halfHour: { borderTopWidth: 1, borderTopColor: colors.threadPage },
+  slot: { borderTopWidth: 1, borderLeftWidth: 1, borderColor: colors.hairline },
+  halfHour: { borderTopColor: colors.threadPage },
   pressed: { backgroundColor: colors.brandTintStrong },
 });

@@ -7,32 +7,35 @@ import { colors } from '../../../theme';
 import useHolidays from '../useHolidays';
 import HolidayBanner from './HolidayBanner';
 import LoadingBlocks from './LoadingBlocks';
-import { RULER_WIDTH } from './measures';
+import { MINUTE_HEIGHT } from './measures';
 import NowLine from './NowLine';
 import Ruler from './Ruler';
 import SlotColumn from './SlotColumn';
 import useTimeOff from './useTimeOff';
 import VisitLayer from './VisitLayer';
 
-const MORNING_MINUTE = 8 * 60 - 15;
+const MORNING_MINUTE = 8 * 60 - 10;
 const MINUTES_BEFORE_NOW = 100;
 
 /**
  * The 24 hours of each column. A column is a `date` and its `practitioner`,
  * or a date alone, which then holds the whole `team`.
  */
-export default function TimeGrid({ heading, columns, team, scale, query }) {
+export default function TimeGrid({
+  heading,
+  columns,
+  team,
+  rulerWidth,
+  slotMinutes,
+  query,
+}) {
   const time = usePracticeTime();
   const { width } = useWindowDimensions();
   const scroller = useRef(null);
   const dates = columns.map(({ date }) => date);
   const holidays = useHolidays(dates);
   const timeOff = useTimeOff(holidays);
-  const grid = {
-    columns,
-    scale,
-    columnWidth: (width - RULER_WIDTH) / columns.length,
-  };
+  const grid = { columns, columnWidth: (width - rulerWidth) / columns.length };
 
   function showUsefulHours() {
     const now = new Date();
@@ -41,7 +44,7 @@ export default function TimeGrid({ heading, columns, team, scale, query }) {
       ? time.minutesOf(now) - MINUTES_BEFORE_NOW
       : MORNING_MINUTE;
     scroller.current?.scrollTo({
-      y: minute * scale.minuteHeight,
+      y: minute * MINUTE_HEIGHT,
       animated: false,
     });
   }
@@ -59,7 +62,7 @@ export default function TimeGrid({ heading, columns, team, scale, query }) {
         style={styles.scroller}
         contentContainerStyle={styles.row}
       >
-        <Ruler scale={scale} />
+        <Ruler width={rulerWidth} />
         <View style={styles.columns}>
           {columns.map(({ date, practitioner }, index) => (
             <SlotColumn
@@ -67,15 +70,16 @@ export default function TimeGrid({ heading, columns, team, scale, query }) {
               date={date}
               practitioner={practitioner}
               timeOff={timeOff(date, practitioner ? [practitioner] : team)}
-              scale={scale}
+              slotMinutes={slotMinutes}
             />
           ))}
+          {/* Under the visits, where it strikes out no name. */}
+          <NowLine grid={grid} />
           {query.data ? (
             <VisitLayer visits={query.data} grid={grid} />
           ) : (
-            <LoadingBlocks scale={scale} />
+            <LoadingBlocks />
           )}
-          <NowLine grid={grid} />
         </View>
       </ScrollView>
     </>

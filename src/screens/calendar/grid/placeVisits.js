@@ -1,19 +1,12 @@
 import { placeSideBySide } from '@chicory/domain/sideBySide';
 import { spansOfVisit } from '@chicory/domain/spans';
-import { boxOf } from './measures';
-
-/** A shorter visit is drawn this long, to leave room for a name. */
-const SHORTEST_MINUTES = 15;
+import { boxOf, TARGET_MINUTES } from './measures';
 
 /**
  * A block for each visit that a column holds: its span and lane, the `visit`,
  * its `columnIndex`, and its `frame` on the grid. A cancelled visit has none.
  */
-export default function placeVisits(
-  time,
-  visits,
-  { columns, columnWidth, scale },
-) {
+export default function placeVisits(time, visits, { columns, columnWidth }) {
   const spans = visits
     .filter(visit => visit.status !== 'cancelled')
     .flatMap(visit =>
@@ -21,7 +14,7 @@ export default function placeVisits(
         visit,
         date,
         from,
-        to: Math.max(to, from + SHORTEST_MINUTES),
+        to: Math.max(to, from + TARGET_MINUTES),
       })),
     );
 
@@ -37,7 +30,7 @@ export default function placeVisits(
       return {
         ...block,
         columnIndex,
-        frame: { ...boxOf(block, scale), left, width },
+        frame: { ...boxOf(block), left, width },
       };
     });
   });

@@ -1,18 +1,27 @@
 import { WEEKDAY_NAMES } from '@chicory/domain/weekdays';
 import { StyleSheet } from 'react-native';
-import { IconButton, Row, Text, Touchable } from '../../../components/common';
+import {
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+  useTextScale,
+} from '../../../components/common';
 import { useGetLocationsQuery } from '../../../store/practiceApi';
 import { colors, radii, space } from '../../../theme';
+
+const DAY_WIDTH = 38;
 
 export default function DayRow({ weekday, spans, onAdd, onEdit }) {
   const { data: locations = [] } = useGetLocationsQuery();
   const day = WEEKDAY_NAMES[weekday];
+  const width = DAY_WIDTH * useTextScale();
   const placeOf = span =>
     locations.find(({ id }) => id === span.locationId)?.name ?? 'Any location';
 
   return (
     <Row gap="xs" style={styles.row}>
-      <Text variant="strong" aria-label={day} style={styles.day}>
+      <Text variant="strong" aria-label={day} style={{ width }}>
         {day.slice(0, 3)}
       </Text>
       <Row wrap style={styles.spans}>
@@ -46,7 +55,6 @@ export default function DayRow({ weekday, spans, onAdd, onEdit }) {
 
 const styles = StyleSheet.create({
   row: { paddingLeft: space.lg, paddingVertical: 6 },
-  day: { minWidth: 38 },
   spans: { flex: 1, gap: 6 },
   span: {
     flexGrow: 1,

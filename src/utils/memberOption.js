@@ -1,0 +1,3 @@
+export default function memberOption({ id, name, title }) {
+  return { value: id, label: name, hint: title };
+}
