@@ -9,6 +9,23 @@ const REFUSED_DOMAIN = '@bounce.example';
 /** A real SMTP server that keeps what it is sent in `messages`. */
 export async function startMailbox() {
   const messages = [];
+
+  async function keep(stream, envelope) {
+    const message = await PostalMime.parse(await buffer(stream));
+    messages.push({
+      to: envelope.rcptTo.map(recipient => recipient.address).join(', '),
+      subject: message.subject,
+      text: message.text,
+      attachments: message.attachments.map(
+        ({ filename, mimeType, content }) => ({
+          filename,
+          mimeType,
+          content: Buffer.from(content),
+        }),
+      ),
+    });
+  }
+
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -20,21 +37,8 @@ export async function startMailbox() {
           : null,
       );
     },
-    async onData(stream, { envelope }, done) {
-      const message = await PostalMime.parse(await buffer(stream));
-      messages.push({
-        to: envelope.rcptTo.map(recipient => recipient.address).join(', '),
-        subject: message.subject,
-        text: message.text,
-        attachments: message.attachments.map(
-          ({ filename, mimeType, content }) => ({
-            filename,
-            mimeType,
-            content: Buffer.from(content),
-          }),
-        ),
-      });
-      done();
+    onData(stream, { envelope }, done) {
+      keep(stream, envelope).then(() => done(), done);
     },
   });
   // A sender that is killed mid-message is no fault of the mailbox.

@@ -11,9 +11,9 @@ export function queueJob(
   tx,
   name,
   payload,
-  { maxAttempts = DEFAULT_ATTEMPTS, key = null, runAt = null } = {},
+  { maxAttempts = DEFAULT_ATTEMPTS, key = null } = {},
 ) {
   return tx.execute(
-    sql`select from graphile_worker.add_job(${name}, ${JSON.stringify(payload)}, max_attempts => ${maxAttempts}, job_key => ${key}, run_at => ${runAt})`,
+    sql`select from graphile_worker.add_job(${name}, ${JSON.stringify(payload)}, max_attempts => ${maxAttempts}, job_key => ${key})`,
   );
 }
