@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { dialLinkOf } from '../dialLink.js';
 
-const DEFAULT_PAGE_SIZE = 50;
-const MAX_PAGE_SIZE = 1000;
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 1000;
 
 // What is left of an emoji when a field cuts text at its limit.
 const HALF_CHARACTERS = /\p{Cs}/gu;

@@ -534,15 +534,18 @@ CREATE INDEX "activity_by_client" ON "activity" USING btree ("client_id","create
 CREATE INDEX "activity_by_member" ON "activity" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "appointments_by_start" ON "appointments" USING btree ("practice_id","start","id");--> statement-breakpoint
 CREATE INDEX "appointments_by_member" ON "appointments" USING btree ("member_id","start","id");--> statement-breakpoint
+CREATE INDEX "appointments_by_service" ON "appointments" USING btree ("service_id");--> statement-breakpoint
+CREATE INDEX "appointments_by_location" ON "appointments" USING btree ("location_id");--> statement-breakpoint
 CREATE INDEX "appointments_by_client" ON "appointments" USING btree ("client_id","start","id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_sign_in" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "availability_by_member" ON "availability" USING btree ("practice_id","member_id");--> statement-breakpoint
+CREATE INDEX "availability_exceptions_by_group" ON "availability_exceptions" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "availability_exceptions_by_member" ON "availability_exceptions" USING btree ("practice_id","member_id","date");--> statement-breakpoint
 CREATE INDEX "invoice_emails_by_invoice" ON "invoice_emails" USING btree ("invoice_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_by_number" ON "invoices" USING btree ("practice_id","number");--> statement-breakpoint
 CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("practice_id","status","number");--> statement-breakpoint
-CREATE INDEX "invoices_by_client" ON "invoices" USING btree ("client_id","number");--> statement-breakpoint
+CREATE INDEX "invoices_by_client" ON "invoices" USING btree ("client_id","number","status","issued_on");--> statement-breakpoint
 CREATE INDEX "invoices_by_line" ON "invoices" USING gin ("lines" jsonb_path_ops);--> statement-breakpoint
 CREATE INDEX "unpaid_invoices" ON "invoices" USING btree ("practice_id","number","issued_on","client_id") WHERE "invoices"."status" in ('sent', 'partial');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_invoice_a_visit" ON "invoices" USING btree ("appointment_id") WHERE "invoices"."status" <> 'void';--> statement-breakpoint
@@ -552,7 +555,7 @@ CREATE INDEX "locations_by_practice" ON "locations" USING btree ("practice_id");
 CREATE INDEX "services_by_practice" ON "services" USING btree ("practice_id");--> statement-breakpoint
 CREATE INDEX "tax_rates_by_practice" ON "tax_rates" USING btree ("practice_id");--> statement-breakpoint
 CREATE INDEX "clients_by_name" ON "clients" USING btree ("practice_id","archived","sort_name","id");--> statement-breakpoint
-CREATE INDEX "clients_by_search_text" ON "clients" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "clients_by_search_text" ON "clients" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "intake_forms_by_client" ON "intake_forms" USING btree ("client_id","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "media_unclaimed" ON "media" USING btree ("last_chunk_at") WHERE "media"."owner_id" is null;--> statement-breakpoint
 CREATE INDEX "media_by_client" ON "media" USING btree ("client_id");--> statement-breakpoint

@@ -1,10 +1,7 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { guardRoutes } from './access/guard.js';
 import activityRoutes from './activity/routes.js';
 import appointmentRoutes from './appointments/routes.js';
@@ -18,6 +15,7 @@ import { handleError } from './http/errorHandler.js';
 import { notFound, tooMany } from './http/errors.js';
 import healthRoutes from './http/health.js';
 import { publishOpenApi } from './http/openApi.js';
+import { serializerCompiler } from './http/serializer.js';
 import intakeRoutes from './intake/routes.js';
 import { attachSockets } from './live/sockets.js';
 import mediaRoutes from './media/routes.js';
@@ -73,10 +71,9 @@ export async function buildApp(adapters) {
   app.setNotFoundHandler(() => {
     throw notFound('page');
   });
-  app.addHook('onRequest', forbidCaching);
+  app.addHook('onRequest', protectReply);
   app.addHook('onResponse', logRequest);
 
-  await app.register(helmet);
   await guardRoutes(app, adapters);
   await app.register(rateLimit, {
     max: settings.REQUESTS_PER_MINUTE,
@@ -94,9 +91,13 @@ export async function buildApp(adapters) {
   return app;
 }
 
-/** React Native's HTTP cache would keep replies on the phone in plain text. */
-async function forbidCaching(request, reply) {
+// Fastify's plugin for helmet would build this again for each request.
+const setSecurityHeaders = helmet();
+
+function protectReply(request, reply, done) {
+  // React Native's HTTP cache would keep replies on the phone in plain text.
   reply.header('Cache-Control', 'no-store');
+  setSecurityHeaders(request.raw, reply.raw, done);
 }
 
 async function logRequest(request, reply) {

@@ -1,6 +1,12 @@
+import {
+  DEFAULT_PAGE_SIZE,
+  MAX_PAGE_SIZE,
+} from '@chicory/domain/schemas/common';
 import { sql } from 'drizzle-orm';
 import { prepared } from '../database/prepared.js';
 import { clientTies } from './tables.js';
+
+const PAGE_SIZES = [DEFAULT_PAGE_SIZE, 200, 500, MAX_PAGE_SIZE];
 
 /** Whether the client is the member's own. Each may be a column or a value. */
 export function isOwnClient(memberId, clientId) {
@@ -10,6 +16,16 @@ export function isOwnClient(memberId, clientId) {
 /** The one client scope. It goes in a query beside the test for the practice. */
 export function seesClient(actor, clientId) {
   return actor.seesAllClients ? sql`true` : isOwnClient(actor.id, clientId);
+}
+
+/**
+ * `seesClient`, for a list across the practice. Given an array, PostgreSQL
+ * starts from a practitioner's own clients and never reads a colleague's rows.
+ */
+export function amongSeenClients(actor, clientId) {
+  return actor.seesAllClients
+    ? sql`true`
+    : sql`${clientId} = any(array(select ${clientTies.clientId} from ${clientTies} where ${clientTies.memberId} = ${actor.id}))`;
 }
 
 /**
@@ -36,5 +52,24 @@ export function preparedInScope(name, build) {
       actorId: actor.id,
       practiceId: actor.practiceId,
     });
+  };
+}
+
+/**
+ * `preparedInScope`, for a page that `toPage` then cuts to `values.limit`.
+ * `build(db, actor, limit)` is given a constant, because PostgreSQL plans for a
+ * tenth of the table when a limit is a parameter.
+ */
+export function preparedPage(name, build) {
+  const pages = PAGE_SIZES.map(size => ({
+    size,
+    query: preparedInScope(`${name}_${size}`, (db, actor) =>
+      build(db, actor, sql.raw(String(size + 1))),
+    ),
+  }));
+
+  return (db, actor, values) => {
+    const { query } = pages.find(({ size }) => size >= values.limit);
+    return query(db, actor, values);
   };
 }

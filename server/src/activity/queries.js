@@ -1,12 +1,33 @@
 import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
-import { preparedInScope, seesClient } from '../access/scope.js';
+import { amongSeenClients, preparedPage } from '../access/scope.js';
 import { users } from '../auth/tables.js';
 import { clientName, clients } from '../clients/tables.js';
 import { readCursor, toPage } from '../database/paging.js';
 import { members } from '../members/tables.js';
 import { activity } from './tables.js';
 
-const selectActivity = preparedInScope('select_activity', (db, actor) =>
+const isPastCursor = sql`(${activity.createdAt}, ${activity.id}) < (${sql.placeholder('before')}, ${sql.placeholder('beforeId')})`;
+const newestFirst = [desc(activity.createdAt), desc(activity.id)];
+
+function concernsMember(db, actor, limit) {
+  const isOwn = eq(activity.memberId, actor.id);
+  // Their own entries fill a page by this time, so nothing older need be read.
+  const pageFilledAt = db
+    .select({ createdAt: activity.createdAt })
+    .from(activity)
+    .where(and(isOwn, isPastCursor))
+    .orderBy(...newestFirst)
+    .offset(limit)
+    .limit(sql`1`);
+  return and(
+    // Asked of the entry, this would have PostgreSQL walk the practice's feed.
+    eq(clients.practiceId, actor.practiceId),
+    or(isOwn, amongSeenClients(actor, activity.clientId)),
+    sql`${activity.createdAt} >= coalesce(${pageFilledAt}, '-infinity')`,
+  );
+}
+
+const selectActivity = preparedPage('select_activity', (db, actor, limit) =>
   db
     .select({ ...getTableColumns(activity), clientName, actorName: users.name })
     .from(activity)
@@ -15,24 +36,18 @@ const selectActivity = preparedInScope('select_activity', (db, actor) =>
     .leftJoin(users, eq(users.id, members.userId))
     .where(
       and(
-        eq(activity.practiceId, actor.practiceId),
-        sql`(${activity.createdAt}, ${activity.id}) < (${sql.placeholder('before')}, ${sql.placeholder('beforeId')})`,
-        or(
-          eq(activity.memberId, actor.id),
-          seesClient(actor, activity.clientId),
-        ),
+        isPastCursor,
+        actor.seesAllClients
+          ? eq(activity.practiceId, actor.practiceId)
+          : concernsMember(db, actor, limit),
       ),
     )
-    .orderBy(desc(activity.createdAt), desc(activity.id))
-    .limit(sql.placeholder('limit')),
+    .orderBy(...newestFirst)
+    .limit(limit),
 );
 
 export async function listActivity(db, actor, { cursor, limit }) {
   const [before, beforeId] = cursor ? readCursor(cursor, 2) : ['infinity', 0];
-  const rows = await selectActivity(db, actor, {
-    before,
-    beforeId,
-    limit: limit + 1,
-  });
+  const rows = await selectActivity(db, actor, { before, beforeId, limit });
   return toPage(rows, limit, entry => [entry.createdAt, entry.id]);
 }

@@ -1,13 +1,11 @@
 import { addDays } from '@chicory/domain/dates';
 import { and, desc, eq, not, or, sql } from 'drizzle-orm';
-import { preparedInScope } from '../access/scope.js';
-import { clientTies } from '../access/tables.js';
+import { preparedPage } from '../access/scope.js';
 import { requireClient } from '../clients/queries.js';
-import { readCursor, toPage } from '../database/paging.js';
-import { isOpenVisit, selectVisits } from './queries.js';
+import { LOWEST_ID, readCursor, toPage } from '../database/paging.js';
+import { amongSeenVisits, isOpenVisit, selectVisits } from './queries.js';
 import { appointments } from './tables.js';
 
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 const position = sql`(${appointments.start}, ${appointments.id})`;
 const cursorPosition = sql`(${sql.placeholder('cursorStart')}, ${sql.placeholder('cursorId')})`;
@@ -18,9 +16,7 @@ function soonestFirst(db, actor, ...conditions) {
     actor,
     sql`${position} > ${cursorPosition}`,
     ...conditions,
-  )
-    .orderBy(appointments.start, appointments.id)
-    .limit(sql.placeholder('limit'));
+  ).orderBy(appointments.start, appointments.id);
 }
 
 function latestFirst(db, actor, ...conditions) {
@@ -29,9 +25,7 @@ function latestFirst(db, actor, ...conditions) {
     actor,
     sql`${position} < ${cursorPosition}`,
     ...conditions,
-  )
-    .orderBy(desc(appointments.start), desc(appointments.id))
-    .limit(sql.placeholder('limit'));
+  ).orderBy(desc(appointments.start), desc(appointments.id));
 }
 
 /** The first page begins at the instant `edge`. */
@@ -43,7 +37,7 @@ async function readPage(query, db, actor, { edge, cursor, limit, ...values }) {
     ...values,
     cursorStart,
     cursorId,
-    limit: limit + 1,
+    limit,
   });
   return toPage(rows, limit, visit => [visit.start, visit.id]);
 }
@@ -54,34 +48,17 @@ const matchesFilters = and(
   or(isOpenVisit, sql`not ${sql.placeholder('open')}`),
 );
 
-/** The scope again, in a form that indexes can serve, so colleagues' visits are never read. */
-function startFromOwn(db, actor) {
-  const ownClients = db
-    .select({ id: clientTies.clientId })
-    .from(clientTies)
-    .where(eq(clientTies.memberId, actor.id));
-  return or(
-    eq(appointments.memberId, actor.id),
-    sql`${appointments.clientId} = any(array${ownClients})`,
-  );
-}
-
-const practiceCalendar = preparedInScope('practice_calendar', (db, actor) =>
-  soonestFirst(
-    db,
-    actor,
-    matchesFilters,
-    actor.seesAllClients ? undefined : startFromOwn(db, actor),
-  ),
+const practiceCalendar = preparedPage('practice_calendar', (db, actor, limit) =>
+  soonestFirst(db, actor, matchesFilters, amongSeenVisits(actor)).limit(limit),
 );
 
-const memberCalendar = preparedInScope('member_calendar', (db, actor) =>
+const memberCalendar = preparedPage('member_calendar', (db, actor, limit) =>
   soonestFirst(
     db,
     actor,
     matchesFilters,
     eq(appointments.memberId, sql.placeholder('memberId')),
-  ),
+  ).limit(limit),
 );
 
 /** Visits that start from one practice date to another, both included. */
@@ -105,14 +82,14 @@ const isUpcoming = and(
 const CLIENT_LISTS = {
   upcoming: {
     edge: '-infinity',
-    query: preparedInScope('upcoming_visits', (db, actor) =>
-      soonestFirst(db, actor, isOfClient, isUpcoming),
+    query: preparedPage('upcoming_visits', (db, actor, limit) =>
+      soonestFirst(db, actor, isOfClient, isUpcoming).limit(limit),
     ),
   },
   history: {
     edge: 'infinity',
-    query: preparedInScope('visit_history', (db, actor) =>
-      latestFirst(db, actor, isOfClient, not(isUpcoming)),
+    query: preparedPage('visit_history', (db, actor, limit) =>
+      latestFirst(db, actor, isOfClient, not(isUpcoming)).limit(limit),
     ),
   },
 };

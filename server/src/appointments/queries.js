@@ -1,6 +1,10 @@
 import { OPEN_STATUSES } from '@chicory/domain/appointmentStatus';
 import { and, eq, getTableColumns, gte, inArray, or, sql } from 'drizzle-orm';
-import { preparedInScope, seesClient } from '../access/scope.js';
+import {
+  amongSeenClients,
+  preparedInScope,
+  seesClient,
+} from '../access/scope.js';
 import { users } from '../auth/tables.js';
 import { locations, services } from '../catalog/tables.js';
 import { clientName, clients } from '../clients/tables.js';
@@ -19,6 +23,14 @@ export function visibleVisits(actor) {
       eq(appointments.memberId, actor.id),
       seesClient(actor, appointments.clientId),
     ),
+  );
+}
+
+/** Added to `visibleVisits` in a list across the practice, as `amongSeenClients` explains. */
+export function amongSeenVisits(actor) {
+  return or(
+    eq(appointments.memberId, actor.id),
+    amongSeenClients(actor, appointments.clientId),
   );
 }
 

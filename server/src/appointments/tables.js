@@ -44,6 +44,8 @@ export const appointments = pgTable(
   table => [
     index('appointments_by_start').on(table.practiceId, table.start, table.id),
     index('appointments_by_member').on(table.memberId, table.start, table.id),
+    index('appointments_by_service').on(table.serviceId),
+    index('appointments_by_location').on(table.locationId),
     index('appointments_by_client').on(table.clientId, table.start, table.id),
     // The search for overlaps looks back one day, and no further.
     check(

@@ -49,6 +49,7 @@ export const availabilityExceptions = pgTable(
     end: clockTime(),
   },
   table => [
+    index('availability_exceptions_by_group').on(table.groupId),
     index('availability_exceptions_by_member').on(
       table.practiceId,
       table.memberId,

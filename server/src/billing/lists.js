@@ -1,6 +1,6 @@
 import { INVOICE_STATUSES } from '@chicory/domain/invoices';
 import { and, count, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
-import { preparedInScope } from '../access/scope.js';
+import { amongSeenClients, preparedPage } from '../access/scope.js';
 import { requireClient } from '../clients/queries.js';
 import { clientName, clients } from '../clients/tables.js';
 import { readCursor, toPage } from '../database/paging.js';
@@ -18,20 +18,29 @@ const FILTERS = [
   ...INVOICE_STATUSES.map(status => [status, eq(invoices.status, status)]),
 ];
 
-function newestFirst(db, actor, ...conditions) {
+const isPastCursor = lt(invoices.number, sql.placeholder('beforeNumber'));
+
+/** Picks a practitioner's page from their clients' index entries, so only its rows are read. */
+function isOnOwnPage(db, actor, limit, matches) {
+  const numbers = db
+    .select({ number: invoices.number })
+    .from(invoices)
+    .where(
+      and(amongSeenClients(actor, invoices.clientId), isPastCursor, matches),
+    )
+    .orderBy(desc(invoices.number))
+    .limit(limit);
+  return sql`${invoices.number} = any(array${numbers})`;
+}
+
+function newestFirst(db, actor, limit, condition) {
   return db
     .select({ ...getTableColumns(invoices), clientName })
     .from(invoices)
     .innerJoin(clients, eq(clients.id, invoices.clientId))
-    .where(
-      and(
-        visibleInvoices(actor),
-        lt(invoices.number, sql.placeholder('beforeNumber')),
-        ...conditions,
-      ),
-    )
+    .where(and(visibleInvoices(actor), condition))
     .orderBy(desc(invoices.number))
-    .limit(sql.placeholder('limit'));
+    .limit(limit);
 }
 
 /** Each filter is prepared apart, so that each is planned on its own index. */
@@ -39,9 +48,13 @@ function queriesByFilter(name, condition) {
   return Object.fromEntries(
     FILTERS.map(([filter, matches]) => [
       filter,
-      preparedInScope(`${name}_${filter}`, (db, actor) =>
-        newestFirst(db, actor, condition, matches),
-      ),
+      preparedPage(`${name}_${filter}`, (db, actor, limit) => {
+        const isOnPage =
+          condition || actor.seesAllClients
+            ? and(isPastCursor, condition, matches)
+            : isOnOwnPage(db, actor, limit, matches);
+        return newestFirst(db, actor, limit, isOnPage);
+      }),
     ]),
   );
 }
@@ -76,7 +89,7 @@ export async function listInvoices(
     ...ids,
     beforeNumber,
     cutoff: cutoffFor(actor),
-    limit: limit + 1,
+    limit,
   });
   const page = toPage(rows, limit, row => [row.number]);
   return { ...page, items: page.items.map(toInvoice) };

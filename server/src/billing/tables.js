@@ -76,7 +76,13 @@ export const invoices = pgTable(
       table.status,
       table.number,
     ),
-    index('invoices_by_client').on(table.clientId, table.number),
+    // Holds all that a list filters by, so a page is chosen from the index alone.
+    index('invoices_by_client').on(
+      table.clientId,
+      table.number,
+      table.status,
+      table.issuedOn,
+    ),
     index('invoices_by_line').using('gin', table.lines.op('jsonb_path_ops')),
     index('unpaid_invoices')
       .on(table.practiceId, table.number, table.issuedOn, table.clientId)

@@ -100,12 +100,8 @@ async function checkLinks(tx, actor, wanted, current) {
 
 /** A visit is by video because its location is, so the switch would rewrite them all. */
 async function checkHasNoVisits(tx, locationId) {
-  const [visit] = await tx
-    .select({ id: appointments.id })
-    .from(appointments)
-    .where(eq(appointments.locationId, locationId))
-    .limit(1);
-  if (visit) {
+  const isHere = eq(appointments.locationId, locationId);
+  if ((await tx.$count(appointments, isHere)) > 0) {
     throw invalid({
       isVirtual: 'Visits are already booked here. Add a new location instead',
     });

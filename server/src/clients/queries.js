@@ -1,11 +1,17 @@
 import { searchTerms, sortNameOf } from '@chicory/domain/search';
 import { and, eq, inArray, like, sql } from 'drizzle-orm';
-import { preparedInScope, seesClient } from '../access/scope.js';
-import { readCursor, toPage } from '../database/paging.js';
+import {
+  amongSeenClients,
+  preparedInScope,
+  preparedPage,
+  seesClient,
+} from '../access/scope.js';
+import { LOWEST_ID, readCursor, toPage } from '../database/paging.js';
 import { notFound } from '../http/errors.js';
 import { clients } from './tables.js';
 
-const BEFORE_FIRST_CLIENT = ['', '00000000-0000-0000-0000-000000000000'];
+const TRIGRAM_LENGTH = 3;
+const BEFORE_FIRST_CLIENT = ['', LOWEST_ID];
 
 export function visibleClients(actor) {
   return and(
@@ -30,35 +36,54 @@ export async function requireClient(db, actor, id) {
   return client;
 }
 
-function pageOfClients(db, actor, matches) {
+const isListed = and(
+  eq(clients.archived, sql.placeholder('archived')),
+  sql`(${clients.sortName}, ${clients.id}) > (${sql.placeholder('afterName')}, ${sql.placeholder('afterId')})`,
+);
+const matchesAll = sql`${clients.searchText} like all(${sql.placeholder('patterns')})`;
+
+function byName(db, ...conditions) {
   return db
     .select()
     .from(clients)
-    .where(
-      and(
-        visibleClients(actor),
-        eq(clients.archived, sql.placeholder('archived')),
-        sql`(${clients.sortName}, ${clients.id}) > (${sql.placeholder('afterName')}, ${sql.placeholder('afterId')})`,
-        matches,
-      ),
-    )
-    .orderBy(clients.sortName, clients.id)
-    .limit(sql.placeholder('limit'));
+    .where(and(...conditions))
+    .orderBy(clients.sortName, clients.id);
 }
 
-const browseClients = preparedInScope('browse_clients', pageOfClients);
+function seenByName(db, actor, matches) {
+  return byName(
+    db,
+    eq(clients.practiceId, actor.practiceId),
+    amongSeenClients(actor, clients.id),
+    isListed,
+    matches,
+  );
+}
+
+const browseClients = preparedPage('browse_clients', (db, actor, limit) =>
+  seenByName(db, actor).limit(limit),
+);
+
+const scanClients = preparedPage('scan_clients', (db, actor, limit) =>
+  seenByName(db, actor, matchesAll).limit(limit),
+);
 
 // The trigram index cannot serve `like all`, so it is given the longest term.
-const searchClients = preparedInScope('search_clients', (db, actor) =>
-  pageOfClients(
+// `is true` keeps PostgreSQL from reading the whole index on names beside it.
+const searchClients = preparedPage('search_clients', (db, actor, limit) =>
+  byName(
     db,
-    actor,
-    and(
-      like(clients.searchText, sql.placeholder('longest')),
-      sql`${clients.searchText} like all(${sql.placeholder('patterns')})`,
-    ),
-  ),
+    like(clients.searchText, sql.placeholder('longest')),
+    sql`${and(matchesAll, isListed, visibleClients(actor))} is true`,
+  ).limit(limit),
 );
+
+function queryFor([longestTerm]) {
+  if (!longestTerm) {
+    return browseClients;
+  }
+  return longestTerm.length < TRIGRAM_LENGTH ? scanClients : searchClients;
+}
 
 const containing = term => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
 
@@ -66,17 +91,15 @@ export async function listClients(db, actor, { q, archived, cursor, limit }) {
   const [afterName, afterId] = cursor
     ? readCursor(cursor, 2)
     : BEFORE_FIRST_CLIENT;
-  const patterns = searchTerms(q)
-    .map(containing)
-    .sort((a, b) => b.length - a.length);
-  const query = patterns.length > 0 ? searchClients : browseClients;
-  const rows = await query(db, actor, {
+  const terms = searchTerms(q).sort((a, b) => b.length - a.length);
+  const patterns = terms.map(containing);
+  const rows = await queryFor(terms)(db, actor, {
     archived,
     afterName,
     afterId,
     patterns,
     longest: patterns[0],
-    limit: limit + 1,
+    limit,
   });
   return toPage(rows, limit, client => [client.sortName, client.id]);
 }

@@ -30,10 +30,10 @@ export const clients = pgTable(
       table.sortName,
       table.id,
     ),
-    index('clients_by_search_text').using(
-      'gin',
-      table.searchText.op('gin_trgm_ops'),
-    ),
+    // With fastupdate, each search would also scan all that awaits a vacuum.
+    index('clients_by_search_text')
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .with({ fastupdate: false }),
   ],
 );
 

@@ -5,6 +5,9 @@ import { invalid } from '../http/errors.js';
 // A cursor holds the sort values of the last row sent, so a late page costs
 // what the first one does.
 
+/** Completes the sort values that a first page starts from. */
+export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+
 const sortValues = z.array(z.union([z.string(), z.number()]));
 
 export function readCursor(cursor, length) {

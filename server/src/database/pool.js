@@ -8,10 +8,11 @@ const CONNECT_TIMEOUT_MS = 5000;
  * A network can fail without closing anything, so both ends give up on a
  * connection after `silenceLimitMs`: we free its place, and PostgreSQL its locks.
  */
-export function openPool(url, logger, { size, silenceLimitMs }) {
+export function openPool(url, logger, { size, silenceLimitMs, options }) {
   const pool = new pg.Pool({
     connectionString: url,
     max: size,
+    options,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     statement_timeout: silenceLimitMs,
     idle_in_transaction_session_timeout: silenceLimitMs,

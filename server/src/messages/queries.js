@@ -1,4 +1,5 @@
 import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
+import { preparedPage } from '../access/scope.js';
 import { users } from '../auth/tables.js';
 import { requireClient } from '../clients/queries.js';
 import { readCursor, toPage } from '../database/paging.js';
@@ -27,7 +28,7 @@ const selectMessage = prepared('select_message', db =>
   selectMessages(db).where(eq(messages.id, sql.placeholder('id'))),
 );
 
-const selectPage = prepared('select_message_page', db =>
+const selectPage = preparedPage('select_messages', (db, actor, limit) =>
   selectMessages(db)
     .where(
       and(
@@ -36,7 +37,7 @@ const selectPage = prepared('select_message_page', db =>
       ),
     )
     .orderBy(desc(messages.position))
-    .limit(sql.placeholder('limit')),
+    .limit(limit),
 );
 
 export async function getMessage(db, id) {
@@ -48,6 +49,6 @@ export async function getMessage(db, id) {
 export async function listMessages(db, actor, clientId, { cursor, limit }) {
   await requireClient(db, actor, clientId);
   const [before] = cursor ? readCursor(cursor, 1) : AFTER_LAST_POSITION;
-  const rows = await selectPage(db, { clientId, before, limit: limit + 1 });
+  const rows = await selectPage(db, actor, { clientId, before, limit });
   return toPage(rows, limit, message => [message.position]);
 }

@@ -1,15 +1,14 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { preparedInScope, seesClient } from '../access/scope.js';
-import { clientTies } from '../access/tables.js';
+import { amongSeenClients, preparedPage, seesClient } from '../access/scope.js';
 import { clientName, clients } from '../clients/tables.js';
-import { readCursor, toPage } from '../database/paging.js';
+import { LOWEST_ID, readCursor, toPage } from '../database/paging.js';
 import { messageColumns, withSender } from './queries.js';
 import { messages, threads, unreadThreads } from './tables.js';
 
-const BEFORE_NEWEST = ['infinity', '00000000-0000-0000-0000-000000000000'];
+const BEFORE_NEWEST = ['infinity', LOWEST_ID];
 
 /** One page of a table's client ids, the latest `time` first. */
-function pageOfClientIds(db, table, time, condition) {
+function pageOfClientIds(db, table, time, condition, limit) {
   return db
     .select({ clientId: table.clientId, time })
     .from(table)
@@ -20,7 +19,7 @@ function pageOfClientIds(db, table, time, condition) {
       ),
     )
     .orderBy(desc(time), desc(table.clientId))
-    .limit(sql.placeholder('limit'))
+    .limit(limit)
     .as('page');
 }
 
@@ -53,25 +52,24 @@ function describeThreads(db, actor, page) {
   return withSender(query).orderBy(desc(page.time), desc(page.clientId));
 }
 
-// With `seesClient`, PostgreSQL would walk the whole practice's threads to find
-// a practitioner's. Given an array, it starts from their own clients.
 function visibleThreads(actor) {
   return actor.seesAllClients
     ? eq(threads.practiceId, actor.practiceId)
-    : sql`${threads.clientId} = any(array(select ${clientTies.clientId} from ${clientTies} where ${clientTies.memberId} = ${actor.id}))`;
+    : amongSeenClients(actor, threads.clientId);
 }
 
-const selectThreads = preparedInScope('select_threads', (db, actor) => {
+const selectThreads = preparedPage('select_threads', (db, actor, limit) => {
   const page = pageOfClientIds(
     db,
     threads,
     threads.lastMessageAt,
     visibleThreads(actor),
+    limit,
   );
   return describeThreads(db, actor, page);
 });
 
-const selectUnread = preparedInScope('select_unread_threads', (db, actor) => {
+const selectUnread = preparedPage('unread_threads', (db, actor, limit) => {
   const isMine = and(
     eq(unreadThreads.memberId, actor.id),
     seesClient(actor, unreadThreads.clientId),
@@ -81,6 +79,7 @@ const selectUnread = preparedInScope('select_unread_threads', (db, actor) => {
     unreadThreads,
     unreadThreads.lastReceivedAt,
     isMine,
+    limit,
   );
   return describeThreads(db, actor, page);
 });
@@ -88,10 +87,6 @@ const selectUnread = preparedInScope('select_unread_threads', (db, actor) => {
 export async function listThreads(db, actor, { unread, cursor, limit }) {
   const [beforeTime, beforeId] = cursor ? readCursor(cursor, 2) : BEFORE_NEWEST;
   const query = unread ? selectUnread : selectThreads;
-  const rows = await query(db, actor, {
-    beforeTime,
-    beforeId,
-    limit: limit + 1,
-  });
+  const rows = await query(db, actor, { beforeTime, beforeId, limit });
   return toPage(rows, limit, thread => [thread.time, thread.clientId]);
 }

@@ -21,7 +21,7 @@ const selectUnreadCounts = preparedInScope(
           seesClient(actor, unreadThreads.clientId),
         ),
       )
-      .limit(MAX_COUNTED),
+      .limit(sql.raw(String(MAX_COUNTED))),
 );
 
 export async function countUnreadMessages(db, actor) {

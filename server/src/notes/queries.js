@@ -1,18 +1,18 @@
 import { cleanBody, previewOf } from '@chicory/domain/noteBody';
 import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { audit } from '../access/audit.js';
-import { preparedInScope, seesClient } from '../access/scope.js';
+import { preparedInScope, preparedPage, seesClient } from '../access/scope.js';
 import { appointments } from '../appointments/tables.js';
 import { users } from '../auth/tables.js';
 import { clientName, clients } from '../clients/tables.js';
-import { readCursor, toPage } from '../database/paging.js';
+import { LOWEST_ID, readCursor, toPage } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { notFound } from '../http/errors.js';
 import { members } from '../members/tables.js';
 import { addenda, notes } from './tables.js';
 import { isDraftBy } from './unsigned.js';
 
-const AFTER_NEWEST_NOTE = ['infinity', '00000000-0000-0000-0000-000000000000'];
+const AFTER_NEWEST_NOTE = ['infinity', LOWEST_ID];
 
 function selectVisible(db, actor, condition) {
   return db
@@ -95,9 +95,10 @@ const FILTERS = {
 function pageOfNotes(db, actor, filters) {
   const isOlder = sql`(${notes.createdAt}, ${notes.id}) < (${sql.placeholder('beforeTime')}, ${sql.placeholder('beforeId')})`;
   const conditions = filters.map(filter => FILTERS[filter](actor));
-  return selectVisible(db, actor, and(isOlder, ...conditions))
-    .orderBy(desc(notes.createdAt), desc(notes.id))
-    .limit(sql.placeholder('limit'));
+  return selectVisible(db, actor, and(isOlder, ...conditions)).orderBy(
+    desc(notes.createdAt),
+    desc(notes.id),
+  );
 }
 
 const pageQueries = new Map();
@@ -108,7 +109,9 @@ function pageQueryFor(filters) {
   if (!pageQueries.has(name)) {
     pageQueries.set(
       name,
-      preparedInScope(name, (db, actor) => pageOfNotes(db, actor, filters)),
+      preparedPage(name, (db, actor, limit) =>
+        pageOfNotes(db, actor, filters).limit(limit),
+      ),
     );
   }
   return pageQueries.get(name);
@@ -126,7 +129,7 @@ export async function listNotes(db, actor, { cursor, limit, ...query }) {
     ...query,
     beforeTime,
     beforeId,
-    limit: limit + 1,
+    limit,
   });
   const listed = rows.map(row => ({
     ...row,
