@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -11,14 +11,20 @@ const INFO_LINE = '{"level":30,';
 
 /**
  * The production server as a child process, once it answers. `settings` needs
- * DATABASE_URL and MEDIA_DIR. `problems` collects its warnings and errors.
+ * DATABASE_URL and MEDIA_DIR. `problems` collects its warnings and errors,
+ * unless `log` is a file descriptor for them.
  */
-export async function startProcess(settings) {
+export async function startProcess(
+  settings,
+  { entry = MAIN, execArgv = [], log = 'pipe' } = {},
+) {
   const port = settings.PORT ?? (await getPort({ host: '127.0.0.1' }));
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [MAIN], {
-    stdio: ['ignore', 'pipe', 'inherit'],
+  const child = fork(entry, {
+    execArgv,
+    stdio: ['ignore', log, 'inherit', 'ipc'],
     env: {
+      PATH: process.env.PATH,
       PGPASSWORD: process.env.PGPASSWORD,
       TOKEN_SECRET,
       PLATFORM_KEY,
@@ -35,11 +41,13 @@ export async function startProcess(settings) {
   child.once('close', () => process.off('exit', kill));
 
   const problems = [];
-  createInterface(child.stdout).on('line', line => {
-    if (!line.startsWith(INFO_LINE)) {
-      problems.push(line);
-    }
-  });
+  if (child.stdout) {
+    createInterface(child.stdout).on('line', line => {
+      if (!line.startsWith(INFO_LINE)) {
+        problems.push(line);
+      }
+    });
+  }
 
   const isHealthy = () =>
     fetch(`${url}/health`).then(
@@ -54,6 +62,7 @@ export async function startProcess(settings) {
   return {
     url,
     port,
+    child,
     pid: child.pid,
     problems,
     isRunning,
