@@ -6,7 +6,6 @@ import { LOWEST_ID, readCursor, toPage } from '../database/paging.js';
 import { amongSeenVisits, isOpenVisit, selectVisits } from './queries.js';
 import { appointments } from './tables.js';
 
-
 const position = sql`(${appointments.start}, ${appointments.id})`;
 const cursorPosition = sql`(${sql.placeholder('cursorStart')}, ${sql.placeholder('cursorId')})`;
 

@@ -20,6 +20,14 @@ export function visibleClients(actor) {
   );
 }
 
+/** `visibleClients`, for a query that reads them all. */
+export function allSeenClients(actor) {
+  return and(
+    eq(clients.practiceId, actor.practiceId),
+    amongSeenClients(actor, clients.id),
+  );
+}
+
 const selectClient = preparedInScope('select_client', (db, actor) =>
   db
     .select()
@@ -50,22 +58,12 @@ function byName(db, ...conditions) {
     .orderBy(clients.sortName, clients.id);
 }
 
-function seenByName(db, actor, matches) {
-  return byName(
-    db,
-    eq(clients.practiceId, actor.practiceId),
-    amongSeenClients(actor, clients.id),
-    isListed,
-    matches,
-  );
-}
-
 const browseClients = preparedPage('browse_clients', (db, actor, limit) =>
-  seenByName(db, actor).limit(limit),
+  byName(db, allSeenClients(actor), isListed).limit(limit),
 );
 
 const scanClients = preparedPage('scan_clients', (db, actor, limit) =>
-  seenByName(db, actor, matchesAll).limit(limit),
+  byName(db, allSeenClients(actor), isListed, matchesAll).limit(limit),
 );
 
 // The trigram index cannot serve `like all`, so it is given the longest term.

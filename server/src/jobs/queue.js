@@ -22,5 +22,10 @@ export function queueJob(
   payload,
   { maxAttempts = DEFAULT_ATTEMPTS, key = null } = {},
 ) {
-  return addJob(tx, { name, payload: JSON.stringify(payload), maxAttempts, key });
+  return addJob(tx, {
+    name,
+    payload: JSON.stringify(payload),
+    maxAttempts,
+    key,
+  });
 }

@@ -1,11 +1,11 @@
 import { addDays } from '@chicory/domain/dates';
 import { datesIn } from '@chicory/domain/syncedDays';
 import { and, between, eq, sql } from 'drizzle-orm';
-import { visibleVisits } from '../appointments/queries.js';
+import { amongSeenVisits, visibleVisits } from '../appointments/queries.js';
 import { appointments } from '../appointments/tables.js';
 import { users } from '../auth/tables.js';
 import { locations, services } from '../catalog/tables.js';
-import { visibleClients } from '../clients/queries.js';
+import { allSeenClients } from '../clients/queries.js';
 import { clientName, clients } from '../clients/tables.js';
 import { afterCursor, toPage } from '../database/paging.js';
 import { members } from '../members/tables.js';
@@ -49,6 +49,7 @@ export async function stampDays(db, actor, range) {
     .where(
       and(
         visibleVisits(actor),
+        amongSeenVisits(actor),
         sql`${appointments.start} >= ${starts[0]}`,
         sql`${appointments.start} < ${end}`,
       ),
@@ -67,7 +68,7 @@ export async function stampInitials(db, actor) {
   const groups = await db
     .select({ initial, stamp: stampOf([clients.id, clients.version]) })
     .from(clients)
-    .where(visibleClients(actor))
+    .where(allSeenClients(actor))
     .groupBy(byFirstColumn);
   return Object.fromEntries(groups.map(group => [group.initial, group.stamp]));
 }
@@ -84,7 +85,7 @@ export async function listClientsByInitial(
     .from(clients)
     .where(
       and(
-        visibleClients(actor),
+        allSeenClients(actor),
         between(initial, from, to),
         afterCursor(cursor, order),
       ),

@@ -90,7 +90,9 @@ const DONE_LIST = {
 
 export async function listTasks(db, actor, { done, cursor, limit }) {
   const { query, sortBy, edge } = done ? DONE_LIST : OPEN_LIST;
-  const [cursorAt, cursorId] = cursor ? readCursor(cursor, 2) : [edge, LOWEST_ID];
+  const [cursorAt, cursorId] = cursor
+    ? readCursor(cursor, 2)
+    : [edge, LOWEST_ID];
   const rows = await runAs(query, db, actor, { cursorAt, cursorId, limit });
   return toPage(rows, limit, task => [task[sortBy], task.id]);
 }
