@@ -35,13 +35,42 @@ test('leaves nothing of the user on the phone', async () => {
   );
 });
 
-test('ends the sign-in on the server', async () => {
+async function expectSignOutToEndTheSignIn() {
   const tokens = JSON.parse(await app.device.keystore.get('tokens'));
 
   await press('Sign out');
 
-  await screen.findByLabelText('Password');
-  expect((await server.post('/auth/refresh', tokens)).status).toBe(401);
+  await waitFor(async () =>
+    expect((await server.post('/auth/refresh', tokens)).status).toBe(401),
+  );
+}
+
+test('ends the sign-in on the server', expectSignOutToEndTheSignIn);
+
+test('ends the sign-in although the keystore keeps its tokens', async () => {
+  jest.spyOn(app.device.keystore, 'remove').mockRejectedValue(new Error('Busy'));
+
+  await expectSignOutToEndTheSignIn();
+});
+
+test('signs out without waiting for the server', async () => {
+  jest.spyOn(app.services.http, 'post').mockReturnValue(new Promise(() => {}));
+
+  await press('Sign out');
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});
+
+test('forgets a notification that was tapped under the lock', async () => {
+  const { push, session } = app.services;
+  app.device.unlock.answerAll('failed');
+  await app.stepAway(6);
+  app.device.notifications.tap({ data: { event: 'message', refId: 'any' } });
+  expect(push.state.get().tapped).not.toBeNull();
+
+  await session.signOut({ voluntary: false });
+
+  expect(push.state.get().tapped).toBeNull();
 });
 
 test('signs out with no network', async () => {

@@ -90,3 +90,16 @@ test('fetches a damaged cache again', async () => {
 
   expect(await cachedNames(app)).toEqual(['Maëlle']);
 });
+
+test('reads every page of a list from the practice it began in', async () => {
+  await addClient(clinic.owner, { firstName: 'Ana' });
+  await addClient(clinic.owner);
+  const other = await createClinic();
+  await other.addMember('admin', { email: clinic.owner.email });
+  const { cache, session } = (await openApp(clinic.owner)).services;
+
+  const list = cache.fetch({ url: '/clients', params: { limit: 1 }, allPages: true });
+  await session.choosePractice(other.id);
+
+  expect((await list).items).toHaveLength(2);
+});

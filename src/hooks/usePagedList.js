@@ -1,11 +1,12 @@
 import { useCallback, useMemo } from 'react';
+import itemsOf from '../utils/itemsOf';
 
 /** Adds the `items` so far, and `loadMore`, to an infinite query's result. */
 export default function usePagedList(query) {
   const { data, hasNextPage, isFetching, fetchNextPage } = query;
 
   const items = useMemo(
-    () => data?.pages.flatMap(page => page.items) ?? [],
+    () => itemsOf(data),
     [data],
   );
 

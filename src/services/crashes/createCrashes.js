@@ -13,6 +13,13 @@ export default function createCrashes({ device: { crashReporter } }) {
     }
   }
 
+  /** An error with a `kind`, such as a refusal or a lost network, is an expected one. */
+  function reportIfBug(code, error) {
+    if (!error.kind) {
+      report(code, error);
+    }
+  }
+
   function handleUncaught(code, error, isFatal) {
     // A fatal error is reported by the native crash that it causes.
     if (!isFatal) {
@@ -34,5 +41,5 @@ export default function createCrashes({ device: { crashReporter } }) {
     };
   }
 
-  return { report, start };
+  return { report, reportIfBug, start };
 }

@@ -1,15 +1,18 @@
 import { draftOf, isUnsent } from '@chicory/domain/noteDraft';
 import createQueue from '../../utils/createQueue';
+import createRetry from '../../utils/createRetry';
+import shareTurn from '../../utils/shareTurn';
 import fetchAllPages from '../core/fetchAllPages';
 import createDraftRequests, { isReadyToSend } from './createDraftRequests';
 
 const AUTOSAVE_MS = 1000;
-const RETRY_MS = 10_000;
+const BACKOFF = { firstMs: 10_000, longestMs: 30_000 };
 
 /** Keeps the shelf and the server in step, for one member of one practice. */
 export default function createDraftSync({
   http,
   connection,
+  crashes,
   shelf,
   memberId,
   practiceId,
@@ -18,12 +21,23 @@ export default function createDraftSync({
   const finishedIds = new Set();
   // One request at a time, so that no reply overtakes another.
   const inTurn = createQueue();
+  const retry = createRetry(sendAll, BACKOFF);
   let timer = null;
   let stopped = false;
 
-  function sendAfter(delayMs) {
+  function sendSoon() {
     if (!stopped) {
-      timer ??= setTimeout(sendAll, delayMs);
+      timer ??= setTimeout(sendAll, AUTOSAVE_MS);
+    }
+  }
+
+  async function trySending({ note }) {
+    try {
+      await inTurn(() => requests.send(note.id));
+      return true;
+    } catch (error) {
+      crashes.reportIfBug('draft_save_failed', error);
+      return false;
     }
   }
 
@@ -33,13 +47,14 @@ export default function createDraftSync({
     if (stopped || !connection.state.get().online) {
       return;
     }
-    const results = await Promise.allSettled(
-      shelf.all().map(({ note }) => inTurn(() => requests.send(note.id))),
-    );
-    if (results.some(result => result.status === 'rejected')) {
-      sendAfter(RETRY_MS);
-    } else if (shelf.all().some(one => isReadyToSend(one) && !one.refusal)) {
-      sendAfter(AUTOSAVE_MS);
+    const answered = await Promise.all(shelf.all().map(trySending));
+    if (answered.includes(false) && !stopped) {
+      retry.later();
+      return;
+    }
+    retry.reset();
+    if (shelf.all().some(draft => isReadyToSend(draft) && !draft.refusal)) {
+      sendSoon();
     }
   }
 
@@ -49,7 +64,7 @@ export default function createDraftSync({
     const isOwnDraft = note.authorId === memberId && note.status !== 'signed';
     if (draft && note.version > draft.note.version) {
       shelf.merge(note);
-      sendAfter(AUTOSAVE_MS);
+      sendSoon();
     } else if (!draft && isOwnDraft && !finishedIds.has(note.id)) {
       shelf.put(draftOf(note, practiceId));
     }
@@ -68,7 +83,7 @@ export default function createDraftSync({
       .forEach(({ note }) => shelf.remove(note.id));
   }
 
-  const onceLoaded = work => inTurn(async () => (await shelf.load()) && work());
+  const onceLoaded = work => async () => (await shelf.load()) && work();
 
   const finish = (draft, work) =>
     inTurn(async () => {
@@ -78,14 +93,16 @@ export default function createDraftSync({
 
   return {
     load: () => inTurn(shelf.load),
-    receive: note => onceLoaded(() => receive(note)),
-    refresh: () => onceLoaded(fetchOpenDrafts),
-    sendSoon: () => sendAfter(AUTOSAVE_MS),
+    receive: note => inTurn(onceLoaded(() => receive(note))),
+    // Shared, or a busy practice's changes would queue up ahead of a save.
+    refresh: shareTurn(inTurn, onceLoaded(fetchOpenDrafts)),
+    sendSoon,
     sendAll,
     sign: (draft, review) => finish(draft, () => requests.sign(draft, review)),
     discard: draft => finish(draft, () => requests.discard(draft)),
     stop() {
       stopped = true;
+      retry.reset();
       clearTimeout(timer);
     },
   };

@@ -14,7 +14,7 @@ import createDraftSync from './createDraftSync';
 
 /** The user's unsigned notes. Each keystroke is kept on the phone first, and sent later. */
 export default function createDrafts(services) {
-  const { device, http, session, connection, vault, socket } = services;
+  const { device, session, connection, vault, socket, crashes } = services;
   const state = createState({ loaded: false, byId: {}, storageFailed: false });
   let shelf = null;
   let sync = null;
@@ -36,15 +36,21 @@ export default function createDrafts(services) {
     return forgetSent(shelf.all().filter(draft => !chartsIn(draft.practiceId)));
   }
 
-  // A failure here needs no handling: the next occasion catches up instead.
+  // After a failed request, the next occasion catches up instead.
   async function catchUp() {
     await sync.load();
     const { practice } = session.state.get();
-    await Promise.allSettled([
+    await Promise.all([
+      shelf.storeAgain(),
       forgetLostAccess(),
       sync.sendAll(),
       chartsIn(practice?.id) && connection.state.get().online && sync.refresh(),
-    ]);
+    ]).catch(error => crashes.reportIfBug('drafts_failed', error));
+  }
+
+  /** Drafts that cannot be read may hold unsent words, so they count as one. */
+  async function countUnsent() {
+    return (await shelf.load()) ? shelf.all().filter(isUnsent).length : 1;
   }
 
   /** Closes at once, so that no late reply is written after the phone is wiped. */
@@ -59,7 +65,7 @@ export default function createDrafts(services) {
     const memberId = session.state.get().member.id;
 
     shelf = createDraftShelf({ rows: vault.open('drafts', user.id), state });
-    sync = createDraftSync({ http, connection, shelf, memberId, practiceId });
+    sync = createDraftSync({ ...services, shelf, memberId, practiceId });
     catchUp();
 
     const stops = [
@@ -85,7 +91,7 @@ export default function createDrafts(services) {
   return {
     state,
     start: () => session.whileSignedIn(open),
-    countUnsent: () => Object.values(state.get().byId).filter(isUnsent).length,
+    countUnsent,
 
     /** Starts a note on this phone, with or without a network. */
     create(fields) {

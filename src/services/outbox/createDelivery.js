@@ -10,7 +10,7 @@ const isWorthRetrying = error =>
  * Sends each thread's messages in the order they were written. A row's key is
  * the message's id, so the server knows a second try for what it is.
  */
-export default function createDelivery({ http, uploads, rows, onDelivered }) {
+export default function createDelivery({ http, uploads, crashes, rows, onDelivered }) {
   const busyThreads = new Set();
 
   function nextIn(clientId) {
@@ -84,7 +84,10 @@ export default function createDelivery({ http, uploads, rows, onDelivered }) {
 
     async add(message) {
       const order = Math.max(0, ...rows.all().map(row => row.order)) + 1;
-      await rows.put({ ...message, order, failure: null });
+      // On a full disk the server is the one safe place left, so it still goes.
+      await rows
+        .put({ ...message, order, failure: null })
+        .catch(error => crashes.report('outbox_not_stored', error));
       deliverThread(message);
     },
 

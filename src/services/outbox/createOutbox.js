@@ -6,7 +6,7 @@ import createMessageDrafts from './createMessageDrafts';
 
 /** Holds a message from its first keystroke until the server has it. */
 export default function createOutbox(services) {
-  const { device, http, session, vault, connection, uploads } = services;
+  const { device, session, vault, connection, uploads } = services;
   const drafts = createKeptRows(vault, 'messageDrafts');
   const unsent = createKeptRows(vault, 'outbox');
   // A thread shows these until its own reload brings them.
@@ -18,8 +18,7 @@ export default function createOutbox(services) {
     rows: drafts,
   });
   const delivery = createDelivery({
-    http,
-    uploads,
+    ...services,
     rows: unsent,
     onDelivered: message =>
       delivered.set({ messages: [...delivered.get().messages, message] }),

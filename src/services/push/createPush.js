@@ -50,6 +50,12 @@ export default function createPush(services) {
     }
   }
 
+  /** A tap that waited under the lock is not the next user's to open. */
+  function clear() {
+    state.set({ tapped: null });
+    return device.notifications.clear();
+  }
+
   return {
     state,
     markOpened: () => state.set({ tapped: null }),
@@ -62,7 +68,7 @@ export default function createPush(services) {
         session.state.subscribe(askPermission),
         lock.state.subscribe(askPermission),
         pushService.onOpen(remember),
-        session.onSignOut(() => device.notifications.clear()),
+        session.onSignOut(clear),
       ];
       return () => stops.forEach(stop => stop());
     },

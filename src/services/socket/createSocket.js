@@ -1,10 +1,9 @@
 import { io } from 'socket.io-client';
+import createRetry from '../../utils/createRetry';
 import createState from '../../utils/createState';
 import { tolerateFailure } from '../core/failures';
 
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 30_000;
-const ACK_TIMEOUT_MS = 10_000;
+const BACKOFF = { firstMs: 500, longestMs: 30_000 };
 
 /** The app's one socket. It is open while a member is signed in to a practice. */
 export default function createSocket({ apiUrl, session, connection }) {
@@ -13,8 +12,8 @@ export default function createSocket({ apiUrl, session, connection }) {
     transports: ['websocket'],
     autoConnect: false,
     forceNew: true,
-    reconnectionDelay: FIRST_RETRY_MS,
-    reconnectionDelayMax: LONGEST_RETRY_MS,
+    reconnectionDelay: BACKOFF.firstMs,
+    reconnectionDelayMax: BACKOFF.longestMs,
     // A function, so that each attempt sends the newest token.
     auth: send =>
       send({
@@ -22,8 +21,8 @@ export default function createSocket({ apiUrl, session, connection }) {
         practiceId: session.state.get().practice?.id,
       }),
   });
-  let refusals = 0;
-  let retryTimer;
+  // socket.io retries a lost network by itself, but not a refusal.
+  const retry = createRetry(renewAndConnect, BACKOFF);
 
   function connect() {
     if (session.state.get().status === 'signedIn' && !socket.connected) {
@@ -33,43 +32,34 @@ export default function createSocket({ apiUrl, session, connection }) {
   }
 
   function disconnect() {
-    clearTimeout(retryTimer);
+    retry.reset();
     socket.disconnect();
   }
 
-  /** socket.io retries a lost network by itself, but not a refusal. */
-  function retryAfterRefusal(reason) {
-    const delayMs = Math.min(FIRST_RETRY_MS * 2 ** refusals, LONGEST_RETRY_MS);
-    refusals += 1;
-    retryTimer = setTimeout(async () => {
-      const renew =
-        reason === 'unauthorized' ? session.refresh : session.reloadProfile;
-      await renew().catch(tolerateFailure);
-      connect();
-    }, delayMs);
+  async function renewAndConnect(refusal) {
+    const renew =
+      refusal === 'unauthorized' ? session.refresh : session.reloadProfile;
+    await renew().catch(tolerateFailure).finally(connect);
   }
 
   socket.on('connect', () => {
-    refusals = 0;
+    retry.reset();
     state.set({ connected: true });
   });
   socket.on('disconnect', reason => {
     state.set({ connected: false });
     if (reason === 'io server disconnect') {
-      retryAfterRefusal(reason);
+      retry.later(reason);
     }
   });
   socket.on('connect_error', error => {
     if (!socket.active) {
-      retryAfterRefusal(error.message);
+      retry.later(error.message);
     }
   });
 
   return {
     state,
-    emit: (...args) => socket.emit(...args),
-    emitWithAck: (...args) =>
-      socket.timeout(ACK_TIMEOUT_MS).emitWithAck(...args),
 
     on(event, handler) {
       socket.on(event, handler);

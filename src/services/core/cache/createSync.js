@@ -1,6 +1,6 @@
 import createQueue from '../../../utils/createQueue';
 import createState from '../../../utils/createState';
-import { Failure } from '../failures';
+import shareTurn from '../../../utils/shareTurn';
 import { accessKeyOf } from './createShelves';
 import { LISTS, listsFor } from './listRule';
 import syncGroups from './syncGroups';
@@ -15,14 +15,9 @@ export default function createSync(services) {
   const { device, http, connection, session, cache, crashes } = services;
   const state = createState({ syncedAt: null });
   const inTurn = createQueue();
-  let waiting = null;
 
-  /** The next sync makes up for a failed call, so only a bug is reported. */
-  function giveUp(error) {
-    if (!(error instanceof Failure)) {
-      crashes.report('sync_failed', error);
-    }
-  }
+  // The next sync makes up for a failed call.
+  const giveUp = error => crashes.reportIfBug('sync_failed', error);
 
   async function showLastSync() {
     const { member } = session.state.get();
@@ -46,15 +41,11 @@ export default function createSync(services) {
   }
 
   /** One sync runs at a time, and all who ask meanwhile share the next. */
-  function run() {
-    waiting ??= inTurn(async () => {
-      waiting = null;
-      if (session.state.get().user && connection.state.get().online) {
-        await syncAll().catch(giveUp);
-      }
-    });
-    return waiting;
-  }
+  const run = shareTurn(inTurn, async () => {
+    if (session.state.get().user && connection.state.get().online) {
+      await syncAll().catch(giveUp);
+    }
+  });
 
   /** Waits its turn, or a sync under way would put older data over it. */
   function refetch(request) {

@@ -69,7 +69,8 @@ export default function createSession({ device, http, crashes }) {
       }
       const profile = await savedProfile.read();
       await (profile ? show(profile) : reloadProfile());
-    } catch {
+    } catch (error) {
+      crashes.reportIfBug('restore_failed', error);
       state.set({ restoreFailed: true });
     }
   });
@@ -90,8 +91,8 @@ export default function createSession({ device, http, crashes }) {
   async function runEach(steps) {
     const results = await Promise.allSettled(steps.map(async step => step()));
     results
-      .filter(({ status, reason }) => status === 'rejected' && !reason.kind)
-      .forEach(({ reason }) => crashes.report('sign_out', reason));
+      .filter(({ status }) => status === 'rejected')
+      .forEach(({ reason }) => crashes.reportIfBug('sign_out', reason));
   }
 
   const signOut = shareCall(async ({ voluntary, cause = null }) => {

@@ -4,7 +4,6 @@ import { Failure, tolerateFailure } from '../failures';
 
 const KEYSTORE_NAME = 'tokens';
 const INSTALL_MARKER = 'installed';
-const LOGOUT_TIMEOUT_MS = 5000;
 
 /** The access and refresh tokens, kept together as one keystore value. */
 export default function createTokens({ device, http, onRefused }) {
@@ -61,17 +60,16 @@ export default function createTokens({ device, http, onRefused }) {
       Object.assign(refreshing, successor);
     }),
 
-    /** Forgets the tokens, and tells the server if it can be reached. */
-    async revoke() {
-      const refreshToken = signIn?.refreshToken;
-      signIn = null;
-      await inTurn(() => keystore.remove(KEYSTORE_NAME));
-      if (refreshToken) {
-        const options = { anonymous: true, timeout: LOGOUT_TIMEOUT_MS };
-        await http
-          .post('/auth/logout', { refreshToken }, options)
+    /** Forgets the tokens. The server is told, but a sign-out never waits for it. */
+    revoke() {
+      if (signIn) {
+        const { refreshToken } = signIn;
+        http
+          .post('/auth/logout', { refreshToken }, { anonymous: true })
           .catch(tolerateFailure);
       }
+      signIn = null;
+      return inTurn(() => keystore.remove(KEYSTORE_NAME));
     },
   };
 }
