@@ -1,15 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addNote } from '../../dev/testing/notes';
-import {
-  createPractice,
-  findSentMark,
-  openThread,
-} from '../messages/support';
-import { press, type } from '../support';
+import { createPractice, findSentMark, openThread } from '../messages/support';
+import { fillDisk, press, type } from '../support';
 import { openDraft } from '../support/notes';
-
-const fillDisk = ({ storage }) =>
-  jest.spyOn(storage, 'set').mockRejectedValue(new Error('The disk is full'));
 
 const breakReads = ({ storage }) =>
   jest.spyOn(storage, 'keys').mockRejectedValue(new Error('Busy'));

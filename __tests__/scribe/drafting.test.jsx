@@ -149,6 +149,19 @@ test('Discard while offline reaches the server after a restart', async () => {
   expect(await notesOf(scene)).toEqual([]);
 });
 
+test('Discard while offline reaches the server after signing out and in', async () => {
+  const { app, author, jobPath } = await recordOnlyNoise();
+  const { session } = app.services;
+  await app.goOffline();
+  await discard();
+  await session.signOut({ voluntary: true });
+  await app.goOnline();
+
+  await session.signIn({ email: author.email, password: author.password });
+
+  await waitUntilGone(author, jobPath);
+});
+
 test('a recording discarded offline is never sent', async () => {
   const scene = await startRecording();
   await scene.app.goOffline();

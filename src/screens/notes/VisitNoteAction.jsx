@@ -1,6 +1,7 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/common';
 import useCan from '../../hooks/useCan';
+import useIsOnHome from '../../hooks/useIsOnHome';
 import { useListNotesInfiniteQuery } from '../../store/notesApi';
 import itemsOf from '../../utils/itemsOf';
 import { useVisitDraftId } from './useDrafts';
@@ -19,8 +20,7 @@ export default function VisitNoteAction({ appointment, variant }) {
   const navigation = useNavigation();
   const charts = useCan('chart');
   const draftId = useVisitDraftId(appointment.id);
-  // Home needs one request, and offers this only before the visit has begun.
-  const isOnHome = useRoute().name === 'Home';
+  const isOnHome = useIsOnHome();
   const { data } = useListNotesInfiniteQuery(
     { appointmentId: appointment.id },
     { skip: !charts || isOnHome },

@@ -2,6 +2,7 @@ import { isOpen } from '@chicory/domain/appointmentStatus';
 import { canUseScribe } from '@chicory/domain/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/common';
+import useIsOnHome from '../../hooks/useIsOnHome';
 import useSession from '../../hooks/useSession';
 import { useListUnfinishedScribeJobsQuery } from '../../store/scribeApi';
 import { useRecordings } from './useRecordings';
@@ -36,12 +37,13 @@ function nextStep(appointment, recording, job) {
 export default function VisitScribeAction({ appointment, variant }) {
   const navigation = useNavigation();
   const hasScribe = canUseScribe(useSession().member);
+  const isOnHome = useIsOnHome();
   const recording = useRecordings().find(
     ({ appointmentId }) => appointmentId === appointment.id,
   );
   const { currentData: jobs } = useListUnfinishedScribeJobsQuery(
     { appointmentId: appointment.id },
-    { skip: !hasScribe },
+    { skip: !hasScribe || isOnHome },
   );
   const step = hasScribe && nextStep(appointment, recording, jobs?.items[0]);
 

@@ -1,5 +1,6 @@
 import createQueue from '../../utils/createQueue';
 import createSeal from './createSeal';
+import { Failure } from './failures';
 
 /**
  * Encrypted rows of unsent work, under a key for each user. They outlast a
@@ -30,6 +31,14 @@ export default function createVault({ device, session }) {
       return sealed ? seal.open(sealed) : undefined;
     }
 
+    async function write(key, row) {
+      try {
+        await storage.set(key, await seal.close(row));
+      } catch {
+        throw new Failure('storage');
+      }
+    }
+
     async function readAll() {
       const rows = await Promise.all((await keysUnder(prefix)).map(read));
       return rows.filter(row => row !== undefined);
@@ -38,8 +47,7 @@ export default function createVault({ device, session }) {
     return {
       list: () => inTurn(readAll),
       get: id => inTurn(() => read(prefix + id)),
-      put: (id, row) =>
-        inTurn(async () => storage.set(prefix + id, await seal.close(row))),
+      put: (id, row) => inTurn(() => write(prefix + id, row)),
       remove: id => inTurn(() => storage.remove(prefix + id)),
     };
   }

@@ -23,13 +23,14 @@ const MESSAGES = {
   tooLarge: 'That is too large to send.',
   refused: 'That cannot be done right now.',
   rateLimited: 'Too many attempts. Wait a moment and try again.',
+  storage: 'This phone could not save that. Is its storage full?',
   server: 'Something went wrong on our side. Try again.',
 };
 
 const WORDED_HERE = ['offline', 'stale', 'server'];
 const TEMPORARY = ['offline', 'signedOut', 'rateLimited', 'server'];
 
-/** Why a call to the API failed. Its `message` is fit to show. */
+/** Why a call to the API, or a write to the vault, failed. Its `message` is fit to show. */
 export class Failure extends Error {
   constructor(kind, { status, details, request } = {}) {
     const serverMessage = WORDED_HERE.includes(kind) ? null : details?.message;

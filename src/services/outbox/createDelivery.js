@@ -1,4 +1,4 @@
-import { isTemporary } from '../core/failures';
+import { isTemporary, tolerateFailure } from '../core/failures';
 
 const keysOf = message => message.attachments.map(({ key }) => key);
 
@@ -10,7 +10,7 @@ const isWorthRetrying = error =>
  * Sends each thread's messages in the order they were written. A row's key is
  * the message's id, so the server knows a second try for what it is.
  */
-export default function createDelivery({ http, uploads, crashes, rows, onDelivered }) {
+export default function createDelivery({ http, uploads, rows, onDelivered }) {
   const busyThreads = new Set();
 
   function nextIn(clientId) {
@@ -87,7 +87,7 @@ export default function createDelivery({ http, uploads, crashes, rows, onDeliver
       // On a full disk the server is the one safe place left, so it still goes.
       await rows
         .put({ ...message, order, failure: null })
-        .catch(error => crashes.report('outbox_not_stored', error));
+        .catch(tolerateFailure);
       deliverThread(message);
     },
 

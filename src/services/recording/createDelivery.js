@@ -1,7 +1,8 @@
 import { audioKeysOf, savedSeconds } from '@chicory/domain/recording';
+import createRetry from '../../utils/createRetry';
 import { isTemporary } from '../core/failures';
 
-const RETRY_MS = 15_000;
+const BACKOFF = { firstMs: 15_000, longestMs: 30_000 };
 
 /** A recording's key is its job's id, so the server knows a second try for what it is. */
 function jobOf(recording) {
@@ -26,7 +27,7 @@ function jobOf(recording) {
 export default function createDelivery(services, { rows, audioFiles }) {
   const { http, uploads, crashes } = services;
   const busyIds = new Set();
-  let retryTimer;
+  const retry = createRetry(resume, BACKOFF);
 
   const isUnchanged = ({ key, status }) => rows.get(key)?.status === status;
 
@@ -70,10 +71,11 @@ export default function createDelivery(services, { rows, audioFiles }) {
   /** Only sending gives up. A removal is tried again at each launch and reconnection. */
   async function handleFailure({ key, status }, error) {
     if (isTemporary(error)) {
-      clearTimeout(retryTimer);
-      retryTimer = setTimeout(resume, RETRY_MS);
+      retry.later();
     } else if (status === 'sending') {
       await rows.change(key, { status: 'refused', refusal: error.message });
+    } else {
+      crashes.reportIfBug('recording_not_removed', error);
     }
   }
 
@@ -106,5 +108,5 @@ export default function createDelivery(services, { rows, audioFiles }) {
     }
   }
 
-  return { deliver, resume, stop: () => clearTimeout(retryTimer) };
+  return { deliver, resume, stop: retry.reset };
 }

@@ -3,10 +3,12 @@ import { audioKeysOf, isFull } from '@chicory/domain/recording';
 import { v4 as uuid } from 'uuid';
 import createQueue from '../../utils/createQueue';
 import createState from '../../utils/createState';
+import { tolerateFailure } from '../core/failures';
 import createKeptRows from '../uploads/createKeptRows';
 import createAudioFiles from './createAudioFiles';
 import createDelivery from './createDelivery';
 import createMicrophone from './createMicrophone';
+import createOwedDiscards from './createOwedDiscards';
 
 /**
  * Holds a recording from the consent tick until the server has it. Its status
@@ -22,6 +24,7 @@ export default function createRecording(services) {
   const inTurn = createQueue();
   const audioFiles = createAudioFiles(services);
   const delivery = createDelivery(services, { rows, audioFiles });
+  const owedDiscards = createOwedDiscards(services, rows);
   const microphone = createMicrophone(services, {
     rows,
     audioFiles,
@@ -61,7 +64,8 @@ export default function createRecording(services) {
   }
 
   async function send(id) {
-    await rows.change(id, { status: 'sending' });
+    // Its parts are saved by now, so it can go even if its status cannot be.
+    await rows.change(id, { status: 'sending' }).catch(tolerateFailure);
     delivery.deliver(id);
   }
 
@@ -86,10 +90,9 @@ export default function createRecording(services) {
     if (isOnlyHere) {
       await microphone.release();
     }
-    await rows.put({
-      ...recording,
-      status: isOnlyHere ? 'finished' : 'withdrawing',
-    });
+    const status = isOnlyHere ? 'finished' : 'withdrawing';
+    // A full disk must not keep the audio.
+    await rows.change(id, { status }).catch(tolerateFailure);
     await audioFiles.remove(recording);
     delivery.deliver(id);
   }
@@ -110,6 +113,7 @@ export default function createRecording(services) {
     if (rows.state.get().userId !== user.id) {
       await rows.open(user.id);
       await pause('appClosed');
+      await owedDiscards.takeUp(user.id);
       if (findOpen()?.practiceId === practice.id) {
         state.set({ offeredId: findOpen().key });
       }
@@ -126,12 +130,15 @@ export default function createRecording(services) {
     }
   }
 
-  async function wipe() {
+  async function wipe(userId) {
     const recordings = rows.all();
     // At once, so that nothing more is written to a vault that is being wiped.
     rows.close();
     await inTurn(microphone.release);
-    await Promise.all(recordings.map(audioFiles.remove));
+    await Promise.all([
+      owedDiscards.setAside(userId, recordings),
+      ...recordings.map(audioFiles.remove),
+    ]);
   }
 
   function start() {
@@ -142,8 +149,8 @@ export default function createRecording(services) {
         state.set({ holdsMicrophone: Boolean(findOpen()) }),
       ),
       session.whileSignedIn(signIn => inTurn(() => load(signIn))),
-      session.onSignOut(({ voluntary }) =>
-        voluntary ? wipe() : inTurn(() => putAway('signedOut')),
+      session.onSignOut(({ voluntary, userId }) =>
+        voluntary ? wipe(userId) : inTurn(() => putAway('signedOut')),
       ),
       connection.onReconnect(delivery.resume),
       () => inTurn(() => putAway('appClosed')),

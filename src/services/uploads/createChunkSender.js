@@ -1,9 +1,9 @@
-import { isTemporary } from '../core/failures';
+import createRetry from '../../utils/createRetry';
+import { isTemporary, tolerateFailure } from '../core/failures';
 
 const CHUNK_BYTES = 256 * 1024;
 const CHUNK_TIMEOUT_MS = 60_000;
-const FIRST_RETRY_MS = 2_000;
-const LONGEST_RETRY_MS = 60_000;
+const BACKOFF = { firstMs: 2_000, longestMs: 60_000 };
 
 const bytesLeft = upload => upload.size - upload.sentBytes;
 
@@ -21,10 +21,9 @@ function outcomeOf(failure) {
 
 /** Sends one chunk at a time, which leaves room for the app's other requests. */
 export default function createChunkSender({ http, files, rows, pathOf }) {
+  const retry = createRetry(resume, BACKOFF);
   let isSending = false;
   let lastChunk = Promise.resolve();
-  let retryTimer;
-  let retryMs = FIRST_RETRY_MS;
 
   // Shortest first, so that a photo never waits behind a long recording.
   function nextUpload() {
@@ -45,31 +44,29 @@ export default function createChunkSender({ http, files, rows, pathOf }) {
       timeout: CHUNK_TIMEOUT_MS,
       practiceId,
     });
-    retryMs = FIRST_RETRY_MS;
+    retry.reset();
     return {
       sentBytes: data.received,
       status: data.complete ? 'stored' : 'uploading',
     };
   }
 
-  function retryLater() {
-    clearTimeout(retryTimer);
-    if (rows.all().some(upload => upload.status === 'waiting')) {
-      retryTimer = setTimeout(resume, retryMs);
-      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
-    }
-  }
+  // The server knows how far each upload is, so a full disk need not stop one.
+  const change = (key, changes) =>
+    rows.change(key, changes).catch(tolerateFailure);
 
   async function sendAll() {
     isSending = true;
     try {
       for (let upload = nextUpload(); upload; upload = nextUpload()) {
         lastChunk = sendChunk(upload).catch(outcomeOf);
-        await rows.change(upload.key, await lastChunk);
+        await change(upload.key, await lastChunk);
       }
     } finally {
       isSending = false;
-      retryLater();
+      if (rows.all().some(upload => upload.status === 'waiting')) {
+        retry.later();
+      }
     }
   }
 
@@ -77,7 +74,7 @@ export default function createChunkSender({ http, files, rows, pathOf }) {
     rows
       .all()
       .filter(upload => upload.status === 'waiting')
-      .forEach(upload => rows.change(upload.key, { status: 'uploading' }));
+      .forEach(upload => change(upload.key, { status: 'uploading' }));
     if (!isSending) {
       sendAll();
     }
@@ -87,6 +84,6 @@ export default function createChunkSender({ http, files, rows, pathOf }) {
     resume,
     /** A removed file can still have one chunk on its way. This waits for it. */
     chunkSettled: () => lastChunk,
-    stop: () => clearTimeout(retryTimer),
+    stop: retry.reset,
   };
 }
