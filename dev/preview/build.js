@@ -7,12 +7,12 @@ import { runExpo } from './serve.js';
 const OUTPUT = join(import.meta.dirname, '../../build/preview');
 
 /** Bundles the preview into build/preview, and leaves no bundler running. */
-export default async function buildPreview() {
+export default async function buildPreview({ release = false } = {}) {
   const child = runExpo([
     'export',
     '--platform',
     'web',
-    '--dev',
+    ...(release ? [] : ['--dev']),
     '--output-dir',
     OUTPUT,
   ]);
