@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { ScribeFailure } from './failure.js';
 import { createModelServer } from './modelServer.js';
-import { briefingFor, draftSchemaFor, transcriptOf } from './prompt.js';
+import {
+  briefingFor,
+  draftSchemaFor,
+  echoesExample,
+  transcriptOf,
+} from './prompt.js';
 
 const REPLY_SHARE_OF_CONTEXT = 0.4;
 /** At zero, a model that fell into a loop would do so on every retry. */
@@ -86,11 +91,13 @@ export function createDrafter({ url, model, apiKey, contextTokens = 4096 }) {
     }
     const draft = parseDraft(reply.message.content, request.draftSchema);
     return Object.entries(draft).flatMap(([section, statements]) =>
-      statements.map(({ text, passages: citations }) => ({
-        section,
-        text,
-        citations,
-      })),
+      statements
+        .filter(({ text }) => !echoesExample(text, passages))
+        .map(({ text, passages: citations }) => ({
+          section,
+          text,
+          citations,
+        })),
     );
   }
 

@@ -116,6 +116,22 @@ test('ignores a section that the template lacks', async t => {
   assert.deepEqual(statements, []);
 });
 
+test("drops the prompt's example when the model hands it back", async t => {
+  const answer = body => completion(body.messages.at(-2).content);
+  const { statements } = await draft(t, { answer });
+  assert.deepEqual(statements, []);
+});
+
+test('keeps a statement like the example when it was said', async t => {
+  const answer = body => completion(body.messages.at(-2).content);
+  const passages = passagesOf(1, 'Wear the thumb splint at night.');
+  const { statements } = await draft(t, { answer, passages });
+  assert.deepEqual(
+    statements.map(({ text }) => text),
+    ['Thumb splint at night.'],
+  );
+});
+
 test('fails on a reply that is not a draft', async t => {
   await assert.rejects(
     draft(t, { answer: () => completion('Sure! Here is the note.') }),

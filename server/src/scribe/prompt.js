@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { gistOf, stemsIn } from './checks/words.js';
 
 const SOURCES = {
   session: 'a visit between a health practitioner and a client',
@@ -29,24 +30,35 @@ export const transcriptOf = passages =>
     passages.map(({ number, text }) => ({ passage: number, said: text })),
   );
 
-/** Without an example, small models copy the transcript out in place of drafting. */
-function exampleFor(sections) {
-  const passages = [
-    'Cold out, is it? Yes, very. What brings you in? Um, my left thumb is stiff. Since when? June.',
-    'How was your trip? Great, we saw whales. Is your son still in Rome? No, he came home.',
-    "Do you take anything? Yes, aspirin. Okay, I'd like you to wear a splint at night.",
-  ].map((text, index) => ({ number: index + 1, text }));
-  const draft = Object.fromEntries(sections.map(({ title }) => [title, []]));
-  draft[sections[0].title].push(
-    { text: 'Stiff left thumb since June.', passages: [1] },
-    { text: 'Takes aspirin.', passages: [3] },
+// Without an example, small models copy the transcript out in place of drafting.
+const EXAMPLE_PASSAGES = [
+  'Cold out, is it? Yes, very. What brings you in? Um, my left thumb is stiff. Since when? June.',
+  'How was your trip? Great, we saw whales. Is your son still in Rome? No, he came home.',
+  "Do you take anything? Yes, aspirin after gardening. Okay, I'd like you to wear a splint at night.",
+].map((text, index) => ({ number: index + 1, text }));
+
+const EXAMPLE_HISTORY = [
+  { text: 'Stiff left thumb since June.', passages: [1] },
+  { text: 'Takes aspirin after gardening.', passages: [3] },
+];
+const EXAMPLE_PLAN = [{ text: 'Thumb splint at night.', passages: [3] }];
+
+/** A weak model can hand the example back as if it were this client's visit. */
+export function echoesExample(text, passages) {
+  const said = stemsIn(transcriptOf(passages));
+  return (
+    [...EXAMPLE_HISTORY, ...EXAMPLE_PLAN].some(
+      example => gistOf(example.text) === gistOf(text),
+    ) && !stemsIn(text).every(stem => said.includes(stem))
   );
-  draft[sections.at(-1).title].push({
-    text: 'Splint at night.',
-    passages: [3],
-  });
+}
+
+function exampleFor(sections) {
+  const draft = Object.fromEntries(sections.map(({ title }) => [title, []]));
+  draft[sections[0].title].push(...EXAMPLE_HISTORY);
+  draft[sections.at(-1).title].push(...EXAMPLE_PLAN);
   return [
-    { role: 'user', content: transcriptOf(passages) },
+    { role: 'user', content: transcriptOf(EXAMPLE_PASSAGES) },
     { role: 'assistant', content: JSON.stringify(draft) },
   ];
 }
