@@ -1,8 +1,5 @@
 import fc from 'fast-check';
 
-const cursorOf = values =>
-  Buffer.from(JSON.stringify(values)).toString('base64url');
-
 const REAL_IDS = [
   '{client}',
   '{visit}',
@@ -27,7 +24,6 @@ const TEXTS = [
   'a\0b', '👩🏽‍⚕️', 'half an emoji \ud83d', '\u202eمرحبا', '%_\\', "'; --", '<b>a<script>', 'a\r\nb',
   '0', '0.01', '999.99', '99.999', '9999999.99', '00:00', '24:00', 'true',
   'é@bücher.example', '+1 416 555 0142',
-  cursorOf([1e99]), cursorOf(['a\0b', 1.5]), cursorOf(['x', 'y', 'z']),
 ];
 
 const NUMBERS = [0, -1, 1.5, 2 ** 31, 2 ** 53, 1e308];

@@ -64,3 +64,20 @@ test('never answers input generated from /openapi.json with a server error', asy
   );
   assert.ok(pastValidation.length > tries.length / 2, 'Most input was invalid');
 });
+
+test('never answers a made-up cursor with a server error', async () => {
+  const scene = await createScene(api, clinic);
+  const lists = SAMPLES.filter(({ route }) =>
+    operations.get(route).parameters.some(({ name }) => name === 'cursor'),
+  );
+
+  for (const { line, request, rule } of lists) {
+    const [path, query = ''] = (await scene.fill(request)).url.split('?');
+    for (const values of [[1e99], ['a\0b', 1.5], ['x', 'y', 'z']]) {
+      const cursor = Buffer.from(JSON.stringify(values)).toString('base64url');
+      const url = `${path}?cursor=${cursor}&${query}`;
+      const reply = await send(api, allowedCaller(clinic, rule), { url });
+      assert.ok(reply.statusCode < 500, line);
+    }
+  }
+});

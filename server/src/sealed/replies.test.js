@@ -98,3 +98,8 @@ test('shows another practice’s owner no trace of the client', async () => {
     [],
   );
 });
+
+test('shows not even the owner a password hash', async () => {
+  const { owner, repliesTo } = await prepare(READS);
+  assert.doesNotMatch((await repliesTo(owner)).join(), /\$argon2/);
+});
