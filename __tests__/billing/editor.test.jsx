@@ -2,13 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { lineOf } from '../../dev/testing/billing';
 import { bodyOf, create, openApp, press, type } from '../support';
 import { createBillingClinic, openInvoice } from '../support/billing';
-
-function openVisit({ owner }, visit) {
-  return openApp(owner, {
-    route: 'Appointment',
-    params: { appointmentId: visit.id },
-  });
-}
+import { openVisit } from '../support/visits';
 
 function openBlankEditor({ owner, client }) {
   return openApp(owner, {
@@ -65,7 +59,7 @@ test('bills a no-show as a missed visit', async () => {
       version: visit.version,
     }),
   );
-  await openVisit(clinic, visit);
+  await openVisit({ ...clinic, visit });
 
   await press('Create invoice');
 
@@ -78,7 +72,7 @@ test('opens the invoice of a visit that is already billed', async () => {
   const clinic = await createBillingClinic();
   const visit = await clinic.addVisit(clinic.owner, clinic.client);
   await clinic.addInvoice({ appointmentId: visit.id });
-  await openVisit(clinic, visit);
+  await openVisit({ ...clinic, visit });
 
   await press(/^Open invoice/);
 
@@ -88,7 +82,7 @@ test('opens the invoice of a visit that is already billed', async () => {
 test('opens the invoice that a colleague made for the visit meanwhile', async () => {
   const clinic = await createBillingClinic();
   const visit = await clinic.addVisit(clinic.owner, clinic.client);
-  await openVisit(clinic, visit);
+  await openVisit({ ...clinic, visit });
   await press('Create invoice');
 
   await clinic.addInvoice({ appointmentId: visit.id });
@@ -111,7 +105,8 @@ test('removes a line from a draft', async () => {
   expect(await screen.findByLabelText('Balance, $25.00')).toBeOnTheScreen();
 });
 
-test('keeps what was typed when the draft changes elsewhere, until asked to load it', async () => {
+/** The phone types a price of 80 while the web saves one of 60. */
+async function diverge() {
   const clinic = await createBillingClinic();
   const { id, version } = await clinic.addInvoice();
   await openInvoice(clinic, { id });
@@ -122,8 +117,18 @@ test('keeps what was typed when the draft changes elsewhere, until asked to load
     clinic.owner.patch(`/invoices/${id}`, { version, lines: [lineOf('60')] }),
   );
 
-  await screen.findByText(/changed elsewhere/);
+  await screen.findByText('Updated elsewhere');
+}
+
+test('keeps what was typed when the draft changes elsewhere', async () => {
+  await diverge();
+
   expect(screen.getByDisplayValue('80')).toBeOnTheScreen();
+});
+
+test('loads the changes made elsewhere when asked', async () => {
+  await diverge();
+
   await press('Load their changes');
   expect(await screen.findByDisplayValue('60.00')).toBeOnTheScreen();
 });

@@ -12,6 +12,15 @@ async function openDraft(clientDetails) {
   return { clinic, invoice, app: await openInvoice(clinic, invoice) };
 }
 
+async function openSent() {
+  const clinic = await createBillingClinic();
+  await openInvoice(
+    clinic,
+    await clinic.take(await clinic.addInvoice(), 'mark-sent'),
+  );
+  return clinic;
+}
+
 async function askToVoid() {
   await press('Void invoice');
   await screen.findByText('Void this invoice?');
@@ -39,7 +48,7 @@ test('shows an email that was not delivered', async () => {
   ).toBeOnTheScreen();
 });
 
-test('offers to mark as sent for a client with no email, and then locks the lines', async () => {
+test('offers to mark as sent for a client with no email', async () => {
   await openDraft({ email: null });
 
   await press('Send invoice');
@@ -47,15 +56,16 @@ test('offers to mark as sent for a client with no email, and then locks the line
   await press('Mark as sent');
 
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
+});
+
+test('offers no Edit once an invoice is sent', async () => {
+  await openSent();
+
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
 
 test('reminds the client of an unpaid invoice', async () => {
-  const clinic = await createBillingClinic();
-  await openInvoice(
-    clinic,
-    await clinic.take(await clinic.addInvoice(), 'mark-sent'),
-  );
+  const clinic = await openSent();
 
   await press('Remind');
   await press('Email reminder');

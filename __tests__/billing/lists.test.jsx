@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { openApp, press, setNow, TEST_NOW } from '../support';
 import { createBillingClinic, enterCash } from '../support/billing';
 
@@ -65,4 +66,18 @@ test('shows the client’s new balance on coming back from a payment', async () 
   await press('Back');
 
   expect(await screen.findByLabelText('Balance, $200.00')).toBeOnTheScreen();
+});
+
+test('a pull brings the client’s balance up to date', async () => {
+  const clinic = await createBillingClinic();
+  const invoice = await clinic.take(await clinic.addInvoice(), 'mark-sent');
+  const app = await openBillingTab(clinic);
+  await screen.findByLabelText('Balance, $113.00');
+  // Starting the socket again and stopping it leaves the app without one.
+  app.services.socket.start()();
+  await clinic.pay(invoice, '50');
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+  expect(await screen.findByLabelText('Balance, $63.00')).toBeOnTheScreen();
 });

@@ -34,17 +34,12 @@ test('takes a completed visit to an emailed receipt in six taps and one prompt',
   });
   const earlierPrompts = app.device.unlock.prompts.length;
 
-  const taps = [
-    'Create invoice',
-    'Save invoice',
-    'Record payment',
-    'Card terminal',
-    'Save payment',
-    'Email receipt',
-  ];
-  for (const name of taps) {
-    await press(name);
-  }
+  await press('Create invoice');
+  await press('Save invoice');
+  await press('Record payment');
+  await press('Card terminal');
+  await press('Save payment');
+  await press('Email receipt');
 
   await waitFor(async () =>
     expect(await subjectsSentTo(client)).toEqual([
@@ -52,7 +47,6 @@ test('takes a completed visit to an emailed receipt in six taps and one prompt',
     ]),
   );
   expect(await screen.findByText('Paid')).toBeOnTheScreen();
-  expect(taps).toHaveLength(6);
   expect(app.device.unlock.prompts.slice(earlierPrompts)).toEqual([
     'Record a payment of $100.00',
   ]);

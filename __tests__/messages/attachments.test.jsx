@@ -89,7 +89,7 @@ test('explains a denied camera, with a link to the settings', async () => {
   app.device.attachments.setCameraAllowed(false);
 
   await attach(app, 'Take a photo', []);
-  await screen.findByText('Chicory can’t use the camera');
+  await screen.findByText('Chicory cannot use the camera');
   await press('Open settings');
 
   expect(app.device.links.opened).toEqual(['app-settings']);
@@ -128,5 +128,7 @@ test('says when a PDF is damaged', async () => {
 
   await press('Open Document');
 
-  expect(await screen.findByText('This PDF can’t be opened')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This PDF cannot be opened'),
+  ).toBeOnTheScreen();
 });

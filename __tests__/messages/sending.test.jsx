@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pdfFile, photoFile } from '../../dev/testing/media';
 import { listMessages, sendMessage } from '../../dev/testing/messages';
 import { press, type } from '../support';
@@ -17,7 +17,7 @@ async function bodiesOnServer({ platform, client }) {
   return (await listMessages(platform, client)).map(message => message.body);
 }
 
-test('sends what was typed and empties the box', async () => {
+test('sends what was typed', async () => {
   const practice = await createPractice();
   await openThread(practice);
 
@@ -25,7 +25,28 @@ test('sends what was typed and empties the box', async () => {
   await findSentMark();
 
   expect(await bodiesOnServer(practice)).toEqual(['Ice it tonight']);
+});
+
+test('empties the box once a message is sent', async () => {
+  await openThread(await createPractice());
+
+  await send('Ice it tonight');
+  await findSentMark();
+
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('sends once for a double tap', async () => {
+  const practice = await createPractice();
+  await openThread(practice);
+  await type('Message', 'Ice it tonight');
+
+  const button = screen.getByRole('button', { name: 'Send' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await findSentMark();
+
+  expect(await bodiesOnServer(practice)).toEqual(['Ice it tonight']);
 });
 
 test('shows typed text as a draft in the list after leaving the thread', async () => {

@@ -11,7 +11,7 @@ test('starts a first thread from the empty list', async () => {
   const { practitioner } = await createPractice();
   const app = await openApp(practitioner, { route: 'Messages' });
 
-  await press('Write a message');
+  await press('Write message');
   await press(/Maëlle Côté/);
   await send('Welcome to the clinic');
   await findSentMark();
@@ -29,7 +29,7 @@ test('starts a thread from the client’s Messages tab', async () => {
     params: { clientId: client.id, tab: 'messages' },
   });
 
-  await press('Write a message');
+  await press('Write message');
   await send('Welcome to the clinic');
   await findSentMark();
   await app.goBack();
@@ -63,7 +63,19 @@ test('says so when nothing is unread', async () => {
 
   await press('Unread');
 
-  expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing is unread')).toBeOnTheScreen();
+});
+
+test('shows no read thread under Unread while that list loads', async () => {
+  const { practitioner, client } = await createPractice();
+  await sendMessage(practitioner, client, 'See you on Friday');
+  const app = await openApp(practitioner, { route: 'Messages' });
+  await screen.findByText('You: See you on Friday');
+  app.faults.script({ method: 'GET', path: 'unread=true', answer: 'hold' });
+
+  await press('Unread');
+
+  expect(screen.queryByText('You: See you on Friday')).toBeNull();
 });
 
 test('shows a client’s message as it arrives', async () => {

@@ -5,6 +5,7 @@ import {
   createAuthor,
   findSavedOnServer,
   openDraft,
+  openSignedNote,
   SAVE,
   storedNote,
   waitForSave,
@@ -121,4 +122,20 @@ test('says so when the phone cannot store the text', async () => {
   await type('Subjective', 'A B');
 
   expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen();
+});
+
+test('an addendum whose reply is lost is not offered for signing again', async () => {
+  const { app } = await openSignedNote();
+  app.faults.script({ method: 'POST', path: '/addenda', answer: 'lostReply' });
+  await press('Add addendum');
+  await type('Addendum', 'The client phoned.');
+
+  await press('Sign addendum');
+  await screen.findAllByText(/^(Offline|Addendum 1)/);
+  await app.goOffline();
+  await app.goOnline();
+
+  expect(
+    await screen.findByRole('button', { name: 'Add addendum' }),
+  ).toBeOnTheScreen();
 });

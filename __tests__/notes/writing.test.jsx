@@ -112,7 +112,8 @@ test('discards a draft after asking', async () => {
   const { author, note } = await openDraft();
 
   await press('Discard draft');
-  await press('Discard');
+  await screen.findByText('Discard this draft?');
+  await press('Discard draft');
 
   await screen.findByText('Draft discarded');
   expect((await author.get(`/notes/${note.id}`)).status).toBe(404);

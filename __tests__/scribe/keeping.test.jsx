@@ -141,12 +141,22 @@ test('another user of the phone is not offered the audio', async () => {
   expect(screen.queryByText(/recording/i)).toBeNull();
 });
 
-test('signing out warns of a recording, and then removes it', async () => {
+test('signing out warns of a recording', async () => {
   const { app } = await startRecording();
   await app.goTo('Settings');
-  await press('Sign out');
-  await screen.findByText(/^1 note, message or recording/);
 
+  await press('Sign out');
+
+  expect(
+    await screen.findByText(/^1 note, message or recording/),
+  ).toBeOnTheScreen();
+});
+
+test('signing out despite the warning removes the recording', async () => {
+  const { app } = await startRecording();
+  await app.goTo('Settings');
+
+  await press('Sign out');
   await press('Delete and sign out');
 
   await findButton('Sign in');

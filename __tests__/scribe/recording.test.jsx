@@ -65,7 +65,7 @@ test('recording goes on under the app’s lock', async () => {
   expect(app.device.audio.isRecording()).toBe(true);
 });
 
-test('a phone call at 12:00 is shown, and Resume keeps the earlier audio', async () => {
+test('Resume after a phone call at 12:00 keeps the earlier audio', async () => {
   const scene = await startRecording();
   await letPass(12 * 60);
   scene.app.device.audio.recorder().interrupt();
@@ -98,7 +98,18 @@ test('an interruption raises a notification, for a phone that is locked', async 
   );
 });
 
-test('a dead microphone is shown, and then the stretch that it missed', async () => {
+test('a dead microphone is shown', async () => {
+  const { microphone } = (await startRecording()).app.device.audio;
+
+  microphone.hears = 'nothing';
+  await letPass(120);
+
+  expect(
+    await screen.findByText('The microphone hears nothing'),
+  ).toBeOnTheScreen();
+});
+
+test('a microphone that comes back shows the stretch that it missed', async () => {
   const { microphone } = (await startRecording()).app.device.audio;
   await letPass(12 * 60);
   await expectTimer(/^12:/);

@@ -1,7 +1,7 @@
-import { expect } from '@playwright/test';
 import { lineOf } from '../testing/billing.js';
 import { addClient, create } from '../testing/records.js';
 import { test } from './fixtures.js';
+import { see, seePdf, setConnected } from './steps.js';
 
 async function sendUndeliverableInvoice({ api, today, members: { owner } }) {
   const client = await addClient(owner, {
@@ -60,7 +60,7 @@ test('billing', async ({ app, demo, page }) => {
   await app.snap('billing-undelivered');
   await app.press('Void invoice');
   await app.snap('billing-void');
-  await app.press('Keep it');
+  await app.press('Keep invoice');
   await app.press('Back');
 
   await app.press('New invoice');
@@ -87,13 +87,26 @@ test('billing', async ({ app, demo, page }) => {
   await app.snap('billing-payment-refused');
   await app.type('Amount', '113');
   await app.press('Save payment');
-  await expect(page.getByRole('button', { name: 'Not now' })).toBeInViewport({
-    ratio: 1,
-  });
+  await see(page, '$113.00 recorded');
   await app.snap('billing-receipt-offer');
   await app.press('Not now');
   await scrollTo('Balance');
   await app.snap('billing-paid');
-  await page.evaluate(() => window.device.network.setConnected(false));
+  await app.press('View or share receipt');
+  await seePdf(page);
+  await app.snap('billing-pdf');
+  await app.press('Back');
+
+  await page.route('**/pdf', route => route.fulfill({ status: 500 }));
+  await app.press('View or share invoice');
+  await see(page, 'Try again');
+  await app.snap('billing-pdf-failed');
+  await app.press('Back');
+
+  await page.context().setOffline(true);
+  await setConnected(page, false);
   await app.snap('billing-offline');
+  await app.press('Back');
+  await app.press('Unpaid');
+  await app.snap('billing-list-offline');
 });

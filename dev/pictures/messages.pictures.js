@@ -1,9 +1,7 @@
 import { deskPhoto, handout } from '../demo/attachments.js';
 import { createPractice } from '../testing/practice.js';
 import { test } from './fixtures.js';
-
-// The browser's PDF viewer gives no sign of having drawn.
-const PDF_DRAW_MS = 4000;
+import { see, seePdf, setConnected } from './steps.js';
 
 async function attach({ app, page }, source, { name, bytes }) {
   await page.evaluate(
@@ -27,7 +25,7 @@ test('messages', async ({ app, page }) => {
   await app.snap('messages-photo');
   await app.press('Back');
   await app.press(/^Open Neck and shoulder/);
-  await page.waitForTimeout(PDF_DRAW_MS);
+  await seePdf(page);
   await app.snap('messages-pdf');
   await app.press('Back');
   await app.press('Open client');
@@ -71,13 +69,39 @@ test('writing a message', async ({ app, page }) => {
   await app.press('Send');
   await app.snap('messages-not-sent');
   await page.context().setOffline(true);
-  await page.evaluate(() => window.device.network.setConnected(false));
+  await setConnected(page, false);
   await app.type('Message', 'Too long. '.repeat(502));
   await app.snap('messages-offline');
   await app.press('Back');
   await app.snap('messages-list-not-sent');
   await app.press(/^Grace Okonkwo, 1 unread/);
   await app.snap('messages-thread-offline');
+});
+
+test('an attachment that is slow, and then refused', async ({ app, page }) => {
+  const { name, bytes } = await deskPhoto();
+  const held = new Promise(hold =>
+    page.route('**/media?*', hold, { times: 1 }),
+  );
+  await app.signIn('physio');
+  await app.openTab('Messages');
+  await app.press(/^Grace Okonkwo, /);
+  await attach({ app, page }, /^Choose photos/, {
+    name,
+    bytes: bytes.subarray(0, 40),
+  });
+  const upload = await held;
+  await app.snap('messages-uploading');
+
+  await app.press('Send');
+  await app.snap('messages-sending');
+
+  await upload.continue();
+  await see(page, 'This photo is damaged');
+  await app.snap('messages-refused');
+
+  await app.press('Edit');
+  await app.snap('messages-refused-attachment');
 });
 
 test('no messages', async ({ app, demo }) => {

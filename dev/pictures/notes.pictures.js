@@ -2,9 +2,7 @@ import { expect } from '@playwright/test';
 import { applyAiDraft } from '../../server/src/notes/aiDrafts.js';
 import { addNote, saveNote, signNote, soapBody } from '../testing/notes.js';
 import { test } from './fixtures.js';
-
-const setOnline = (page, online) =>
-  page.evaluate(value => window.device.network.setConnected(value), online);
+import { setConnected } from './steps.js';
 
 async function openNewDraft({ app, demo }, prepare) {
   const client = demo.clients.find(({ lastName }) => lastName.length > 20);
@@ -18,7 +16,7 @@ async function openNewDraft({ app, demo }, prepare) {
 
 async function typeOffline(app, page) {
   await expect(page.getByText('Saved on the server')).toBeVisible();
-  await setOnline(page, false);
+  await setConnected(page, false);
   await app.type('Subjective', 'Knee pain on stairs, worse going down.');
 }
 
@@ -57,7 +55,7 @@ test("a client's notes", async ({ app, page }) => {
   await app.press('Close');
   await app.press('Discard draft');
   await app.snap('notes-discard');
-  await app.press('Discard');
+  await app.press('Discard draft');
 });
 
 test('a conflict', async ({ app, page, demo }) => {
@@ -67,7 +65,7 @@ test('a conflict', async ({ app, page, demo }) => {
   await app.snap('notes-unsigned-offline');
   await app.press(/worse going down/);
   await saveNote(demo.members.physio, note, soapBody('Knee pain since May.'));
-  await setOnline(page, true);
+  await setConnected(page, true);
   await page.getByText('Keep mine').scrollIntoViewIfNeeded();
   await app.snap('notes-conflict');
 });
@@ -76,7 +74,7 @@ test('a note signed elsewhere', async ({ app, page, demo }) => {
   const note = await openNewDraft({ app, demo });
   await typeOffline(app, page);
   await signNote(demo.members.physio, note);
-  await setOnline(page, true);
+  await setConnected(page, true);
   await expect(page.getByText(/^Signed by/)).toBeAttached();
   await app.snap('notes-signed-elsewhere');
 });

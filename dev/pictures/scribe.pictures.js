@@ -1,6 +1,6 @@
-import { expect } from '@playwright/test';
 import { addClient, createClinic } from '../testing/records.js';
 import { test } from './fixtures.js';
+import { see, setConnected } from './steps.js';
 
 async function openConsent(app, demo) {
   const clinic = await createClinic(demo.api.url);
@@ -29,11 +29,6 @@ const skipUntilLeft = (page, minutes) =>
     seconds => window.device.audio.recorder().skipUntilLeft(seconds),
     minutes * 60,
   );
-
-const setConnected = (page, connected) =>
-  page.evaluate(next => window.device.network.setConnected(next), connected);
-
-const see = (page, text) => expect(page.getByText(text).first()).toBeVisible();
 
 test('from consent to a checked draft', async ({ app, page, demo }) => {
   await openConsent(app, demo);
@@ -66,7 +61,7 @@ test('from consent to a checked draft', async ({ app, page, demo }) => {
   await app.snap('scribe-offline');
   await app.press('Discard');
   await app.snap('scribe-discard');
-  await app.press('Keep it');
+  await app.press('Keep recording');
   await page.unrouteAll();
   await page.route('**/scribe-jobs/*', async route => {
     const response = await route.fetch();

@@ -60,6 +60,24 @@ test('a video visit', async ({ app, page, demo }) => {
   await app.snap('video-quick-session');
 });
 
+test('a spoken summary after the visit', async ({ app, page, demo }) => {
+  const { room } = await openRooms(app, demo);
+  await app.press(/Ana Lucía/);
+  await app.press('Join visit');
+  await sitAsGuest(room);
+  await app.press('Admit');
+  await expect(page.getByRole('timer')).toBeVisible();
+  await app.press('End');
+  await app.press('End visit');
+  await app.press('Record a spoken summary');
+  await app.press('Client consented verbally');
+  await app.snap('video-summary-consent');
+
+  await app.press('Start recording');
+  await expect(page.getByText('Pause')).toBeVisible();
+  await app.snap('video-summary-recording');
+});
+
 test('a denied camera', async ({ app, page, demo }) => {
   await openRooms(app, demo);
   await page.evaluate(() => {

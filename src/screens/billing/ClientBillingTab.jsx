@@ -33,6 +33,8 @@ export default function ClientBillingTab({ client, header }) {
   const balance = useGetClientBalanceQuery(client.id);
   const hasInvoices = itemsOf(invoices.currentData).length > 0;
 
+  const refetch = () => Promise.all([invoices.refetch(), balance.refetch()]);
+
   const creation = {
     label: 'New invoice',
     icon: 'plus',
@@ -42,7 +44,7 @@ export default function ClientBillingTab({ client, header }) {
 
   return (
     <List
-      query={{ ...invoices, data: invoices.currentData }}
+      query={{ ...invoices, data: invoices.currentData, refetch }}
       renderItem={renderInvoice}
       header={
         <>
@@ -62,9 +64,10 @@ export default function ClientBillingTab({ client, header }) {
       }
       empty={
         <EmptyState
+          compact
           icon="receipt-text-outline"
           title="No invoices yet"
-          message="Their balance and invoices show here."
+          message="Their balance and invoices appear here."
           action={creation}
         />
       }

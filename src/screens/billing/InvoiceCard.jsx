@@ -2,7 +2,14 @@ import { formatDate } from '@chicory/domain/dates';
 import { isUnpaid, titleOf } from '@chicory/domain/invoices';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Row, StatusPill, Text } from '../../components/common';
+import {
+  Card,
+  Column,
+  Row,
+  StackingRow,
+  StatusPill,
+  Text,
+} from '../../components/common';
 import { labelOfStatus, space } from '../../theme';
 import useMoney from './useMoney';
 import useShownStatus from './useShownStatus';
@@ -46,17 +53,19 @@ export default function InvoiceCard({ invoice, hideClient }) {
       onPress={() => navigation.push('Invoice', { invoiceId: invoice.id })}
       style={styles.card}
     >
-      <Row style={styles.top}>
-        <Column gap="none" grow>
-          <Text variant="cardTitle" numberOfLines={2}>
+      <StackingRow spread style={styles.top}>
+        <Column gap="none" shrink>
+          <Text variant="cardTitle">
             {hideClient ? titleOf(invoice) : invoice.clientName}
           </Text>
-          <Text variant="supporting" numberOfLines={1}>
+          <Text variant="supporting" numberOfLines={2}>
             {hideClient ? summary : `${invoice.number} · ${summary}`}
           </Text>
         </Column>
-        <Text variant="cardTitle">{total}</Text>
-      </Row>
+        <Text variant="cardTitle" style={styles.amount}>
+          {total}
+        </Text>
+      </StackingRow>
       <Row spread wrap gap="sm">
         <Text variant="supporting">{standing}</Text>
         <StatusPill status={status} />
@@ -67,5 +76,6 @@ export default function InvoiceCard({ invoice, hideClient }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md },
+  amount: { flexShrink: 0 },
   top: { alignItems: 'flex-start' },
 });

@@ -16,13 +16,13 @@ const FILTERS = [
     value: 'unpaid',
     label: 'Unpaid',
     emptyTitle: 'Nothing is owed',
-    emptyMessage: 'Issued invoices show here until they are paid.',
+    emptyMessage: 'Issued invoices appear here until they are paid.',
   },
   {
     value: 'overdue',
     label: 'Overdue',
     emptyTitle: 'Nothing is overdue',
-    emptyMessage: `Invoices show here once they are unpaid for more than ${DAYS_TO_PAY} days.`,
+    emptyMessage: `Invoices appear here once they are unpaid for more than ${DAYS_TO_PAY} days.`,
   },
   {
     value: 'draft',
@@ -34,13 +34,13 @@ const FILTERS = [
     value: 'paid',
     label: 'Paid',
     emptyTitle: 'No paid invoices',
-    emptyMessage: 'Invoices show here once they are paid in full.',
+    emptyMessage: 'Invoices appear here once they are paid in full.',
   },
   {
     value: 'void',
     label: 'Void',
     emptyTitle: 'No void invoices',
-    emptyMessage: 'A void invoice keeps its number and shows here.',
+    emptyMessage: 'A void invoice keeps its number and appears here.',
   },
 ];
 
@@ -60,11 +60,6 @@ export default function InvoicesScreen({ navigation, route }) {
     needsNetwork: true,
     onPress: () => setPicking(true),
   };
-
-  function startInvoice(client) {
-    setPicking(false);
-    navigation.navigate('InvoiceForm', { clientId: client.id });
-  }
 
   return (
     <Screen
@@ -97,7 +92,9 @@ export default function InvoicesScreen({ navigation, route }) {
       />
       <ClientPickerSheet
         visible={isPicking}
-        onPick={startInvoice}
+        onPick={client =>
+          navigation.navigate('InvoiceForm', { clientId: client.id })
+        }
         onClose={() => setPicking(false)}
       />
     </Screen>

@@ -1,21 +1,13 @@
 import { labelOfTax } from '@chicory/domain/invoices';
 import { totalsOf } from '@chicory/domain/invoiceTotals';
-import {
-  Column,
-  Divider,
-  InsetPanel,
-  Row,
-  Text,
-} from '../../components/common';
+import { Divider, InsetPanel, Row, Text } from '../../components/common';
 import useMoney from './useMoney';
 
 function Figure({ label, amount, variant }) {
   const value = useMoney()(amount);
   return (
-    <Row accessible aria-label={`${label}, ${value}`}>
-      <Column grow>
-        <Text variant={variant}>{label}</Text>
-      </Column>
+    <Row gap="xs" spread wrap accessible aria-label={`${label}, ${value}`}>
+      <Text variant={variant}>{label}</Text>
       <Text variant={variant}>{value}</Text>
     </Row>
   );

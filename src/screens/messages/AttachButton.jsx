@@ -85,8 +85,8 @@ export default function AttachButton({ draft }) {
         onClose={() => setCameraDenied(false)}
       >
         <PermissionNotice
-          title="Chicory can’t use the camera"
-          message="Allow the camera in Settings to take a photo for this message. It won’t be saved to your gallery."
+          title="Chicory cannot use the camera"
+          message="Allow the camera in Settings to take a photo for this message. It is not saved to your gallery."
         />
       </Sheet>
     </>

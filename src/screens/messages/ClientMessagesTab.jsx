@@ -38,7 +38,7 @@ function MessageCard({ message, client, onPress }) {
             {authorOf(message, member) ?? clientName}
           </Text>
           <Text variant="caption" color={colors.muted}>
-            {day}, {time.timeOf(message.createdAt)}
+            {day} at {time.timeOf(message.createdAt)}
           </Text>
         </Column>
         {message.attachments.length > 0 && (
@@ -58,11 +58,11 @@ export default function ClientMessagesTab({ client, header }) {
 
   return (
     <List
-      query={query}
+      query={{ ...query, data: query.currentData }}
       header={
         <>
           {header}
-          {itemsOf(query.data).length > 0 && (
+          {itemsOf(query.currentData).length > 0 && (
             <Button
               label="Open conversation"
               icon="message-text-outline"
@@ -77,10 +77,15 @@ export default function ClientMessagesTab({ client, header }) {
       )}
       empty={
         <EmptyState
+          compact
           icon="message-text-outline"
           title="No messages yet"
           message={`Write to ${client.firstName} securely, with photos and PDFs.`}
-          action={{ label: 'Write a message', onPress: openThread }}
+          action={{
+            label: 'Write message',
+            icon: 'square-edit-outline',
+            onPress: openThread,
+          }}
         />
       }
     />

@@ -4,14 +4,14 @@ import { IconButton, Text, toast } from '../../components/common';
 import { TOUCH_TARGET, colors, space, tones, type } from '../../theme';
 import AttachButton from './AttachButton';
 import DraftAttachments from './DraftAttachments';
-import useDraft from './useDraft';
+import useMessageDraft from './useMessageDraft';
 import useUpload from './useUpload';
 
 const warnNotKept = () =>
   toast.error('This draft could not be saved. Is the phone’s storage full?');
 
 export default function Composer({ clientId }) {
-  const draft = useDraft(clientId);
+  const draft = useMessageDraft(clientId);
   const { refusal } = useUpload(draft.attachments);
   // No maxLength on the box: it would cut a long paste without a word.
   const excess = draft.body.trim().length - MAX_BODY_LENGTH;

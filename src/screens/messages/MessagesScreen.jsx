@@ -18,8 +18,8 @@ const NO_THREADS = {
 
 const NOTHING_UNREAD = {
   icon: 'message-check-outline',
-  title: 'You’re all caught up',
-  message: 'New messages from clients will show here.',
+  title: 'Nothing is unread',
+  message: 'New messages from clients appear here.',
 };
 
 export default function MessagesScreen({ navigation }) {
@@ -51,7 +51,7 @@ export default function MessagesScreen({ navigation }) {
       <NotSentNotice onOpen={openThread} />
       <List
         key={unread}
-        query={threads}
+        query={{ ...threads, data: threads.currentData }}
         keyExtractor={thread => thread.clientId}
         renderItem={({ item }) => (
           <ThreadCard thread={item} onPress={() => openThread(item.clientId)} />
@@ -59,7 +59,11 @@ export default function MessagesScreen({ navigation }) {
         empty={
           <EmptyState
             {...(unread ? NOTHING_UNREAD : NO_THREADS)}
-            action={{ label: 'Write a message', onPress: pickClient }}
+            action={{
+              label: 'Write message',
+              icon: 'square-edit-outline',
+              onPress: pickClient,
+            }}
           />
         }
       />

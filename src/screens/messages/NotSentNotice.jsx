@@ -29,7 +29,10 @@ export default function NotSentNotice({ onOpen }) {
       tone="red"
       icon="alert-circle-outline"
       message={`Your message to ${client ? fullName(client) : 'a client'} was not sent.`}
-      action={{ label: 'Open it', onPress: () => onOpen(failed.clientId) }}
+      action={{
+        label: 'Open conversation',
+        onPress: () => onOpen(failed.clientId),
+      }}
       style={styles.notice}
     />
   );

@@ -40,7 +40,7 @@ export default function SentMessage({ message, earlier }) {
             key={attachment.key}
             attachment={attachment}
             isOurs={isOurs}
-            when={`${day}, ${time.timeOf(createdAt)}`}
+            when={`${day} at ${time.timeOf(createdAt)}`}
           />
         ))}
       >

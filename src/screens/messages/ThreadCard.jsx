@@ -7,13 +7,15 @@ import {
   Icon,
   Pill,
   Row,
+  StackingRow,
   Text,
+  useLargeText,
 } from '../../components/common';
 import usePracticeTime from '../../hooks/usePracticeTime';
 import useSession from '../../hooks/useSession';
 import useToday from '../../hooks/useToday';
 import { colors } from '../../theme';
-import useDraft from './useDraft';
+import useMessageDraft from './useMessageDraft';
 import { authorOf, describeDay, summarize } from './wording';
 
 export default function ThreadCard({ thread, onPress }) {
@@ -21,8 +23,9 @@ export default function ThreadCard({ thread, onPress }) {
   const time = usePracticeTime();
   const today = useToday();
   const { member } = useSession();
-  const draft = useDraft(clientId);
+  const draft = useMessageDraft(clientId);
 
+  const isLargeText = useLargeText();
   const isUnread = unreadCount > 0;
   const showsDraft = draft.hasContent && !isUnread;
   const message = showsDraft ? draft : lastMessage;
@@ -38,19 +41,20 @@ export default function ThreadCard({ thread, onPress }) {
   return (
     <Card onPress={onPress} label={label.filter(Boolean).join(', ')}>
       <Row>
-        <Avatar id={clientId} name={clientName} size={52} />
+        {!isLargeText && <Avatar id={clientId} name={clientName} size={52} />}
         <Column gap="xs" grow>
-          <Row gap="sm">
-            <Text variant="cardTitle" numberOfLines={1} style={styles.grow}>
+          <StackingRow gap="xs" spread>
+            <Text variant="cardTitle" numberOfLines={isLargeText ? 2 : 1}>
               {clientName}
             </Text>
             <Text
               variant="caption"
               color={isUnread ? colors.brand : colors.muted}
+              style={styles.when}
             >
               {when}
             </Text>
-          </Row>
+          </StackingRow>
           <Row gap="xs">
             {showsDraft && <Pill label="Draft" tone="grey" />}
             {message.attachments.length > 0 && (
@@ -72,4 +76,7 @@ export default function ThreadCard({ thread, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 } });
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  when: { flexShrink: 0 },
+});

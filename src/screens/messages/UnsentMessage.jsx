@@ -19,19 +19,32 @@ function UnsentAttachment({ attachment }) {
   );
 }
 
-function describeStatus({ failure }, upload, isOnline) {
-  if (!isOnline && (!failure || failure.willRetry)) {
-    return 'Sends when you’re back online';
+const pending = words => ({
+  words,
+  icon: 'clock-outline',
+  color: colors.muted,
+});
+const failed = words => ({
+  words,
+  icon: 'alert-circle-outline',
+  color: tones.red.text,
+});
+
+function statusOf({ failure }, upload, isOnline) {
+  if (failure && !failure.willRetry) {
+    return failed(`Not sent. ${failure.reason}`);
+  }
+  if (!isOnline) {
+    return pending('Sends when you are back online');
   }
   if (failure) {
-    return failure.willRetry ? 'Not sent' : `Not sent. ${failure.reason}`;
+    return failed('Not sent');
   }
   if (upload.isStalled) {
-    return 'Not sent yet. Trying again…';
+    return pending('Not sent yet. Trying again…');
   }
-  return upload.isStored
-    ? 'Sending…'
-    : `Sending… ${Math.floor(upload.progress * 100)}%`;
+  const percent = Math.floor(upload.progress * 100);
+  return pending(upload.isStored ? 'Sending…' : `Sending… ${percent}%`);
 }
 
 export default function UnsentMessage({ message }) {
@@ -40,7 +53,7 @@ export default function UnsentMessage({ message }) {
   const isOnline = useOnline();
   const upload = useUpload(attachments);
   const [keyToDelete, setKeyToDelete] = useState(null);
-  const color = failure ? tones.red.text : colors.muted;
+  const { words, icon, color } = statusOf(message, upload, isOnline);
 
   return (
     <View>
@@ -57,13 +70,9 @@ export default function UnsentMessage({ message }) {
           accessibilityLiveRegion={failure ? 'polite' : 'none'}
           style={styles.status}
         >
-          {describeStatus(message, upload, isOnline)}
+          {words}
         </Text>
-        <Icon
-          name={failure ? 'alert-circle-outline' : 'clock-outline'}
-          color={color}
-          size={14}
-        />
+        <Icon name={icon} color={color} size={14} />
       </MessageLayout>
       {(failure || upload.isStalled) && (
         <Row gap="sm" wrap style={styles.actions}>
@@ -93,8 +102,9 @@ export default function UnsentMessage({ message }) {
       <ConfirmSheet
         visible={keyToDelete === key}
         title="Delete this message?"
-        message="Its text and attachments will be removed from this phone."
+        message="Its text and attachments are deleted from this phone."
         confirmLabel="Delete message"
+        cancelLabel="Keep message"
         danger
         onConfirm={() => outbox.discard(key)}
         onClose={() => setKeyToDelete(null)}

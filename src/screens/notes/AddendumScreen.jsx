@@ -1,6 +1,6 @@
 import { unsentTextOf } from '@chicory/domain/noteDraft';
 import { newAddendum } from '@chicory/domain/schemas/notes';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { FormScreen, Notice, TextField, toast } from '../../components/common';
 import useAppForm from '../../hooks/useAppForm';
@@ -16,7 +16,13 @@ export default function AddendumScreen({ navigation, route }) {
   const kept = useDraft(noteId, unsentTextOf);
   const [defaultValues] = useState(() => ({ id: uuid(), body: kept ?? '' }));
   const { data: note } = useGetNoteQuery(noteId);
-  const [addAddendum] = useAddAddendumMutation();
+  const [addAddendum, { isError }] = useAddAddendumMutation();
+
+  const finish = useCallback(async () => {
+    await drafts.forget(noteId);
+    toast.success('Addendum signed');
+    navigation.goBack();
+  }, [drafts, noteId, navigation]);
 
   const form = useAppForm({
     schema: newAddendum,
@@ -24,12 +30,22 @@ export default function AddendumScreen({ navigation, route }) {
     async onSubmit(addendum) {
       if (await confirm('Sign this addendum')) {
         await addAddendum({ noteId, ...addendum }).unwrap();
-        await drafts.forget(noteId);
-        toast.success('Addendum signed');
-        navigation.goBack();
+        await finish();
       }
     },
   });
+
+  // Left on the phone, the text would invite a second signing, which is for good.
+  const lostOnlyTheReply =
+    isError &&
+    note?.addenda.some(
+      ({ id, body }) => id === defaultValues.id && body === kept,
+    );
+  useEffect(() => {
+    if (lostOnlyTheReply) {
+      finish();
+    }
+  }, [lostOnlyTheReply, finish]);
 
   useEffect(
     () =>

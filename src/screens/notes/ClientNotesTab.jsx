@@ -15,20 +15,20 @@ export default function ClientNotesTab({ client, header }) {
   const navigation = useNavigation();
   const query = useListNotesInfiniteQuery({ clientId: client.id });
   const drafts = useDraftNotes(draft => draft.note.clientId === client.id);
-  const others = itemsOf(query.data).filter(
+  const others = itemsOf(query.currentData).filter(
     note => !drafts.some(draft => draft.id === note.id),
   );
   const notes = [...drafts, ...others];
 
   const writeNote = {
     label: 'Write note',
-    icon: 'pencil-outline',
+    icon: 'file-document-edit-outline',
     onPress: () => navigation.navigate('Note', { clientId: client.id }),
   };
 
   return (
     <List
-      query={query}
+      query={{ ...query, data: query.currentData }}
       items={notes}
       renderItem={({ item }) => <NoteCard note={item} />}
       header={
@@ -37,7 +37,7 @@ export default function ClientNotesTab({ client, header }) {
           {(notes.length > 0 || query.isError) && (
             <Button variant="outlined" {...writeNote} />
           )}
-          {drafts.length > 0 && query.isError && !query.data && (
+          {drafts.length > 0 && query.isError && !query.currentData && (
             <Notice
               icon="cloud-off-outline"
               message="These are your drafts. Signed notes need a connection."
@@ -47,6 +47,7 @@ export default function ClientNotesTab({ client, header }) {
       }
       empty={
         <EmptyState
+          compact
           icon="file-document-outline"
           title="No notes yet"
           message="Notes appear here, with or without a visit."

@@ -6,10 +6,10 @@ import {
   useListNotesInfiniteQuery,
 } from '../../store/notesApi';
 import itemsOf from '../../utils/itemsOf';
-import useNoteDates from './useNoteDates';
+import useDayOfNote from './useDayOfNote';
 
 export default function LastNoteOption({ clientId, onPick }) {
-  const { dayOf } = useNoteDates();
+  const dayOf = useDayOfNote();
   const online = useOnline();
   const { data } = useListNotesInfiniteQuery({ clientId });
   const last = itemsOf(data).find(note => note.status === 'signed');

@@ -8,14 +8,15 @@ import {
   Row,
   StatusPill,
   Text,
+  useLargeText,
 } from '../../components/common';
 import SaveStatus from './SaveStatus';
 import { useDraft } from './useDrafts';
-import useNoteDates from './useNoteDates';
+import useDayOfNote from './useDayOfNote';
 
 export default function NoteCard({ note, showClient }) {
   const navigation = useNavigation();
-  const { dayOf } = useNoteDates();
+  const dayOf = useDayOfNote();
 
   // Under the open editor, following its text would render on every keystroke.
   const isFocused = useIsFocused();
@@ -23,25 +24,25 @@ export default function NoteCard({ note, showClient }) {
     isFocused ? previewOf(draft.sections) : null,
   );
   const preview = typed ?? note.preview;
+  const isLargeText = useLargeText();
+  const picture = showClient ? (
+    <Avatar name={note.clientName} id={note.clientId} />
+  ) : (
+    <IconTile icon="file-document-outline" />
+  );
 
   return (
     <Card onPress={() => navigation.navigate('Note', { noteId: note.id })}>
       <Row>
-        {showClient ? (
-          <Avatar name={note.clientName} id={note.clientId} />
-        ) : (
-          <IconTile icon="file-document-outline" />
-        )}
+        {!isLargeText && picture}
         <Column gap="none" grow>
-          <Row gap="sm">
-            <Column grow>
-              <Text variant="cardTitle" numberOfLines={2}>
-                {showClient ? note.clientName : dayOf(note)}
-              </Text>
-            </Column>
+          <Row gap="xs" spread wrap>
+            <Text variant="cardTitle">
+              {showClient ? note.clientName : dayOf(note)}
+            </Text>
             <StatusPill status={note.status} />
           </Row>
-          <Text variant="supporting" numberOfLines={2}>
+          <Text variant="supporting">
             {note.templateName} · {showClient ? dayOf(note) : note.authorName}
           </Text>
         </Column>

@@ -7,16 +7,16 @@ import {
   SectionLabel,
   Text,
 } from '../../components/common';
+import useMomentOf from '../../hooks/useMomentOf';
 import useSession from '../../hooks/useSession';
 import { tones } from '../../theme';
 import DraftEvidence from '../scribe/DraftEvidence';
 import RichText from './RichText';
-import useNoteDates from './useNoteDates';
 
 /** A note to read: its sections, its signature and its addenda. */
 export default function NoteContent({ note }) {
   const { member } = useSession();
-  const { momentOf } = useNoteDates();
+  const momentOf = useMomentOf();
   const hasEvidence = note.aiGenerated && note.authorId === member.id;
 
   return (
@@ -42,7 +42,7 @@ export default function NoteContent({ note }) {
         {note.signedAt && <Signature entry={note} />}
         {note.aiGenerated && note.consentAt && (
           <Text variant="supporting">
-            Drafted with the AI scribe. The client's consent was recorded on{' '}
+            Drafted with the AI scribe. The client’s consent was recorded on{' '}
             {momentOf(note.consentAt)}.
           </Text>
         )}
@@ -59,7 +59,7 @@ export default function NoteContent({ note }) {
 }
 
 function Signature({ entry }) {
-  const { momentOf } = useNoteDates();
+  const momentOf = useMomentOf();
   return (
     <>
       <Divider />

@@ -1,31 +1,18 @@
-import {
-  Avatar,
-  Card,
-  Column,
-  Row,
-  StatusPill,
-  Text,
-} from '../../components/common';
-import useNoteDates from './useNoteDates';
+import { Card, StatusPill } from '../../components/common';
+import useMomentOf from '../../hooks/useMomentOf';
+import ClientHeading from '../clients/ClientHeading';
 
 export default function NoteHeading({ note }) {
-  const { momentOf } = useNoteDates();
+  const momentOf = useMomentOf();
+  const { visitStart, status } = note;
+
   return (
     <Card>
-      <Row>
-        <Avatar name={note.clientName} id={note.clientId} />
-        <Column gap="none" grow>
-          <Text variant="cardTitle">{note.clientName}</Text>
-          <Row gap="xs" spread wrap>
-            <Text variant="supporting">
-              {note.visitStart
-                ? momentOf(note.visitStart)
-                : 'Not part of a visit'}
-            </Text>
-            {note.status && <StatusPill status={note.status} />}
-          </Row>
-        </Column>
-      </Row>
+      <ClientHeading
+        record={note}
+        detail={visitStart ? momentOf(visitStart) : 'Not part of a visit'}
+        pill={status && <StatusPill status={status} />}
+      />
     </Card>
   );
 }

@@ -51,7 +51,7 @@ function OpeningDrafts() {
         <EmptyState
           icon="alert-circle-outline"
           title="Your drafts did not open"
-          message="This phone's storage could not be read. Nothing has been deleted."
+          message="This phone’s storage could not be read. Nothing has been deleted."
           action={{
             label: 'Try again',
             icon: 'refresh',

@@ -32,7 +32,7 @@ const STATUSES = {
   unsaved: {
     tone: 'red',
     icon: 'alert-circle-outline',
-    label: "Not saved yet. This phone's storage may be full.",
+    label: 'Not saved yet. This phone’s storage may be full.',
   },
 };
 

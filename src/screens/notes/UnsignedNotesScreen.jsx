@@ -12,13 +12,18 @@ export default function UnsignedNotesScreen({ navigation }) {
   });
   const [isPicking, setPicking] = useState(false);
 
-  function writeNoteFor(client) {
-    setPicking(false);
-    navigation.navigate('Note', { clientId: client.id });
-  }
+  const writeNote = {
+    label: 'Write note',
+    icon: 'file-document-edit-outline',
+    onPress: () => setPicking(true),
+  };
 
   return (
-    <Screen title="Unsigned notes" scroll={false}>
+    <Screen
+      title="Unsigned notes"
+      action={notes.length > 0 && writeNote}
+      scroll={false}
+    >
       <List
         query={query}
         items={notes}
@@ -28,18 +33,14 @@ export default function UnsignedNotesScreen({ navigation }) {
             icon="check-decagram-outline"
             title="All signed"
             message="Your drafts wait here until you sign them."
-            action={{
-              label: 'Write note',
-              icon: 'pencil-outline',
-              onPress: () => setPicking(true),
-            }}
+            action={writeNote}
           />
         }
       />
       <ClientPickerSheet
         visible={isPicking}
         onClose={() => setPicking(false)}
-        onPick={writeNoteFor}
+        onPick={client => navigation.navigate('Note', { clientId: client.id })}
       />
     </Screen>
   );

@@ -22,7 +22,7 @@ export default function UnsignedText({ noteId }) {
       <Notice
         tone="amber"
         title={isAddendum ? 'Unsigned addendum' : 'Signed elsewhere'}
-        message="This text is only on your phone, and not in the signed note."
+        message="This text is only on this phone, and not in the signed note."
       />
       <InsetPanel>
         <Text selectable>{text}</Text>
@@ -36,7 +36,8 @@ export default function UnsignedText({ noteId }) {
         visible={isAsking}
         title="Discard this text?"
         message="It is deleted for good. The signed note stays as it is."
-        confirmLabel="Discard"
+        confirmLabel="Discard text"
+        cancelLabel="Keep text"
         danger
         onConfirm={() => drafts.forget(noteId)}
         onClose={() => setAsking(false)}

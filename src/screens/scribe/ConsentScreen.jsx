@@ -4,6 +4,7 @@ import {
   Button,
   Card,
   Checkbox,
+  Divider,
   Notice,
   QueryView,
   Screen,
@@ -11,7 +12,7 @@ import {
 } from '../../components/common';
 import useServices from '../../hooks/useServices';
 import { useGetClientQuery } from '../../store/clientsApi';
-import ClientHeading from './ClientHeading';
+import ClientHeading from '../clients/ClientHeading';
 import ObstacleNotice from './ObstacleNotice';
 import TemplateChoice from './TemplateChoice';
 import useMicrophoneAccess from './useMicrophoneAccess';
@@ -67,9 +68,9 @@ function Consent({ navigation, clientId, appointmentId, kind }) {
         <Notice
           tone="amber"
           title="Another recording is open"
-          message={`Stop or discard the one of ${other.clientName} first.`}
+          message={`Stop or discard the recording of ${other.clientName} first.`}
           action={{
-            label: 'Go to it',
+            label: 'Open recording',
             onPress: () => recording.offer(other.key),
           }}
         />
@@ -77,12 +78,12 @@ function Consent({ navigation, clientId, appointmentId, kind }) {
       <QueryView query={clientQuery}>
         {() => (
           <>
-            <ClientHeading
-              clientId={clientId}
-              clientName={clientName}
-              detail={wording.purpose}
-            />
             <Card>
+              <ClientHeading
+                record={{ clientId, clientName }}
+                detail={wording.purpose}
+              />
+              <Divider />
               <Checkbox
                 label="Client consented verbally"
                 hint={wording.consent}

@@ -1,6 +1,7 @@
-import { Avatar, Column, Pill, Row, Text } from '../../components/common';
-import usePracticeTime from '../../hooks/usePracticeTime';
+import { Pill } from '../../components/common';
+import useMomentOf from '../../hooks/useMomentOf';
 import useSession from '../../hooks/useSession';
+import ClientHeading from '../clients/ClientHeading';
 
 const WAITING = { label: 'Waiting', tone: 'amber' };
 const PILLS = {
@@ -11,28 +12,19 @@ const PILLS = {
 
 /** Who a room is for, and whether they have come. */
 export default function RoomSummary({ room }) {
-  const time = usePracticeTime();
-  const { member } = useSession();
+  const momentOf = useMomentOf();
+  const isOwn = room.memberId === useSession().member.id;
+  const occasion = room.visitStart
+    ? momentOf(room.visitStart)
+    : 'Quick session';
 
   return (
-    <Row>
-      <Avatar name={room.clientName} id={room.clientId} />
-      <Column gap="xs" grow>
-        <Text variant="cardTitle" numberOfLines={2}>
-          {room.clientName}
-        </Text>
-        <Row gap="xs" spread wrap>
-          <Text variant="supporting">
-            {room.visitStart
-              ? time.format(room.visitStart, 'MMM D, HH:mm')
-              : 'Quick session'}
-          </Text>
-          <Pill {...(room.waitingCount > 0 ? WAITING : PILLS[room.status])} />
-        </Row>
-        {room.memberId !== member.id && (
-          <Text variant="supporting">With {room.memberName}</Text>
-        )}
-      </Column>
-    </Row>
+    <ClientHeading
+      record={room}
+      detail={isOwn ? occasion : `${occasion} with ${room.memberName}`}
+      pill={
+        <Pill {...(room.waitingCount > 0 ? WAITING : PILLS[room.status])} />
+      }
+    />
   );
 }

@@ -6,10 +6,10 @@ import ClientPickerSheet from '../clients/ClientPickerSheet';
 import QuickSessionSheet from './QuickSessionSheet';
 import RoomCard from './RoomCard';
 
-export default function VideoRoomsScreen({ route, navigation }) {
+export default function VideoRoomsScreen() {
   const rooms = useListVideoRoomsInfiniteQuery({});
   const [isPicking, setIsPicking] = useState(false);
-  const clientId = route.params?.clientId;
+  const [client, setClient] = useState(null);
 
   const quickSession = {
     label: 'Quick session',
@@ -17,11 +17,6 @@ export default function VideoRoomsScreen({ route, navigation }) {
     needsNetwork: true,
     onPress: () => setIsPicking(true),
   };
-
-  function pickClient(client) {
-    setIsPicking(false);
-    navigation.setParams({ clientId: client.id });
-  }
 
   return (
     <Screen
@@ -44,13 +39,10 @@ export default function VideoRoomsScreen({ route, navigation }) {
       <ClientPickerSheet
         visible={isPicking}
         onClose={() => setIsPicking(false)}
-        onPick={pickClient}
+        onPick={setClient}
       />
-      {clientId && (
-        <QuickSessionSheet
-          clientId={clientId}
-          onClose={() => navigation.setParams({ clientId: undefined })}
-        />
+      {client && (
+        <QuickSessionSheet client={client} onClose={() => setClient(null)} />
       )}
     </Screen>
   );

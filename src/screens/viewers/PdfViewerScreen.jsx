@@ -33,7 +33,7 @@ export default function PdfViewerScreen({ route }) {
       {readError ? (
         <EmptyState
           icon="file-alert-outline"
-          title="This PDF can’t be opened"
+          title="This PDF cannot be opened"
           message="It may be damaged or have a password. Ask for another copy."
         />
       ) : (

@@ -18,7 +18,8 @@ export default function EditInvoiceForm({ title, sources }) {
     schema: invoiceFields,
     defaultValues: valuesOf(invoice),
     async onSubmit(values) {
-      await editInvoice({ id, version, ...values }).unwrap();
+      const saved = await editInvoice({ id, version, ...values }).unwrap();
+      setLoadedVersion(saved.version);
       navigation.goBack();
     },
   });
@@ -29,10 +30,12 @@ export default function EditInvoiceForm({ title, sources }) {
   }
 
   // Two lists of lines cannot be merged safely, so the user chooses between them.
-  const notice = version !== loadedVersion && (
+  const notice = version !== loadedVersion && !form.isSaving && (
     <Notice
       tone="amber"
-      message="This invoice was changed elsewhere. Saving replaces those changes with yours."
+      icon="sync-alert"
+      title="Updated elsewhere"
+      message="Saving replaces their changes with yours."
       action={{ label: 'Load their changes', onPress: loadLatest }}
     />
   );

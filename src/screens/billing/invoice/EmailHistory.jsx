@@ -1,5 +1,5 @@
 import { Pill, Section, SettingsRow } from '../../../components/common';
-import usePracticeTime from '../../../hooks/usePracticeTime';
+import useMomentOf from '../../../hooks/useMomentOf';
 import emailWording from './emailWording';
 
 const STATES = {
@@ -10,7 +10,7 @@ const STATES = {
 };
 
 export default function EmailHistory({ emails }) {
-  const time = usePracticeTime();
+  const momentOf = useMomentOf();
 
   if (emails.length === 0) {
     return null;
@@ -21,7 +21,7 @@ export default function EmailHistory({ emails }) {
         <SettingsRow
           key={id}
           label={emailWording[kind].name}
-          hint={time.format(queuedAt, 'MMM D, YYYY, HH:mm')}
+          hint={momentOf(queuedAt)}
           right={<Pill {...STATES[state]} />}
         />
       ))}

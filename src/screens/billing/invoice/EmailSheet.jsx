@@ -5,8 +5,8 @@ import {
   Button,
   Column,
   InsetPanel,
-  Row,
   Sheet,
+  StackingRow,
   Text,
   TextButton,
   toast,
@@ -20,18 +20,18 @@ function Recipient({ invoice: { clientId, clientEmail } }) {
   const navigation = useNavigation();
   return (
     <InsetPanel>
-      <Row>
-        <Column accessible gap="none" grow>
+      <StackingRow gap="xs" spread>
+        <Column accessible gap="none" shrink>
           <Text variant="supporting">To</Text>
           <Text variant="strong">{clientEmail ?? 'No email address'}</Text>
         </Column>
         <TextButton
           small
           needsNetwork
-          label={clientEmail ? 'Change' : 'Add one'}
+          label={clientEmail ? 'Change' : 'Add email'}
           onPress={() => navigation.navigate('ClientForm', { clientId })}
         />
-      </Row>
+      </StackingRow>
     </InsetPanel>
   );
 }
@@ -56,7 +56,7 @@ export default function EmailSheet({ invoice, kind, onClose, children }) {
     <Sheet visible title={title} onClose={onClose}>
       {children}
       <Recipient invoice={invoice} />
-      {isDraft && <Text>Once it is sent, its lines can’t be changed.</Text>}
+      {isDraft && <Text>Once it is sent, its lines cannot be changed.</Text>}
       <Column gap="sm">
         <Button
           variant="outlined"

@@ -1,6 +1,6 @@
 import { amountOf } from '@chicory/domain/invoiceTotals';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Row, Text } from '../../../components/common';
+import { Card, Column, StackingRow, Text } from '../../../components/common';
 import Totals from '../Totals';
 import useMoney from '../useMoney';
 
@@ -9,15 +9,17 @@ export default function InvoiceLines({ lines }) {
   return (
     <Card>
       {lines.map((line, index) => (
-        <Row key={index} accessible style={styles.line}>
-          <Column gap="none" grow>
+        <StackingRow key={index} spread accessible style={styles.line}>
+          <Column gap="none" shrink>
             <Text variant="strong">{line.desc}</Text>
             <Text variant="supporting">
               {line.qty} × {money(line.unitPrice)} · {line.taxName ?? 'No tax'}
             </Text>
           </Column>
-          <Text variant="strong">{money(amountOf(line))}</Text>
-        </Row>
+          <Text variant="strong" style={styles.amount}>
+            {money(amountOf(line))}
+          </Text>
+        </StackingRow>
       ))}
       <Totals lines={lines} />
     </Card>
@@ -26,4 +28,5 @@ export default function InvoiceLines({ lines }) {
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
+  amount: { flexShrink: 0 },
 });

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import {
   Column,
   Pill,
-  Row,
   Section,
+  StackingRow,
   Text,
   TextButton,
 } from '../../../components/common';
@@ -19,8 +19,8 @@ function Payment({ payment, onReverse }) {
   const { amount, method, receivedOn, reference, reversedAt } = payment;
 
   return (
-    <Row style={styles.payment}>
-      <Column accessible gap="none" grow>
+    <StackingRow gap="xs" spread style={styles.payment}>
+      <Column accessible gap="none" shrink>
         <Text variant="strong" style={reversedAt && styles.reversed}>
           {money(amount)} · {PAYMENT_METHODS[method]}
         </Text>
@@ -36,7 +36,7 @@ function Payment({ payment, onReverse }) {
       ) : (
         <TextButton small needsNetwork label="Reverse" onPress={onReverse} />
       )}
-    </Row>
+    </StackingRow>
   );
 }
 

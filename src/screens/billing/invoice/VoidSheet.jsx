@@ -16,9 +16,9 @@ export default function VoidSheet({ invoice: { id, version }, onClose }) {
     <ConfirmSheet
       visible
       title="Void this invoice?"
-      message="It keeps its number and stays on record, but nothing is owed on it. This can’t be undone."
+      message="It keeps its number and stays on record, but nothing is owed on it. This cannot be undone."
       confirmLabel="Void invoice"
-      cancelLabel="Keep it"
+      cancelLabel="Keep invoice"
       danger
       needsNetwork
       onConfirm={confirmAndVoid}

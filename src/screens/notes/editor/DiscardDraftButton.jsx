@@ -36,7 +36,7 @@ export default function DiscardDraftButton({ note, disabled }) {
             ? 'Its text, recording and transcript are deleted for good.'
             : 'Its text is deleted for good.'
         }
-        confirmLabel="Discard"
+        confirmLabel="Discard draft"
         cancelLabel="Keep draft"
         danger
         onConfirm={() => discard().finally(() => setSeen(null))}

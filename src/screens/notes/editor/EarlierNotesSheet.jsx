@@ -14,7 +14,7 @@ import {
 } from '../../../store/notesApi';
 import itemsOf from '../../../utils/itemsOf';
 import NoteContent from '../NoteContent';
-import useNoteDates from '../useNoteDates';
+import useDayOfNote from '../useDayOfNote';
 
 export default function EarlierNotesSheet({ note, visible, onClose }) {
   return (
@@ -46,7 +46,7 @@ function EarlierNotes({ current }) {
 }
 
 function Pages({ notes, onReachLast }) {
-  const { dayOf } = useNoteDates();
+  const dayOf = useDayOfNote();
   const [position, setPosition] = useState(0);
   const last = notes.length - 1;
   const note = notes[Math.min(position, last)];

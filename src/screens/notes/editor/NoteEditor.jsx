@@ -13,7 +13,7 @@ import {
 } from '../../../store/notesApi';
 import SaveStatus from '../SaveStatus';
 import { useDraft, useDrafts } from '../useDrafts';
-import useNoteDates from '../useNoteDates';
+import useDayOfNote from '../useDayOfNote';
 import DiscardDraftButton from './DiscardDraftButton';
 import EarlierNotesSheet from './EarlierNotesSheet';
 import FormatBar from './FormatBar';
@@ -25,7 +25,7 @@ import useSigning from './useSigning';
 
 export default function NoteEditor({ noteId }) {
   const drafts = useDrafts();
-  const { dayOf } = useNoteDates();
+  const dayOf = useDayOfNote();
   const note = useDraft(noteId, draft => draft.note);
   const refusal = useDraft(noteId, draft => draft.refusal);
   const outsideChanges = useDraft(noteId, draft => draft.outsideChanges);

@@ -6,9 +6,9 @@ import {
   Screen,
   toast,
 } from '../../../components/common';
+import useMomentOf from '../../../hooks/useMomentOf';
 import useOnline from '../../../hooks/useOnline';
-import usePracticeTime from '../../../hooks/usePracticeTime';
-import ClientHeading from '../ClientHeading';
+import ClientHeading from '../../clients/ClientHeading';
 import { KIND_WORDING } from '../wording';
 
 /**
@@ -17,7 +17,7 @@ import { KIND_WORDING } from '../wording';
  */
 export default function JobFrame({ subject, onDiscard, footer, children }) {
   const navigation = useNavigation();
-  const time = usePracticeTime();
+  const momentOf = useMomentOf();
   const online = useOnline();
   const [isAsking, setAsking] = useState(false);
 
@@ -34,17 +34,16 @@ export default function JobFrame({ subject, onDiscard, footer, children }) {
       footer={footer}
     >
       <ClientHeading
-        clientId={subject.clientId}
-        clientName={subject.clientName}
-        detail={`Consented ${time.format(subject.consentAt, 'MMM D [at] HH:mm')}`}
+        record={subject}
+        detail={`Consented ${momentOf(subject.consentAt)}`}
       />
       {children}
       <ConfirmSheet
         visible={isAsking}
         title="Discard this recording?"
-        message="The audio is deleted for good, from this phone and from the server. Do this if the client withdraws their consent."
+        message="Every copy of the audio is deleted for good. Do this if the client withdraws their consent."
         confirmLabel="Discard recording"
-        cancelLabel="Keep it"
+        cancelLabel="Keep recording"
         danger
         onConfirm={discard}
         onClose={() => setAsking(false)}
@@ -52,7 +51,7 @@ export default function JobFrame({ subject, onDiscard, footer, children }) {
         {!online && subject.status !== 'open' && (
           <Notice
             tone="amber"
-            message="What has reached the server is deleted once you are back online."
+            message="What was already sent is deleted once you are back online."
           />
         )}
       </ConfirmSheet>

@@ -1,6 +1,6 @@
 import { isFull } from '@chicory/domain/recording';
 import { StyleSheet } from 'react-native';
-import { Button, Row } from '../../../components/common';
+import { Button, StackingRow } from '../../../components/common';
 import useServices from '../../../hooks/useServices';
 import ObstacleNotice from '../ObstacleNotice';
 import useMicrophoneAccess from '../useMicrophoneAccess';
@@ -22,7 +22,7 @@ export default function Recorder({ recording }) {
   }
 
   const controls = (
-    <Row gap="sm" wrap>
+    <StackingRow gap="sm">
       {isLive && (
         <Button
           label="Pause"
@@ -49,7 +49,7 @@ export default function Recorder({ recording }) {
         style={styles.stop}
         onPress={stop}
       />
-    </Row>
+    </StackingRow>
   );
 
   return (

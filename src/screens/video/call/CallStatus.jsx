@@ -68,6 +68,7 @@ export default function CallStatus({ room }) {
           label="Send link by message"
           icon="link-variant"
           variant="outlined"
+          needsNetwork
           onPress={sendLink}
         />
       )}

@@ -1,4 +1,10 @@
-import { Button, Card, Column, Row, Text } from '../../../components/common';
+import {
+  Button,
+  Card,
+  Column,
+  StackingRow,
+  Text,
+} from '../../../components/common';
 import usePracticeTime from '../../../hooks/usePracticeTime';
 import useCall from '../useCall';
 
@@ -15,8 +21,8 @@ export default function WaitingList({ room }) {
         Waiting room
       </Text>
       {call.waiting.map((guest, place) => (
-        <Row key={guest.id}>
-          <Column gap="none" grow>
+        <StackingRow key={guest.id} spread>
+          <Column gap="none" shrink>
             <Text variant="cardTitle" numberOfLines={2}>
               {place === 0 && !call.paired
                 ? room.clientName
@@ -31,7 +37,7 @@ export default function WaitingList({ room }) {
             variant={call.paired ? 'outlined' : 'main'}
             onPress={() => calls.admit(guest.id)}
           />
-        </Row>
+        </StackingRow>
       ))}
     </Card>
   );

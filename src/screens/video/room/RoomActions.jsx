@@ -30,7 +30,7 @@ export default function RoomActions({ room }) {
         title="Close this room?"
         message="Its link stops working, and anyone in it is told that the visit has ended."
         confirmLabel="Close room"
-        cancelLabel="Keep it open"
+        cancelLabel="Keep room open"
         danger
         needsNetwork
         onConfirm={() => endVideoRoom(room.id).unwrap()}

@@ -61,7 +61,7 @@ function ChartingActions({ room }) {
       )}
       <Button
         label="Write note"
-        icon="note-edit-outline"
+        icon="file-document-edit-outline"
         variant={hasScribe ? 'outlined' : 'main'}
         onPress={() => navigation.replace('Note', chart)}
       />

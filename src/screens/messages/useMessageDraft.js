@@ -3,7 +3,7 @@ import useServiceState from '../../hooks/useServiceState';
 
 const BLANK = { body: '', attachments: [] };
 
-export default function useDraft(clientId) {
+export default function useMessageDraft(clientId) {
   const { outbox } = useServices();
   const { body, attachments } = useServiceState(
     outbox.drafts,
