@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { addSignedNote } from '../../dev/testing/notes';
 import { addClient, createClinic, openApp, press } from '../support';
 import {
   clinicWithVisit,
@@ -16,6 +17,20 @@ test('completes the visit under way from its card on Home', async () => {
   await press('Complete');
 
   expect(await screen.findByText('Completed')).toBeOnTheScreen();
+});
+
+test('leads on to the invoice once a completed visit’s note is signed', async () => {
+  const clinic = await clinicWithVisit('2027-01-06 09:00');
+  const { owner, client, visit } = clinic;
+  await addSignedNote(owner, client, { appointmentId: visit.id });
+  await openVisit(clinic);
+
+  await press('Complete');
+
+  // The main button comes last.
+  await waitFor(() =>
+    expect(screen.getAllByRole('button').at(-1)).toHaveAccessibleName('Create invoice'),
+  );
 });
 
 test('does not offer Complete before the start', async () => {

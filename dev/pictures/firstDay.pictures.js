@@ -33,6 +33,7 @@ async function signFirstNote(app, page) {
   await app.press('Write note');
   await app.press(/^SOAP note/);
   await app.type('Subjective', 'Sleeping badly since changing jobs.');
+  await app.press('Done');
   await app.press('Sign');
   await page.getByText('Note signed').waitFor();
   await app.press('Back');

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { ErrorState } from '../../../components/common';
@@ -9,13 +9,11 @@ import HolidayBanner from './HolidayBanner';
 import LoadingBlocks from './LoadingBlocks';
 import { MINUTE_HEIGHT } from './measures';
 import NowLine from './NowLine';
+import openingMinute from './openingMinute';
 import Ruler from './Ruler';
 import SlotColumn from './SlotColumn';
 import useTimeOff from './useTimeOff';
 import VisitLayer from './VisitLayer';
-
-const MORNING_MINUTE = 8 * 60 - 10;
-const MINUTES_BEFORE_NOW = 100;
 
 /**
  * The 24 hours of each column. A column is a `date` and its `practitioner`,
@@ -38,16 +36,22 @@ export default function TimeGrid({
   const grid = { columns, columnWidth: (width - rulerWidth) / columns.length };
 
   function showUsefulHours() {
-    const now = new Date();
-    const isToday = dates.every(date => date === time.dateOf(now));
-    const minute = isToday
-      ? time.minutesOf(now) - MINUTES_BEFORE_NOW
-      : MORNING_MINUTE;
+    const visits = query.data ?? [];
+    const minute = openingMinute(time, { dates, visits, now: new Date() });
     scroller.current?.scrollTo({
       y: minute * MINUTE_HEIGHT,
       animated: false,
     });
   }
+
+  // Each period opens on its own visits, once they are there.
+  const loadedDate = query.data && dates[0];
+  const onLoaded = useEffectEvent(showUsefulHours);
+  useEffect(() => {
+    if (loadedDate) {
+      onLoaded();
+    }
+  }, [loadedDate]);
 
   if (query.error && !query.data) {
     return <ErrorState error={query.error} onRetry={query.refetch} />;
