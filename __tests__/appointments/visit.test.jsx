@@ -29,7 +29,9 @@ test('leads on to the invoice once a completed visit’s note is signed', async 
 
   // The main button comes last.
   await waitFor(() =>
-    expect(screen.getAllByRole('button').at(-1)).toHaveAccessibleName('Create invoice'),
+    expect(screen.getAllByRole('button').at(-1)).toHaveAccessibleName(
+      'Create invoice',
+    ),
   );
 });
 

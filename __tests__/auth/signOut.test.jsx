@@ -48,7 +48,9 @@ async function expectSignOutToEndTheSignIn() {
 test('ends the sign-in on the server', expectSignOutToEndTheSignIn);
 
 test('ends the sign-in although the keystore keeps its tokens', async () => {
-  jest.spyOn(app.device.keystore, 'remove').mockRejectedValue(new Error('Busy'));
+  jest
+    .spyOn(app.device.keystore, 'remove')
+    .mockRejectedValue(new Error('Busy'));
 
   await expectSignOutToEndTheSignIn();
 });

@@ -98,7 +98,11 @@ test('reads every page of a list from the practice it began in', async () => {
   await other.addMember('admin', { email: clinic.owner.email });
   const { cache, session } = (await openApp(clinic.owner)).services;
 
-  const list = cache.fetch({ url: '/clients', params: { limit: 1 }, allPages: true });
+  const list = cache.fetch({
+    url: '/clients',
+    params: { limit: 1 },
+    allPages: true,
+  });
   await session.choosePractice(other.id);
 
   expect((await list).items).toHaveLength(2);

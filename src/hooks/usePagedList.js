@@ -5,10 +5,7 @@ import itemsOf from '../utils/itemsOf';
 export default function usePagedList(query) {
   const { data, hasNextPage, isFetching, fetchNextPage } = query;
 
-  const items = useMemo(
-    () => itemsOf(data),
-    [data],
-  );
+  const items = useMemo(() => itemsOf(data), [data]);
 
   const loadMore = useCallback(() => {
     if (hasNextPage && !isFetching) {

@@ -10,13 +10,11 @@ const idleDeadline = now => new Date(now.getTime() + IDLE_LIMIT_MS);
 
 async function withRefreshToken(tx, signIn, parentDigest) {
   const refreshToken = newSecret();
-  await tx
-    .insert(refreshTokens)
-    .values({
-      digest: digestOf(refreshToken),
-      signInId: signIn.id,
-      parentDigest,
-    });
+  await tx.insert(refreshTokens).values({
+    digest: digestOf(refreshToken),
+    signInId: signIn.id,
+    parentDigest,
+  });
   return { id: signIn.id, userId: signIn.userId, refreshToken };
 }
 

@@ -25,16 +25,14 @@ export async function addHours(tx, actor, input) {
   await checkNoOverlap(tx, actor, { ...span, memberId, weekdays });
 
   const { practiceId } = actor;
-  await tx
-    .insert(availability)
-    .values(
-      [...new Set(weekdays)].map(weekday => ({
-        ...span,
-        practiceId,
-        memberId,
-        weekday,
-      })),
-    );
+  await tx.insert(availability).values(
+    [...new Set(weekdays)].map(weekday => ({
+      ...span,
+      practiceId,
+      memberId,
+      weekday,
+    })),
+  );
   await recordChange(tx, actor, 'availability.addHours', memberId);
 }
 

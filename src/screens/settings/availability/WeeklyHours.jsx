@@ -24,7 +24,8 @@ export default function WeeklyHours({ memberId, hours }) {
     <>
       {hours.length === 0 ? (
         <Card>
-          <EmptyState compact
+          <EmptyState
+            compact
             icon="clock-outline"
             title="No weekly hours yet"
             message="Until they are set, any time can be booked without a warning."
