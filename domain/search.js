@@ -20,7 +20,7 @@ const APOSTROPHES = /['`´‘’ʼʻ]/g;
 const HYPHENS = /[-\u2010-\u2015]/g;
 // Phones wrap a number copied from the contacts in direction marks.
 const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
-const PHONE_PART = /^[\d+().]+$/;
+const PHONE_PART = /^[\d+()./]+$/;
 const NORTH_AMERICAN_PREFIX = /^(\+1|1(?=[ (.])|1(?=\d{10}$))/;
 
 function fold(text) {
@@ -57,7 +57,9 @@ export function searchTerms(query) {
   const parts = fold(query)
     .replace(HYPHENS, ' ')
     .split(/[\s,]+/);
-  const words = parts.filter(part => !PHONE_PART.test(part));
+  const words = parts
+  .filter(part => !PHONE_PART.test(part))
+  .map(word => word.replace(/\.$/, ''));
   const phone = parts.filter(part => PHONE_PART.test(part)).join(' ');
   const digits = digitsOf(phone.replace(NORTH_AMERICAN_PREFIX, ''));
   return [...words, digits].filter(Boolean);

@@ -16,9 +16,10 @@ const PERCENT_RULE = 'Enter a percent below 100, with up to 3 decimals';
 
 const name = requiredText(100, 'Enter a name');
 
+/** As typed: `50` or `50 min`. */
 const durationMin = z
-  .union([z.number(), z.string().max(10)], DURATION_RULE)
-  .transform(Number)
+  .union([z.number(), z.string().max(20)], DURATION_RULE)
+.transform(typed => Number(String(typed).replace(/min(ute)?s?\.?\s*$/i, '')))
   .pipe(
     z
       .int(DURATION_RULE)
@@ -30,10 +31,11 @@ const durationMin = z
 const percent = z
   .string(PERCENT_RULE)
   .trim()
-  .regex(/^\d{1,2}([.,]\d{1,3})? ?%?$/, PERCENT_RULE)
-  .transform(typed => typed.replace(',', '.').replace(/ ?%/, ''));
+  .max(20, PERCENT_RULE)
+.regex(/^(\d{1,2}[.,]?|\d{0,2}[.,]\d{1,3})\s?%?$/, PERCENT_RULE)
+.transform(typed => typed.replace(',', '.').replace(/\s?%/, ''));
 
-const retirable = fields => fields.extend({ active: z.boolean() });
+const retirable = fields => fields.extend({ active: z.boolean().optional() });
 const changesTo = fields => fields.partial().extend({ version });
 
 export const serviceFields = z.object({
@@ -42,7 +44,7 @@ export const serviceFields = z.object({
   price: amount,
   taxRateId: blankable(id).optional(),
 });
-export const newService = serviceFields.extend({ id });
+export const newService = retirable(serviceFields).extend({ id });
 export const serviceChanges = changesTo(retirable(serviceFields));
 
 export const locationFields = z.object({
@@ -50,11 +52,11 @@ export const locationFields = z.object({
   address: blankable(text(500)).optional(),
   isVirtual: z.boolean().optional(),
 });
-export const newLocation = locationFields.extend({ id });
+export const newLocation = retirable(locationFields).extend({ id });
 export const locationChanges = changesTo(retirable(locationFields));
 
 export const taxRateFields = z.object({ name, percent });
-export const newTaxRate = taxRateFields.extend({ id });
+export const newTaxRate = retirable(taxRateFields).extend({ id });
 export const taxRateChanges = changesTo(retirable(taxRateFields));
 
 export const holidayFields = z.object({

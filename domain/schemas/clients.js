@@ -4,17 +4,17 @@ import {
   email,
   id,
   pageQuery,
+  personName,
   queryFlag,
   phone,
   plainDate,
-  requiredText,
   text,
   version,
 } from './common.js';
 
 const clientFields = z.object({
-  firstName: requiredText(100, 'Enter a first name'),
-  lastName: requiredText(100, 'Enter a last name'),
+  firstName: personName(100, 'Enter a first name'),
+lastName: personName(100, 'Enter a last name'),
   dob: blankable(plainDate).optional(),
   email: blankable(email).optional(),
   phone: blankable(phone).optional(),

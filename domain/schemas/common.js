@@ -8,6 +8,8 @@ export const MAX_PAGE_SIZE = 1000;
 const HALF_CHARACTERS = /\p{Cs}/gu;
 // Phones wrap an address copied from the contacts in direction marks.
 const INVISIBLE_MARKS = /\p{Cf}/gu;
+// The same, less the joiners that Persian and Indic names are spelled with.
+const PASTED_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 export const id = z.uuid('Choose one').toLowerCase();
 export const version = z.int32().min(1);
@@ -30,6 +32,14 @@ export function requiredText(maxLength, message) {
   return text(maxLength).min(1, message);
 }
 
+/** A person's name, with single spaces and none of the marks that a paste brings. */
+export function personName(maxLength, message) {
+  return text(maxLength)
+    .overwrite(value => value.replace(PASTED_MARKS, '').replace(/\s+/g, ' '))
+    .trim()
+    .min(1, message);
+}
+
 /** Lets a field be left blank in a form, which stores null. */
 export function blankable(schema) {
   return z.preprocess(
@@ -40,6 +50,7 @@ export function blankable(schema) {
 
 export const email = text(254)
   .overwrite(value => value.replace(INVISIBLE_MARKS, '').trim())
+.overwrite(value => value.replaceAll('’', "'"))
   .toLowerCase()
   .regex(
     /^[^\s@<>(),;:"]+@[^\s@<>(),;:".]+(\.[^\s@<>(),;:".]+)+$/,

@@ -94,14 +94,34 @@ test('refuses a length that is not whole minutes', async () => {
   });
 });
 
-for (const typed of ['9.975', '9,975', '9.975 %']) {
+test('reads a length that is typed with its unit', async () => {
+  const { owner } = await createClinic(api.url);
+  const service = await create(owner, '/services', newService({ durationMin: '50 min' }));
+  assert.equal(service.durationMin, 50);
+});
+
+test('adds a service that is not on offer yet', async () => {
+  const { owner } = await createClinic(api.url);
+  const service = await create(owner, '/services', newService({ active: false }));
+  assert.equal(service.active, false);
+});
+
+const PERCENTS = [
+  ['9.975', '9.975'],
+  ['9,975', '9.975'],
+  ['9.975\u00a0%', '9.975'],
+  ['.5', '0.500'],
+  ['13.', '13.000'],
+];
+
+for (const [typed, stored] of PERCENTS) {
   test(`reads the percent "${typed}"`, async () => {
     const { owner } = await createClinic(api.url);
     const { percent } = await create(owner, '/tax-rates', {
       name: 'QST',
       percent: typed,
     });
-    assert.equal(percent, '9.975');
+    assert.equal(percent, stored);
   });
 }
 
