@@ -1,18 +1,20 @@
 import { z } from 'zod';
 import {
-  id,
-  pageQuery,
+  id, instant, pageQuery,
   queryFlag,
   plainDate,
   requiredText,
   version,
 } from './common.js';
 
-export const newTask = z
-  .object({
+const taskFields = z.object({
+  title: requiredText(200, 'Say what needs doing'),
+  dueAt: plainDate,
+});
+
+export const newTask = taskFields
+  .extend({
     id,
-    title: requiredText(200, 'Say what needs doing'),
-    dueAt: plainDate,
     linkType: z.enum(['client', 'thread', 'appointment']).nullish(),
     linkId: id.nullish(),
   })
@@ -21,7 +23,11 @@ export const newTask = z
     error: 'A link needs both its type and its id',
   });
 
-export const taskChanges = z.object({ done: z.boolean(), version });
+/** `done` sets or clears `doneAt` by the server's clock. */
+export const taskChanges = taskFields
+  .extend({ doneAt: instant.nullable(), done: z.boolean() })
+  .partial()
+  .extend({ version });
 
 export const taskQuery = pageQuery.extend({
   done: queryFlag,

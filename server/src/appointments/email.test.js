@@ -88,7 +88,7 @@ test('says so when email is not set up', async () => {
   assert.equal(body.code, 'not_set_up');
 });
 
-test('gives the sender a task when the address is refused', async () => {
+test('gives the sender a task to check off when the address is refused', async () => {
   const desk = await createBookingDesk(api);
   const { id: clientId } = await addClient(desk.owner, {
     email: 'gone@bounce.example',
@@ -97,7 +97,6 @@ test('gives the sender a task when the address is refused', async () => {
   await api.runJobs();
   const { items } = await bodyOf(desk.owner.get('/tasks'));
   assert.deepEqual(
-    items.map(task => task.title),
-    ['Visit email not delivered'],
+    items.map(({ title, auto }) => ({ title, auto })), [{ title: 'Visit email not delivered', auto: false }],
   );
 });

@@ -12,16 +12,15 @@ export function announceTask(tx, actor, task) {
 
 /**
  * Opens `{memberId, title, linkType, linkId, clientId}`, due today, unless that
- * member already has an open task for the record.
+ * member already has an open task for the record. One that no action will close
+ * says `auto: false`, and is checked off by hand.
  */
 export async function openTask(tx, actor, task) {
   const opened = await tx
     .insert(tasks)
     .values({
-      ...task,
-      practiceId: actor.practiceId,
-      dueAt: actor.time.dateOf(actor.now),
       auto: true,
+...task, practiceId: actor.practiceId, dueAt: actor.time.dateOf(actor.now),
     })
     .onConflictDoNothing()
     .returning();

@@ -39,7 +39,21 @@ export async function createTask(tx, actor, input) {
   return requireTask(tx, actor, input.id);
 }
 
-export async function setTaskDone(tx, actor, id, { done, version }) {
+function doneAtOf({ done, doneAt }, now) {
+  if (done !== undefined) {
+    return done ? now : null;
+  }
+  return doneAt && new Date(doneAt);
+}
+
+function deedOf(before, after) {
+  if (Boolean(before.doneAt) === Boolean(after.doneAt)) {
+    return 'update';
+  }
+  return after.doneAt ? 'finish' : 'reopen';
+}
+
+export async function updateTask(tx, actor, id, { version, ...changes }) {
   const task = await requireTask(tx, actor, id);
   if (task.auto) {
     throw refused(
@@ -47,15 +61,14 @@ export async function setTaskDone(tx, actor, id, { done, version }) {
       'This task closes by itself once its work is done.',
     );
   }
-  const [updated] = await tx
-    .update(tasks)
-    .set({ doneAt: done ? actor.now : null })
+  const { title, dueAt, ...wanted } = { ...task, ...changes };
+const [updated] = await tx .update(tasks) .set({ title, dueAt, doneAt: doneAtOf(wanted, actor.now) })
     .where(and(eq(tasks.id, id), eq(tasks.version, version)))
     .returning();
   if (!updated) {
     throw stale();
   }
-  await audit(tx, actor, done ? 'task.finish' : 'task.reopen', id);
+  await audit(tx, actor, `task.${deedOf(task, updated)}`, id);
   announceTask(tx, actor, updated);
   return { ...task, ...updated };
 }

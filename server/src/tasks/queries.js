@@ -7,9 +7,7 @@ import {
   getTableColumns,
   isNotNull,
   isNull,
-  ne,
-  not,
-  or,
+  not, notInArray, or,
   sql,
 } from 'drizzle-orm';
 import { preparedInScope, preparedPage, seesClient } from '../access/scope.js';
@@ -18,13 +16,16 @@ import { LOWEST_ID, readCursor, toPage } from '../database/paging.js';
 import { notFound } from '../http/errors.js';
 import { tasks } from './tables.js';
 
+// What the work behind an automatic task takes, by the type of its link.
+const TAKES_CHARTING = ['appointment', 'note', 'scribeJob', 'intakeForm'];
+const TAKES_THE_CLIENT = ['intakeForm', 'invoice'];
+
 /** A member's own tasks, less the automatic ones they can no longer act on. */
 function visibleTasks(actor) {
-  const actionable = or(
-    not(sql.placeholder('canChart')),
-    ne(tasks.linkType, 'intakeForm'),
-    seesClient(actor, tasks.clientId),
-  );
+const actionable = and(
+  or(notInArray(tasks.linkType, TAKES_CHARTING), sql.placeholder('canChart')),
+  or(notInArray(tasks.linkType, TAKES_THE_CLIENT), seesClient(actor, tasks.clientId)),
+);
   return and(eq(tasks.memberId, actor.id), or(not(tasks.auto), actionable));
 }
 

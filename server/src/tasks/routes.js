@@ -1,7 +1,7 @@
 import { idParams } from '@chicory/domain/schemas/common';
 import { newTask, taskChanges, taskQuery } from '@chicory/domain/schemas/tasks';
 import { pageOf } from '../http/replies.js';
-import { createTask, setTaskDone } from './operations.js';
+import { createTask, updateTask } from './operations.js';
 import { listTasks, requireTask } from './queries.js';
 import { taskReply } from './replies.js';
 
@@ -47,6 +47,6 @@ export default async function taskRoutes(app, { database }) {
       config: { access: 'member' },
     },
     ({ actor, params, body }) =>
-      database.transaction(tx => setTaskDone(tx, actor, params.id, body)),
+      database.transaction(tx => updateTask(tx, actor, params.id, body)),
   );
 }

@@ -3,11 +3,13 @@ import { test } from 'node:test';
 import { apiForTests } from '../../../dev/testing/apiForTests.js';
 import { bodyOf } from '../../../dev/testing/caller.js';
 import { submitForm } from '../../../dev/testing/intake.js';
+import { addNote } from '../../../dev/testing/notes.js';
 import {
   addClient,
   create,
   createClinic,
 } from '../../../dev/testing/records.js';
+import { changeMember } from '../../../dev/testing/team.js';
 
 const api = await apiForTests();
 
@@ -47,6 +49,22 @@ test('moves a checked task to the done list', async () => {
     [await titles(owner), await titles(owner, 'done=true')],
     [[], ['Call back']],
   );
+});
+
+test('takes the moment at which a task was done', async () => {
+  const { owner } = await createClinic(api.url);
+  const { id, version } = await addTask(owner);
+  const doneAt = '2027-01-05T21:00:00.000Z';
+  const { body } = await owner.patch(`/tasks/${id}`, { version, doneAt });
+  assert.equal(body.doneAt, doneAt);
+});
+
+test('changes only the due date when that is all that is sent', async () => {
+  const { owner } = await createClinic(api.url);
+  const task = await addTask(owner);
+  const dueAt = '2027-02-01';
+  const { body } = await owner.patch(`/tasks/${task.id}`, { version: 1, dueAt });
+  assert.deepEqual(body, { ...task, dueAt, version: 2 });
 });
 
 test('refuses a change made from an older version', async () => {
@@ -95,4 +113,24 @@ test('does not let an automatic task be checked off by hand', async () => {
     (await setDone(clinic.owner, items[0], true)).body.code,
     'automatic_task',
   );
+});
+
+test('asks no signature of a member who has moved to the front desk', async () => {
+  const clinic = await createClinic(api.url);
+  const member = await clinic.addMember('practitioner');
+  await addNote(member, await addClient(member));
+  await changeMember(clinic.owner, member, { role: 'frontdesk' });
+  assert.deepEqual(await titles(member), []);
+});
+
+test('asks no review of a practitioner who no longer sees the client', async () => {
+  const clinic = await createClinic(api.url);
+  const practitioner = await clinic.addMember('practitioner');
+  const client = await addClient(practitioner);
+  await submitForm(clinic, client);
+  await clinic.owner.patch(`/clients/${client.id}`, {
+    version: client.version,
+    primaryPractitionerId: null,
+  });
+  assert.deepEqual(await titles(practitioner), []);
 });

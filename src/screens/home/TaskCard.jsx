@@ -22,7 +22,8 @@ const AUTOMATIC_ICONS = {
   appointment: 'draw-pen',
   note: 'draw-pen',
   intakeForm: 'clipboard-text-outline',
-  scribeJob: 'microphone-outline',
+  invoice: 'receipt-text-outline',
+scribeJob: 'microphone-outline',
 };
 
 function TaskWords({ task }) {
