@@ -129,3 +129,25 @@ test('a practitioner’s cancellation spares a later visit that a colleague took
   );
   assert.deepEqual(await statusesIn(desk), ['cancelled', 'booked']);
 });
+
+test('a colleague hears that the visit they took over was cancelled with its series', async () => {
+  const desk = await createBookingDesk(api);
+  const colleague = await desk.addMember('practitioner');
+  await desk.book('2027-02-01 10:00', { repeat: FOUR_WEEKLY });
+  const [first, second] = await desk.list();
+  await desk.change(second, { memberId: colleague.id });
+  await desk.setStatus(first, 'cancelled', { andFollowing: true });
+  const [{ type, refId }] = (await colleague.get('/activity')).body.items;
+  assert.deepEqual([type, refId], ['booking_cancelled', second.id]);
+});
+
+test('audits each visit that is cancelled with its series', async () => {
+  const desk = await createBookingDesk(api);
+  const first = await desk.book('2027-02-01 10:00', { repeat: FOUR_WEEKLY });
+  await desk.setStatus(first, 'cancelled', { andFollowing: true });
+  const rows = await api.query(
+    "select from audit_log where practice_id = $1 and action = 'appointment.cancel'",
+    [desk.id],
+  );
+  assert.equal(rows.length, 4);
+});

@@ -1,6 +1,7 @@
 import { whyNotMove } from '@chicory/domain/appointmentStatus';
 import { can } from '@chicory/domain/permissions';
 import { and, eq } from 'drizzle-orm';
+import { audit } from '../access/audit.js';
 import { refused } from '../http/errors.js';
 import { openNoteTask } from '../notes/tasks.js';
 import { listClashes, refuseClashes } from './clashes.js';
@@ -29,19 +30,16 @@ export async function moveStatus(tx, actor, id, change) {
   if (status === 'booked') {
     await retakeSlot(tx, actor, visit, change.acceptClashes);
   }
-  if (status === 'cancelled') {
-    await cancel(tx, actor, visit, change);
-  } else {
-    await tx
-      .update(appointments)
-      .set({ status })
-      .where(eq(appointments.id, id));
-  }
-  if (status === 'completed') {
-    await openNoteTask(tx, actor, visit);
-  }
+  const changes = status === 'cancelled' ? cancellationOf(change) : { status };
+await tx.update(appointments).set(changes).where(eq(appointments.id, id));
+await recordDeed(tx, actor, DEED_OF_STATUS[status], visit);
 
-  await recordDeed(tx, actor, DEED_OF_STATUS[status], visit);
+if (status === 'completed') {
+  await openNoteTask(tx, actor, visit);
+}
+if (status === 'cancelled' && change.andFollowing) {
+  await cancelFollowing(tx, actor, visit, changes);
+}
   return getAppointment(tx, actor, id);
 }
 
@@ -53,22 +51,27 @@ async function retakeSlot(tx, actor, visit, acceptClashes) {
   refuseClashes(actor, overlaps, acceptClashes);
 }
 
-function cancel(
-  tx,
-  actor,
-  visit,
-  { cancelReason, andFollowing, source = 'app' },
-) {
+function cancellationOf({ cancelReason, source = 'app' }) {
+  return { status: 'cancelled', cancelReason, changeSource: source };
+}
+
+async function cancelFollowing(tx, actor, visit, cancellation) {
   // A later visit of the series may have been handed to a colleague.
   const mayCancel = can(actor, 'scheduleOthers')
     ? undefined
     : eq(appointments.memberId, actor.id);
-  return tx
-    .update(appointments)
-    .set({ status: 'cancelled', cancelReason, changeSource: source })
-    .where(
-      andFollowing
-        ? and(restOfSeries(visit), isOpenVisit, mayCancel)
-        : eq(appointments.id, visit.id),
-    );
+  const following = await tx
+  .update(appointments)
+  .set(cancellation)
+  .where(and(restOfSeries(visit), isOpenVisit, mayCancel))
+  .returning();
+
+for (const later of following) {
+  // The first visit's practitioner has been told, and once is enough.
+  if (later.memberId === visit.memberId) {
+    await audit(tx, actor, 'appointment.cancel', later.id);
+  } else {
+    await recordDeed(tx, actor, 'cancel', later);
+  }
+}
 }
