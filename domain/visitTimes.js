@@ -8,6 +8,13 @@ export function minutesLong({ start, end }) {
   return (new Date(end) - new Date(start)) / MINUTE_MS;
 }
 
+/** A `booked` visit keeps its length until it is given another service. */
+export function minutesFor(service, booked) {
+  return booked && booked.serviceId === service.id
+    ? minutesLong(booked)
+    : service.durationMin;
+}
+
 /** Visits that only touch do not overlap. */
 export function overlaps(a, b) {
   return (

@@ -127,3 +127,16 @@ test('a client’s record lists a past visit under History', async () => {
 
   expect(await screen.findByText('Mon, Dec 14, 2026')).toBeOnTheScreen();
 });
+
+test('shows a visit’s own length in its form after its service was shortened', async () => {
+  const clinic = await clinicWithVisit('2027-01-07 10:00');
+  await clinic.owner.patch(`/services/${clinic.service.id}`, {
+    version: 1,
+    durationMin: 30,
+  });
+  await openVisit(clinic);
+
+  await press('Reschedule');
+
+  expect(await screen.findByText(/^50 min · Ends at 10:50/)).toBeOnTheScreen();
+});

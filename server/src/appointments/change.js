@@ -1,5 +1,5 @@
 import { isOpen } from '@chicory/domain/appointmentStatus';
-import { endOf, minutesLong } from '@chicory/domain/visitTimes';
+import { endOf, minutesFor } from '@chicory/domain/visitTimes';
 import { eq } from 'drizzle-orm';
 import { refused } from '../http/errors.js';
 import { listClashes, refuseClashes } from './clashes.js';
@@ -34,10 +34,7 @@ export async function changeAppointment(tx, actor, id, input) {
   if (isMoved) {
     const parts = await lockParts(tx, actor, visit);
     refuseRetiredParts(parts, ['memberId', ...chosenFields]);
-    const durationMin = chosenFields.includes('serviceId')
-      ? parts.service.durationMin
-      : minutesLong(before);
-    visit.end = endOf(visit.start, durationMin);
+    visit.end = endOf(visit.start, minutesFor(parts.service, before));
     visit.changeSource = source;
     const clashes = await listClashes(tx, actor, parts, [visit]);
     refuseClashes(actor, clashes, acceptClashes);

@@ -111,6 +111,23 @@ test('free times step around visits and stay within hours', async () => {
   );
 });
 
+test('free times for a moved visit fit its own length, not its shortened service’s', async () => {
+  const desk = await createBookingDesk(api);
+  const { id, memberId, serviceId, locationId } =
+    await desk.book('2027-02-09 10:00');
+  await desk.book('2027-02-10 09:30');
+  await desk.owner.patch(`/services/${serviceId}`, { version: 1, durationMin: 30 });
+  const query = new URLSearchParams({
+    appointmentId: id,
+    memberId,
+    serviceId,
+    locationId,
+    from: '2027-02-10',
+  });
+  const { body } = await desk.owner.get(`/appointments/free-times?${query}`);
+  assert.equal(body.starts[0], desk.at('2027-02-10 10:30'));
+});
+
 test('free times never lie in the past', async () => {
   const desk = await createBookingDesk(api);
   const { memberId, serviceId, locationId } = desk.booking('2027-01-06 09:00');

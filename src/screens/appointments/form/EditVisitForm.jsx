@@ -40,7 +40,7 @@ export default function EditVisitForm({ title, sources }) {
       form={form}
       submitLabel="Save changes"
     >
-      <VisitFields sources={sources} appointmentId={id} />
+      <VisitFields sources={sources} editedVisit={sources.visit} />
       {warning && <ClashSheet {...warning} />}
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import { minutesFor } from '@chicory/domain/visitTimes';
 import { useWatch } from 'react-hook-form';
 import { Card, SelectField, TextField } from '../../../components/common';
 import useSession from '../../../hooks/useSession';
@@ -20,8 +21,7 @@ const locationOption = ({ id, name, address, isVirtual }) => ({
 });
 
 export default function VisitFields({
-  sources,
-  appointmentId,
+  sources, editedVisit,
   clientField,
   repeatFields,
 }) {
@@ -57,8 +57,7 @@ export default function VisitFields({
       </Card>
       <Card>
         <WhenFields
-          appointmentId={appointmentId}
-          durationMin={service?.durationMin}
+          appointmentId={editedVisit?.id} durationMin={service && minutesFor(service, editedVisit)}
         />
         {repeatFields}
       </Card>
