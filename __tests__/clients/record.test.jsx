@@ -107,9 +107,7 @@ test('takes a record off the screen when its client leaves the scope', async () 
   const client = await addClient(practitioner);
   const app = await openRecord(practitioner, client);
   await screen.findByText('Maëlle Côté');
-  await waitFor(() =>
-    expect(app.services.socket.state.get().connected).toBe(true),
-  );
+  await app.listening();
   await clinic.owner.patch(`/clients/${client.id}`, {
     version: client.version,
     primaryPractitionerId: null,

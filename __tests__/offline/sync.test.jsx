@@ -32,13 +32,39 @@ test.each(['admin', 'practitioner', 'frontdesk'])(
 
 test('caches a client as soon as a colleague adds them', async () => {
   const app = await openApp(clinic.owner);
-  await waitFor(() =>
-    expect(app.services.socket.state.get().connected).toBe(true),
-  );
+  await app.listening();
 
   await addClient(await clinic.addMember('frontdesk'));
 
   await waitFor(async () => expect(await cachedNames(app)).toEqual(['Maëlle']));
+});
+
+test('caches a client as soon as they are booked with a practitioner', async () => {
+  const practitioner = await clinic.addMember('practitioner');
+  const client = await addClient(clinic.owner);
+  const app = await openApp(practitioner);
+  await app.listening();
+
+  await clinic.addVisit(clinic.owner, client, { memberId: practitioner.id });
+
+  await waitFor(async () => expect(await cachedNames(app)).toEqual(['Maëlle']));
+});
+
+test('caches every visit of a series as soon as it is booked', async () => {
+  const app = await openApp(clinic.owner);
+  await app.listening();
+  const january = {
+    url: '/appointments',
+    params: { from: '2027-01-01', to: '2027-01-31' },
+  };
+
+  await clinic.addVisit(clinic.owner, await addClient(clinic.owner), {
+    repeat: { everyWeeks: 1, count: 3 },
+  });
+
+  await waitFor(async () =>
+    expect((await app.services.cache.answer(january)).items).toHaveLength(3),
+  );
 });
 
 test('drops a client who was handed to another practitioner', async () => {

@@ -1,3 +1,4 @@
+import { seesAllClients } from '@chicory/domain/permissions';
 import api from './api';
 
 /** A burst of changes, such as a series of bookings, reloads each screen once. */
@@ -23,8 +24,16 @@ const TAGS_BY_KIND = {
   videoRoom: ['VideoRoom', 'Home'],
 };
 
+function tagsOf({ kind }, member) {
+  const tags = TAGS_BY_KIND[kind] ?? [];
+  // A practitioner's visits decide who their clients are.
+  return kind === 'appointment' && !seesAllClients(member)
+    ? [...tags, 'Client']
+    : tags;
+}
+
 /** Reloads what the socket says has changed. Returns what stops that. */
-export default function startLiveUpdates(store, { socket, sync }) {
+export default function startLiveUpdates(store, { session, socket, sync }) {
   const staleTags = new Set();
   let timer = null;
   let mayHaveMissedChanges = false;
@@ -47,7 +56,7 @@ export default function startLiveUpdates(store, { socket, sync }) {
   const stops = [
     socket.on('change', change => {
       sync.followChange(change);
-      markStale(TAGS_BY_KIND[change.kind] ?? []);
+      markStale(tagsOf(change, session.state.get().member));
     }),
     socket.on('disconnect', noteGap),
     socket.on('connect_error', noteGap),

@@ -1,3 +1,4 @@
+import { seesAllClients } from '@chicory/domain/permissions';
 import createQueue from '../../../utils/createQueue';
 import createState from '../../../utils/createState';
 import shareTurn from '../../../utils/shareTurn';
@@ -7,8 +8,6 @@ import syncGroups from './syncGroups';
 
 const SYNC_EVERY_MS = 15 * 60 * 1000;
 const FRESH_FOR_MS = 5 * 60 * 1000;
-
-const COLLECTIONS = { appointment: '/appointments', client: '/clients' };
 
 /** Fills the cache, whether or not the screens that read it are ever opened. */
 export default function createSync(services) {
@@ -49,8 +48,24 @@ export default function createSync(services) {
 
   /** Waits its turn, or a sync under way would put older data over it. */
   function refetch(request) {
-    inTurn(() => cache.fetch(request)).catch(giveUp);
+  return inTurn(() => cache.fetch(request)).catch(giveUp);
+}
+
+const syncVisitsAndClients = shareTurn(inTurn, async () => {
+  const { member, practice } = session.state.get();
+  if (member) {
+    const shelf = cache.shelfOf(member);
+    await syncGroups({ http, shelf, practice }).catch(giveUp);
   }
+});
+
+/** A visit can take its series along, and can win or lose a practitioner a client. */
+async function followVisit(id, member) {
+  const visit = await refetch({ url: `/appointments/${id}` });
+  if (visit?.seriesId || !seesAllClients(member)) {
+    syncVisitsAndClients();
+  }
+}
 
   function followAccess({ member }, previous) {
     if (accessKeyOf(member) !== accessKeyOf(previous.member)) {
@@ -72,13 +87,16 @@ export default function createSync(services) {
 
     /** Keeps up with one change that the socket announced. */
     followChange({ kind, id }) {
-      if (kind === 'member' && id === session.state.get().member?.id) {
+      const { member } = session.state.get();
+if (kind === 'member' && id === member.id) {
         run();
       } else if (LISTS[kind]) {
         refetch(LISTS[kind]);
-      } else if (COLLECTIONS[kind] && id) {
-        refetch({ url: `${COLLECTIONS[kind]}/${id}` });
-      }
+      } else if (kind === 'client') {
+  refetch({ url: `/clients/${id}` });
+} else if (kind === 'appointment') {
+  followVisit(id, member);
+}
     },
 
     start() {
