@@ -125,3 +125,12 @@ test('refuses the id of a client whom the web platform added', async () => {
   const { status, body } = await owner.post('/clients', newClient({ id }));
   assert.deepEqual([status, body.code], [422, 'id_taken']);
 });
+
+test('adds a client to the sender’s practice, whichever one the body names', async () => {
+  const practice = await createPractice(api.url);
+  const other = await createPractice(api.url);
+  const client = await addClient(await practice.addMember('owner'), {
+    practiceId: other.id,
+  });
+  assert.equal(client.practiceId, practice.id);
+});
