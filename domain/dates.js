@@ -17,6 +17,12 @@ export function daysBetween(from, to) {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+/** Each date of a range, with both ends. */
+export function datesIn({ from, to }) {
+  const length = daysBetween(from, to) + 1;
+  return Array.from({ length }, (_, index) => addDays(from, index));
+}
+
 /** 0 is Sunday. */
 export function weekdayOf(date) {
   return new Date(date).getUTCDay();

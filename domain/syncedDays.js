@@ -1,4 +1,4 @@
-import { addDays, daysBetween } from './dates.js';
+import { addDays } from './dates.js';
 
 const DAYS_BACK = 30;
 const DAYS_AHEAD = 90;
@@ -10,7 +10,4 @@ export function syncedRange(today) {
   return { from: addDays(today, -DAYS_BACK), to: addDays(today, DAYS_AHEAD) };
 }
 
-export function datesIn({ from, to }) {
-  const length = daysBetween(from, to) + 1;
-  return Array.from({ length }, (_, index) => addDays(from, index));
-}
+

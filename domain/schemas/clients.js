@@ -5,10 +5,7 @@ import {
   id,
   pageQuery,
   personName,
-  queryFlag,
-  phone,
-  plainDate,
-  text,
+  phone, plainDate, queryFlag, text,
   version,
 } from './common.js';
 

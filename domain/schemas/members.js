@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ROLES } from '../permissions.js';
 import { INVITED_ROLES } from '../team.js';
 import { newPassword } from './auth.js';
-import { blankable, email, id, requiredText, text, version } from './common.js';
+import { blankable, email, id, personName, text, version } from './common.js';
 
 export const profileFields = z.object({
   title: blankable(text(100)),
@@ -26,7 +26,7 @@ export const newInvite = z.object({
 
 export const newAccount = z
   .object({
-    name: requiredText(200, 'Enter your name'),
+    name: personName(200, 'Enter your name'),
     password: newPassword,
     passwordAgain: z.string(),
   })

@@ -1,7 +1,6 @@
+import { MINUTE_MS } from '@chicory/domain/dates';
 import { useEffect, useState } from 'react';
 import useDevice from './useDevice';
-
-const MINUTE_MS = 60_000;
 
 /** The time, renewed as each minute turns and on each return to the app. */
 export default function useNow() {

@@ -1,4 +1,4 @@
-import { addDays, daysBetween } from '@chicory/domain/dates';
+import { datesIn } from '@chicory/domain/dates';
 import { can } from '@chicory/domain/permissions';
 import { WEEKDAY_NAMES } from '@chicory/domain/weekdays';
 import { and, eq } from 'drizzle-orm';
@@ -70,14 +70,12 @@ export async function addException(tx, actor, input) {
     return;
   }
 
-  const length = daysBetween(date, lastDate ?? date) + 1;
-  await tx.insert(availabilityExceptions).values(
-    Array.from({ length }, (_, day) => ({
+  await tx.insert(availabilityExceptions).values( datesIn({ from: date, to: lastDate ?? date }).map(day => ({
       ...change,
       groupId: id,
       practiceId: actor.practiceId,
       memberId,
-      date: addDays(date, day),
+      date: day,
     })),
   );
   await recordChange(tx, actor, 'availability.addException', memberId);

@@ -1,3 +1,4 @@
+import { takesVisits } from '@chicory/domain/bookingRights';
 import { can } from '@chicory/domain/permissions';
 import { searchTextOf, sortNameOf } from '@chicory/domain/search';
 import { and, eq } from 'drizzle-orm';
@@ -115,7 +116,7 @@ async function checkPrimary(tx, actor, currentId, wantedId) {
   if (!member) {
     throw notFound('practitioner');
   }
-  if (!member.active || !can(member, 'chart')) {
+  if (!takesVisits(member)) {
     throw invalid({ primaryPractitionerId: 'Choose an active practitioner' });
   }
 }

@@ -1,5 +1,5 @@
-import { OPEN_STATUSES } from '@chicory/domain/appointmentStatus';
-import { and, eq, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
+import { isOpenVisit } from '../appointments/queries.js';
 import { appointments } from '../appointments/tables.js';
 import { users } from '../auth/tables.js';
 import { clientName, clients } from '../clients/tables.js';
@@ -77,7 +77,7 @@ export async function getOpenWork(db, actor, id) {
   const isToCome = and(
     eq(appointments.memberId, id),
     gte(appointments.start, actor.now),
-    inArray(appointments.status, OPEN_STATUSES),
+    isOpenVisit,
   );
   return {
     visits: await firstOpenItems(

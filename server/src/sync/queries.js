@@ -1,5 +1,4 @@
-import { addDays } from '@chicory/domain/dates';
-import { datesIn } from '@chicory/domain/syncedDays';
+import { addDays, datesIn } from '@chicory/domain/dates';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { amongSeenVisits, visibleVisits } from '../appointments/queries.js';
 import { appointments } from '../appointments/tables.js';

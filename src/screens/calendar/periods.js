@@ -1,4 +1,4 @@
-import { addDays, formatDate, weekdayOf } from '@chicory/domain/dates';
+import { addDays, datesIn, formatDate, weekdayOf } from '@chicory/domain/dates';
 
 export const VIEWS = [
   { value: 'day', label: 'Day' },
@@ -7,7 +7,7 @@ export const VIEWS = [
 ];
 
 function sevenDaysFrom(first) {
-  return Array.from({ length: 7 }, (_, index) => addDays(first, index));
+  return datesIn({ from: first, to: addDays(first, 6) });
 }
 
 /** Monday to Sunday. */

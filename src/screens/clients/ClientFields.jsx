@@ -1,4 +1,4 @@
-import { can } from '@chicory/domain/permissions';
+import { takesVisits } from '@chicory/domain/bookingRights';
 import { useNavigation } from '@react-navigation/native';
 import { Card, SelectField, TextField } from '../../components/common';
 import useCan from '../../hooks/useCan';
@@ -11,7 +11,7 @@ function PrimaryPractitionerField({ currentId }) {
   const practitioners = members
     .filter(
       member =>
-        member.id === currentId || (member.active && can(member, 'chart')),
+        member.id === currentId || takesVisits(member),
     )
     .map(memberOption);
 

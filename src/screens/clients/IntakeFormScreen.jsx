@@ -7,7 +7,7 @@ import {
   Text,
   toast,
 } from '../../components/common';
-import usePracticeTime from '../../hooks/usePracticeTime';
+import useMomentOf from '../../hooks/useMomentOf';
 import {
   useGetIntakeFormQuery,
   useReviewIntakeFormMutation,
@@ -15,11 +15,9 @@ import {
 import IntakeAnswer from './IntakeAnswer';
 import ReviewPill from './ReviewPill';
 
-const MOMENT = 'MMM D, YYYY [at] HH:mm';
-
 export default function IntakeFormScreen({ route }) {
   const { formId } = route.params;
-  const time = usePracticeTime();
+  const momentOf = useMomentOf();
   const query = useGetIntakeFormQuery(formId);
   const [reviewIntakeForm] = useReviewIntakeFormMutation();
   const needsReview = query.data?.reviewedAt === null;
@@ -46,12 +44,12 @@ export default function IntakeFormScreen({ route }) {
                 <Text variant="dialog">{form.title}</Text>
                 <Text variant="strong">{form.clientName}</Text>
                 <Text variant="supporting">
-                  Submitted {time.format(form.submittedAt, MOMENT)}
+                  Submitted {momentOf(form.submittedAt)}
                 </Text>
                 {form.reviewedAt && (
                   <Text variant="supporting">
                     Reviewed by {form.reviewerName},{' '}
-                    {time.format(form.reviewedAt, MOMENT)}
+                    {momentOf(form.reviewedAt)}
                   </Text>
                 )}
               </Column>

@@ -3,12 +3,7 @@ import FieldFrame from './FieldFrame';
 import useField from './useField';
 
 export default function ChipsField({ name, label, options, onPick, ...frame }) {
-  const { value, error, onChange } = useField(name);
-
-  function pick(picked) {
-    onChange(picked);
-    onPick?.(picked);
-  }
+  const { value, error, pick } = useField(name, onPick);
 
   return (
     <FieldFrame label={label} error={error} {...frame}>

@@ -16,14 +16,9 @@ export default function DateField({
   onPick,
   ...props
 }) {
-  const { value, onChange } = useField(name);
+  const { value, pick } = useField(name, onPick);
   const today = useToday();
   const [isOpen, setOpen] = useState(false);
-
-  function pick(date) {
-    onChange(date);
-    onPick?.(date);
-  }
 
   return (
     <>

@@ -11,13 +11,8 @@ export default function SelectField({
   onPick,
   ...props
 }) {
-  const { value = null, onChange } = useField(name);
+  const { value = null, pick } = useField(name, onPick);
   const [isOpen, setOpen] = useState(false);
-
-  function pick(picked) {
-    onChange(picked);
-    onPick?.(picked);
-  }
 
   return (
     <>

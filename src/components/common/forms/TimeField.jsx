@@ -11,13 +11,8 @@ export default function TimeField({
   onPick,
   ...props
 }) {
-  const { value, onChange } = useField(name);
+  const { value, pick } = useField(name, onPick);
   const [isOpen, setOpen] = useState(false);
-
-  function pick(time) {
-    onChange(time);
-    onPick?.(time);
-  }
 
   return (
     <>

@@ -2,8 +2,11 @@ import { useContext, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldsContext } from './Form';
 
-/** Binds a control to its form, which then knows that this field's error is on screen. */
-export default function useField(name) {
+/**
+ * Binds a control to its form, which then knows that this field's error is on
+ * screen. `pick(value)` sets the field, and then tells `onPick`.
+ */
+export default function useField(name, onPick) {
   const { shownFields } = useContext(FieldsContext);
   const { field, fieldState } = useController({ name });
 
@@ -14,5 +17,10 @@ export default function useField(name) {
     };
   }, [shownFields, name]);
 
-  return { ...field, error: fieldState.error?.message };
+  function pick(value) {
+  field.onChange(value);
+  onPick?.(value);
+}
+
+return { ...field, pick, error: fieldState.error?.message };
 }

@@ -1,6 +1,7 @@
 import { INITIALS, toIndexEntry } from '@chicory/domain/clientIndex';
+import { datesIn } from '@chicory/domain/dates';
 import { createPracticeTime } from '@chicory/domain/practiceTime';
-import { datesIn, syncedRange } from '@chicory/domain/syncedDays';
+import { syncedRange } from '@chicory/domain/syncedDays';
 import fetchAllPages from '../fetchAllPages';
 import { initialOfEntry } from './clientRules';
 import { dateOfVisit } from './visitRules';

@@ -1,6 +1,5 @@
 import { isOpen } from '@chicory/domain/appointmentStatus';
-import { addDays } from '@chicory/domain/dates';
-import { datesIn } from '@chicory/domain/syncedDays';
+import { addDays, datesIn } from '@chicory/domain/dates';
 import { idIn, recordUrl } from './records';
 
 export const dateOfVisit = time => visit => time.dateOf(visit.start);
