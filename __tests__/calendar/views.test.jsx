@@ -28,6 +28,17 @@ test('a swipe to the left shows the next day', async () => {
   expect(await findVisit()).toBeOnTheScreen();
 });
 
+test('draws no cancelled visit on the day', async () => {
+  const clinic = await clinicWithVisit('2027-01-06 11:00');
+  const { owner, client, visit, addVisit } = clinic;
+  await addVisit(owner, client, { start: at('2027-01-06 14:00') });
+  await clinic.platform.post(`/appointments/${visit.id}/cancel`, {});
+
+  await openCalendar(owner);
+
+  expect(await findVisit()).toHaveAccessibleName(/14:00 to 14:50/);
+});
+
 test('the week reaches to Sunday', async () => {
   await openCalendar((await clinicWithVisit('2027-01-10 11:00')).owner);
 

@@ -99,3 +99,14 @@ test('adds extra hours on one date', async () => {
     { date: '2027-02-11', available: true, start: '17:00', end: '19:00' },
   ]);
 });
+
+test('removes an exception', async () => {
+  const { owner } = await createClinic();
+  await create(owner, '/availability/exceptions', { date: '2027-02-11', available: false });
+  await openApp(owner, { route: 'Availability' });
+
+  await press('Remove Thu, Feb 11, 2027');
+  await press('Remove');
+
+  expect(await screen.findByText('None coming up')).toBeOnTheScreen();
+});

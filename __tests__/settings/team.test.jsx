@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addClient, createClinic, openApp, press, type } from '../support';
+import { addClient, create, createClinic, openApp, press, type } from '../support';
 
 async function openPractitionerAs(role) {
   const clinic = await createClinic();
@@ -15,6 +15,13 @@ async function openPractitionerAs(role) {
   return app;
 }
 
+async function openInvitation() {
+  const { owner } = await createClinic();
+  await create(owner, '/members', { email: 'noor@example.com', role: 'frontdesk' });
+  await openApp(owner, { route: 'Team' });
+  await press(/^noor@example.com/);
+}
+
 test('lists an invitation once it is made', async () => {
   await openApp((await createClinic()).owner, { route: 'Team' });
 
@@ -25,6 +32,22 @@ test('lists an invitation once it is made', async () => {
   expect(
     await screen.findByRole('button', { name: /^noor@example.com, Sen/ }),
   ).toBeOnTheScreen();
+});
+
+test('sends an invitation again', async () => {
+  await openInvitation();
+
+  await press('Send again');
+
+  expect(await screen.findByText('The invitation is on its way')).toBeOnTheScreen();
+});
+
+test('takes a withdrawn invitation off the list', async () => {
+  await openInvitation();
+
+  await press('Withdraw');
+
+  await waitFor(() => expect(screen.queryByText(/noor@example.com/)).toBeNull());
 });
 
 test('says under the email that its owner is already on the team', async () => {
@@ -119,4 +142,14 @@ test('deactivates a member', async () => {
   await press('Deactivate now');
 
   expect(await screen.findByText('Deactivated')).toBeOnTheScreen();
+});
+
+test('reactivates a member', async () => {
+  await openPractitionerAs('admin');
+  await press('Deactivate');
+  await press('Deactivate now');
+
+  await press('Reactivate');
+
+  expect(await screen.findByText('Sees all clients')).toBeOnTheScreen();
 });
