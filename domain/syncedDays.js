@@ -1,6 +1,7 @@
 import { addDays } from './dates.js';
 
-const DAYS_BACK = 30;
+// Thirty days, and the one before: a visit can run past midnight into the first.
+const DAYS_BACK = 31;
 const DAYS_AHEAD = 90;
 
 export const SYNCED_DAYS = DAYS_BACK + 1 + DAYS_AHEAD;

@@ -143,6 +143,17 @@ test('a day turns to the practitioners who do not fit on it', async () => {
   expect(screen.getAllByLabelText(/^Book .* 14:30/)).toHaveLength(1);
 });
 
+test('shows the day 30 days back from the cache while offline', async () => {
+  const app = await openCalendar(
+    (await clinicWithVisit('2026-12-07 11:00')).owner,
+  );
+  await app.goOffline();
+
+  await pick(/go to a date$/, '2026-12-07');
+
+  expect(await findVisit()).toBeOnTheScreen();
+});
+
 test('shows next week from the cache while offline', async () => {
   const app = await openCalendar(
     (await clinicWithVisit('2027-01-13 11:00')).owner,

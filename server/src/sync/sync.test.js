@@ -89,7 +89,7 @@ test('stamps nothing outside a practitioner’s scope', async () => {
 
 test('refuses more days than a phone keeps', async () => {
   const { status } = await clinic.owner.get(
-    '/sync/stamps?from=2027-01-01&to=2027-05-02',
+    '/sync/stamps?from=2027-01-01&to=2027-05-03',
   );
 
   assert.equal(status, 400);
