@@ -58,8 +58,8 @@ export function searchTerms(query) {
     .replace(HYPHENS, ' ')
     .split(/[\s,]+/);
   const words = parts
-  .filter(part => !PHONE_PART.test(part))
-  .map(word => word.replace(/\.$/, ''));
+    .filter(part => !PHONE_PART.test(part))
+    .map(word => word.replace(/\.$/, ''));
   const phone = parts.filter(part => PHONE_PART.test(part)).join(' ');
   const digits = digitsOf(phone.replace(NORTH_AMERICAN_PREFIX, ''));
   return [...words, digits].filter(Boolean);

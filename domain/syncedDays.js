@@ -10,5 +10,3 @@ export const SYNCED_DAYS = DAYS_BACK + 1 + DAYS_AHEAD;
 export function syncedRange(today) {
   return { from: addDays(today, -DAYS_BACK), to: addDays(today, DAYS_AHEAD) };
 }
-
-

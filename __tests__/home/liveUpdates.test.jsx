@@ -7,7 +7,9 @@ test('catches up on what happened while the socket was cut', async () => {
   await app.listening();
 
   app.faults.setReachable(false);
-  await waitFor(() => expect(app.services.socket.state.get().connected).toBe(false));
+  await waitFor(() =>
+    expect(app.services.socket.state.get().connected).toBe(false),
+  );
   await addVisit(owner, await addClient(owner));
   app.faults.setReachable(true);
 

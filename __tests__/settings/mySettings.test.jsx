@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { create, createClinic, openApp, press, type } from '../support';
+import { afterThisTest } from '../support/cleanUp';
 import { pick } from '../support/visits';
 
 async function openWithMondayMorning() {
@@ -102,11 +103,25 @@ test('adds extra hours on one date', async () => {
 
 test('removes an exception', async () => {
   const { owner } = await createClinic();
-  await create(owner, '/availability/exceptions', { date: '2027-02-11', available: false });
+  await create(owner, '/availability/exceptions', {
+    date: '2027-02-11',
+    available: false,
+  });
   await openApp(owner, { route: 'Availability' });
 
   await press('Remove Thu, Feb 11, 2027');
   await press('Remove');
 
   expect(await screen.findByText('None coming up')).toBeOnTheScreen();
+});
+
+test('says whose clock the hours are on when the phone is abroad', async () => {
+  const phoneZone = jest
+    .spyOn(Date.prototype, 'getTimezoneOffset')
+    .mockReturnValue(0);
+  afterThisTest(() => phoneZone.mockRestore());
+
+  await openWithMondayMorning();
+
+  expect(await screen.findByText('Times are Toronto time')).toBeOnTheScreen();
 });

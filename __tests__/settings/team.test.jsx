@@ -1,5 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addClient, create, createClinic, openApp, press, type } from '../support';
+import {
+  addClient,
+  create,
+  createClinic,
+  openApp,
+  press,
+  type,
+} from '../support';
 
 async function openPractitionerAs(role) {
   const clinic = await createClinic();
@@ -17,7 +24,10 @@ async function openPractitionerAs(role) {
 
 async function openInvitation() {
   const { owner } = await createClinic();
-  await create(owner, '/members', { email: 'noor@example.com', role: 'frontdesk' });
+  await create(owner, '/members', {
+    email: 'noor@example.com',
+    role: 'frontdesk',
+  });
   await openApp(owner, { route: 'Team' });
   await press(/^noor@example.com/);
 }
@@ -39,7 +49,9 @@ test('sends an invitation again', async () => {
 
   await press('Send again');
 
-  expect(await screen.findByText('The invitation is on its way')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('The invitation is on its way'),
+  ).toBeOnTheScreen();
 });
 
 test('takes a withdrawn invitation off the list', async () => {
@@ -47,7 +59,9 @@ test('takes a withdrawn invitation off the list', async () => {
 
   await press('Withdraw');
 
-  await waitFor(() => expect(screen.queryByText(/noor@example.com/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/noor@example.com/)).toBeNull(),
+  );
 });
 
 test('says under the email that its owner is already on the team', async () => {

@@ -37,10 +37,12 @@ export async function launchApp(options = {}) {
       ),
 
     /** Waits until changes made elsewhere would reach the app. */
-listening: () =>
-  waitFor(() => expect(app.services.socket.state.get().connected).toBe(true)),
+    listening: () =>
+      waitFor(() =>
+        expect(app.services.socket.state.get().connected).toBe(true),
+      ),
 
-async stepAway(minutes) {
+    async stepAway(minutes) {
       await act(async () => app.device.appState.set('background'));
       await setNow(Date.now() + minutes * 60_000);
       await act(async () => app.device.appState.set('active'));

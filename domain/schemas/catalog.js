@@ -19,7 +19,7 @@ const name = requiredText(100, 'Enter a name');
 /** As typed: `50` or `50 min`. */
 const durationMin = z
   .union([z.number(), z.string().max(20)], DURATION_RULE)
-.transform(typed => Number(String(typed).replace(/min(ute)?s?\.?\s*$/i, '')))
+  .transform(typed => Number(String(typed).replace(/min(ute)?s?\.?\s*$/i, '')))
   .pipe(
     z
       .int(DURATION_RULE)
@@ -32,8 +32,8 @@ const percent = z
   .string(PERCENT_RULE)
   .trim()
   .max(20, PERCENT_RULE)
-.regex(/^(\d{1,2}[.,]?|\d{0,2}[.,]\d{1,3})\s?%?$/, PERCENT_RULE)
-.transform(typed => typed.replace(',', '.').replace(/\s?%/, ''));
+  .regex(/^(\d{1,2}[.,]?|\d{0,2}[.,]\d{1,3})\s?%?$/, PERCENT_RULE)
+  .transform(typed => typed.replace(',', '.').replace(/\s?%/, ''));
 
 const retirable = fields => fields.extend({ active: z.boolean().optional() });
 const changesTo = fields => fields.partial().extend({ version });

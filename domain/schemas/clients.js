@@ -5,13 +5,16 @@ import {
   id,
   pageQuery,
   personName,
-  phone, plainDate, queryFlag, text,
+  phone,
+  plainDate,
+  queryFlag,
+  text,
   version,
 } from './common.js';
 
 const clientFields = z.object({
   firstName: personName(100, 'Enter a first name'),
-lastName: personName(100, 'Enter a last name'),
+  lastName: personName(100, 'Enter a last name'),
   dob: blankable(plainDate).optional(),
   email: blankable(email).optional(),
   phone: blankable(phone).optional(),

@@ -50,7 +50,7 @@ export function blankable(schema) {
 
 export const email = text(254)
   .overwrite(value => value.replace(INVISIBLE_MARKS, '').trim())
-.overwrite(value => value.replaceAll('’', "'"))
+  .overwrite(value => value.replaceAll('’', "'"))
   .toLowerCase()
   .regex(
     /^[^\s@<>(),;:"]+@[^\s@<>(),;:".]+(\.[^\s@<>(),;:".]+)+$/,

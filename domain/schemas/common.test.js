@@ -15,7 +15,10 @@ test('straightens the apostrophe that a keyboard curled in an email', () => {
 });
 
 test('reads a pasted name as it would have been typed', () => {
-  assert.equal(personName(20).parse('\u202aAna \u00a0Lucía\u202c'), 'Ana Lucía');
+  assert.equal(
+    personName(20).parse('\u202aAna \u00a0Lucía\u202c'),
+    'Ana Lucía',
+  );
 });
 
 test('refuses a name that is only invisible marks', () => {

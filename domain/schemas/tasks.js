@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import {
-  id, instant, pageQuery,
+  id,
+  instant,
+  pageQuery,
   queryFlag,
   plainDate,
   requiredText,

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 export const activityReply = z.object({
-  id: z.number(), practiceId: z.string(),
+  id: z.number(),
+  practiceId: z.string(),
   type: z.string(),
   refType: z.string(),
   refId: z.string(),

@@ -116,7 +116,10 @@ test('free times for a moved visit fit its own length, not its shortened service
   const { id, memberId, serviceId, locationId } =
     await desk.book('2027-02-09 10:00');
   await desk.book('2027-02-10 09:30');
-  await desk.owner.patch(`/services/${serviceId}`, { version: 1, durationMin: 30 });
+  await desk.owner.patch(`/services/${serviceId}`, {
+    version: 1,
+    durationMin: 30,
+  });
   const query = new URLSearchParams({
     appointmentId: id,
     memberId,

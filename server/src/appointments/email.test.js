@@ -97,6 +97,7 @@ test('gives the sender a task to check off when the address is refused', async (
   await api.runJobs();
   const { items } = await bodyOf(desk.owner.get('/tasks'));
   assert.deepEqual(
-    items.map(({ title, auto }) => ({ title, auto })), [{ title: 'Visit email not delivered', auto: false }],
+    items.map(({ title, auto }) => ({ title, auto })),
+    [{ title: 'Visit email not delivered', auto: false }],
   );
 });

@@ -9,7 +9,8 @@ export async function listFreeTimes(db, actor, query) {
   const { time, now } = actor;
   const { memberId, locationId, appointmentId, from } = query;
   const { service, location } = await findParts(db, actor, query);
-const moved = appointmentId && (await getAppointment(db, actor, appointmentId));
+  const moved =
+    appointmentId && (await getAppointment(db, actor, appointmentId));
 
   const start = from > time.dateOf(now) ? time.startOfDay(from) : now;
   const end = time.startOfDay(addDays(time.dateOf(start), SEARCH_DAYS));

@@ -62,7 +62,7 @@ export default ({ database, clock, mailer }) => ({
           linkType: 'client',
           linkId: facts.client.id,
           clientId: facts.client.id,
-auto: false,
+          auto: false,
         }),
       );
     }

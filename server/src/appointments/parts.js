@@ -27,7 +27,8 @@ function selectParts(db, actor) {
       },
       client: { archived: clients.archived, name: clientName },
       service: {
- id: services.id, active: services.active,
+        id: services.id,
+        active: services.active,
         name: services.name,
         durationMin: services.durationMin,
       },

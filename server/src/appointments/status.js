@@ -31,15 +31,15 @@ export async function moveStatus(tx, actor, id, change) {
     await retakeSlot(tx, actor, visit, change.acceptClashes);
   }
   const changes = status === 'cancelled' ? cancellationOf(change) : { status };
-await tx.update(appointments).set(changes).where(eq(appointments.id, id));
-await recordDeed(tx, actor, DEED_OF_STATUS[status], visit);
+  await tx.update(appointments).set(changes).where(eq(appointments.id, id));
+  await recordDeed(tx, actor, DEED_OF_STATUS[status], visit);
 
-if (status === 'completed') {
-  await openNoteTask(tx, actor, visit);
-}
-if (status === 'cancelled' && change.andFollowing) {
-  await cancelFollowing(tx, actor, visit, changes);
-}
+  if (status === 'completed') {
+    await openNoteTask(tx, actor, visit);
+  }
+  if (status === 'cancelled' && change.andFollowing) {
+    await cancelFollowing(tx, actor, visit, changes);
+  }
   return getAppointment(tx, actor, id);
 }
 
@@ -61,17 +61,17 @@ async function cancelFollowing(tx, actor, visit, cancellation) {
     ? undefined
     : eq(appointments.memberId, actor.id);
   const following = await tx
-  .update(appointments)
-  .set(cancellation)
-  .where(and(restOfSeries(visit), isOpenVisit, mayCancel))
-  .returning();
+    .update(appointments)
+    .set(cancellation)
+    .where(and(restOfSeries(visit), isOpenVisit, mayCancel))
+    .returning();
 
-for (const later of following) {
-  // The first visit's practitioner has been told, and once is enough.
-  if (later.memberId === visit.memberId) {
-    await audit(tx, actor, 'appointment.cancel', later.id);
-  } else {
-    await recordDeed(tx, actor, 'cancel', later);
+  for (const later of following) {
+    // The first visit's practitioner has been told, and once is enough.
+    if (later.memberId === visit.memberId) {
+      await audit(tx, actor, 'appointment.cancel', later.id);
+    } else {
+      await recordDeed(tx, actor, 'cancel', later);
+    }
   }
-}
 }

@@ -70,7 +70,8 @@ export async function addException(tx, actor, input) {
     return;
   }
 
-  await tx.insert(availabilityExceptions).values( datesIn({ from: date, to: lastDate ?? date }).map(day => ({
+  await tx.insert(availabilityExceptions).values(
+    datesIn({ from: date, to: lastDate ?? date }).map(day => ({
       ...change,
       groupId: id,
       practiceId: actor.practiceId,

@@ -96,13 +96,21 @@ test('refuses a length that is not whole minutes', async () => {
 
 test('reads a length that is typed with its unit', async () => {
   const { owner } = await createClinic(api.url);
-  const service = await create(owner, '/services', newService({ durationMin: '50 min' }));
+  const service = await create(
+    owner,
+    '/services',
+    newService({ durationMin: '50 min' }),
+  );
   assert.equal(service.durationMin, 50);
 });
 
 test('adds a service that is not on offer yet', async () => {
   const { owner } = await createClinic(api.url);
-  const service = await create(owner, '/services', newService({ active: false }));
+  const service = await create(
+    owner,
+    '/services',
+    newService({ active: false }),
+  );
   assert.equal(service.active, false);
 });
 

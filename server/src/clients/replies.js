@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 export const clientReply = z.object({
-  id: z.string(), practiceId: z.string(), firstName: z.string(),
+  id: z.string(),
+  practiceId: z.string(),
+  firstName: z.string(),
   lastName: z.string(),
   dob: z.string().nullable(),
   email: z.string().nullable(),

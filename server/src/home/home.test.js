@@ -18,7 +18,9 @@ test('lists the visits of the practice’s day, not of the day in UTC', async ()
 test('leaves their client’s visit with a colleague off a practitioner’s day', async () => {
   const desk = await createBookingDesk(api);
   const practitioner = await desk.addMember('practitioner');
-  const own = await desk.book('2027-01-06 11:00', { memberId: practitioner.id });
+  const own = await desk.book('2027-01-06 11:00', {
+    memberId: practitioner.id,
+  });
   await desk.book('2027-01-06 14:00');
   assert.deepEqual(await visitsOnHome(practitioner), [own]);
 });
@@ -26,5 +28,7 @@ test('leaves their client’s visit with a colleague off a practitioner’s day'
 test('shows the front desk every practitioner’s visits', async () => {
   const desk = await createBookingDesk(api);
   const visit = await desk.book('2027-01-06 11:00');
-  assert.deepEqual(await visitsOnHome(await desk.addMember('frontdesk')), [visit]);
+  assert.deepEqual(await visitsOnHome(await desk.addMember('frontdesk')), [
+    visit,
+  ]);
 });

@@ -2,7 +2,9 @@ import { ROLES } from '@chicory/domain/permissions';
 import { z } from 'zod';
 
 export const teamMemberReply = z.object({
-  id: z.string(), practiceId: z.string(), userId: z.string(),
+  id: z.string(),
+  practiceId: z.string(),
+  userId: z.string(),
   name: z.string(),
   email: z.string(),
   role: z.enum(ROLES),

@@ -20,7 +20,9 @@ export async function openTask(tx, actor, task) {
     .insert(tasks)
     .values({
       auto: true,
-...task, practiceId: actor.practiceId, dueAt: actor.time.dateOf(actor.now),
+      ...task,
+      practiceId: actor.practiceId,
+      dueAt: actor.time.dateOf(actor.now),
     })
     .onConflictDoNothing()
     .returning();

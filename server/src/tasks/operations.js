@@ -62,7 +62,9 @@ export async function updateTask(tx, actor, id, { version, ...changes }) {
     );
   }
   const { title, dueAt, ...wanted } = { ...task, ...changes };
-const [updated] = await tx .update(tasks) .set({ title, dueAt, doneAt: doneAtOf(wanted, actor.now) })
+  const [updated] = await tx
+    .update(tasks)
+    .set({ title, dueAt, doneAt: doneAtOf(wanted, actor.now) })
     .where(and(eq(tasks.id, id), eq(tasks.version, version)))
     .returning();
   if (!updated) {

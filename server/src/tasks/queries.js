@@ -7,7 +7,9 @@ import {
   getTableColumns,
   isNotNull,
   isNull,
-  not, notInArray, or,
+  not,
+  notInArray,
+  or,
   sql,
 } from 'drizzle-orm';
 import { preparedInScope, preparedPage, seesClient } from '../access/scope.js';
@@ -22,10 +24,13 @@ const TAKES_THE_CLIENT = ['intakeForm', 'invoice'];
 
 /** A member's own tasks, less the automatic ones they can no longer act on. */
 function visibleTasks(actor) {
-const actionable = and(
-  or(notInArray(tasks.linkType, TAKES_CHARTING), sql.placeholder('canChart')),
-  or(notInArray(tasks.linkType, TAKES_THE_CLIENT), seesClient(actor, tasks.clientId)),
-);
+  const actionable = and(
+    or(notInArray(tasks.linkType, TAKES_CHARTING), sql.placeholder('canChart')),
+    or(
+      notInArray(tasks.linkType, TAKES_THE_CLIENT),
+      seesClient(actor, tasks.clientId),
+    ),
+  );
   return and(eq(tasks.memberId, actor.id), or(not(tasks.auto), actionable));
 }
 

@@ -63,7 +63,10 @@ test('changes only the due date when that is all that is sent', async () => {
   const { owner } = await createClinic(api.url);
   const task = await addTask(owner);
   const dueAt = '2027-02-01';
-  const { body } = await owner.patch(`/tasks/${task.id}`, { version: 1, dueAt });
+  const { body } = await owner.patch(`/tasks/${task.id}`, {
+    version: 1,
+    dueAt,
+  });
   assert.deepEqual(body, { ...task, dueAt, version: 2 });
 });
 

@@ -9,10 +9,7 @@ import ClientIdentityFields from './ClientIdentityFields';
 function PrimaryPractitionerField({ currentId }) {
   const { data: members = [] } = useGetMembersQuery();
   const practitioners = members
-    .filter(
-      member =>
-        member.id === currentId || takesVisits(member),
-    )
+    .filter(member => member.id === currentId || takesVisits(member))
     .map(memberOption);
 
   return (

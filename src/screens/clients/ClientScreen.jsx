@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Chips, QueryView, Screen } from '../../components/common';
 import useCan from '../../hooks/useCan';
+import useZoneNote from '../../hooks/useZoneNote';
 import { useGetClientQuery } from '../../store/clientsApi';
 import ClientVisitsTab from '../appointments/ClientVisitsTab';
 import ClientBillingTab from '../billing/ClientBillingTab';
@@ -22,6 +23,7 @@ export default function ClientScreen({ navigation, route }) {
   const { clientId, tab = 'upcoming' } = route.params;
   const query = useGetClientQuery(clientId);
   const canChart = useCan('chart');
+  const zoneNote = useZoneNote();
   const client = query.data;
 
   if (!client || query.error?.kind === 'notFound') {
@@ -50,6 +52,7 @@ export default function ClientScreen({ navigation, route }) {
   return (
     <Screen
       title="Client"
+      subtitle={zoneNote}
       scroll={false}
       action={{
         label: 'Edit',

@@ -48,8 +48,7 @@ export default function IntakeFormScreen({ route }) {
                 </Text>
                 {form.reviewedAt && (
                   <Text variant="supporting">
-                    Reviewed by {form.reviewerName},{' '}
-                    {momentOf(form.reviewedAt)}
+                    Reviewed by {form.reviewerName}, {momentOf(form.reviewedAt)}
                   </Text>
                 )}
               </Column>

@@ -23,7 +23,7 @@ const AUTOMATIC_ICONS = {
   note: 'draw-pen',
   intakeForm: 'clipboard-text-outline',
   invoice: 'receipt-text-outline',
-scribeJob: 'microphone-outline',
+  scribeJob: 'microphone-outline',
 };
 
 function TaskWords({ task }) {

@@ -18,9 +18,9 @@ export default function useField(name, onPick) {
   }, [shownFields, name]);
 
   function pick(value) {
-  field.onChange(value);
-  onPick?.(value);
-}
+    field.onChange(value);
+    onPick?.(value);
+  }
 
-return { ...field, pick, error: fieldState.error?.message };
+  return { ...field, pick, error: fieldState.error?.message };
 }

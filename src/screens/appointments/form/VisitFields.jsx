@@ -21,7 +21,8 @@ const locationOption = ({ id, name, address, isVirtual }) => ({
 });
 
 export default function VisitFields({
-  sources, editedVisit,
+  sources,
+  editedVisit,
   clientField,
   repeatFields,
 }) {
@@ -57,7 +58,8 @@ export default function VisitFields({
       </Card>
       <Card>
         <WhenFields
-          appointmentId={editedVisit?.id} durationMin={service && minutesFor(service, editedVisit)}
+          appointmentId={editedVisit?.id}
+          durationMin={service && minutesFor(service, editedVisit)}
         />
         {repeatFields}
       </Card>

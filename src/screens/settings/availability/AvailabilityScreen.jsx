@@ -1,5 +1,6 @@
 import { QueryView, Screen } from '../../../components/common';
 import useSession from '../../../hooks/useSession';
+import useZoneNote from '../../../hooks/useZoneNote';
 import {
   useGetAvailabilityQuery,
   useGetMembersQuery,
@@ -10,6 +11,7 @@ import WeeklyHours from './WeeklyHours';
 /** The user's own hours, or for an admin those of the colleague in `memberId`. */
 export default function AvailabilityScreen({ route }) {
   const { member } = useSession();
+  const zoneNote = useZoneNote();
   const memberId = route.params?.memberId ?? member.id;
   const availability = useGetAvailabilityQuery();
   const name = useGetMembersQuery().data?.find(
@@ -20,7 +22,9 @@ export default function AvailabilityScreen({ route }) {
   return (
     <Screen
       title="Availability"
-      subtitle={memberId !== member.id && name}
+      subtitle={[memberId !== member.id && name, zoneNote]
+        .filter(Boolean)
+        .join(' · ')}
       onRefresh={availability.refetch}
     >
       <QueryView query={availability}>

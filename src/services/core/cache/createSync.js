@@ -48,24 +48,24 @@ export default function createSync(services) {
 
   /** Waits its turn, or a sync under way would put older data over it. */
   function refetch(request) {
-  return inTurn(() => cache.fetch(request)).catch(giveUp);
-}
-
-const syncVisitsAndClients = shareTurn(inTurn, async () => {
-  const { member, practice } = session.state.get();
-  if (member) {
-    const shelf = cache.shelfOf(member);
-    await syncGroups({ http, shelf, practice }).catch(giveUp);
+    return inTurn(() => cache.fetch(request)).catch(giveUp);
   }
-});
 
-/** A visit can take its series along, and can win or lose a practitioner a client. */
-async function followVisit(id, member) {
-  const visit = await refetch({ url: `/appointments/${id}` });
-  if (visit?.seriesId || !seesAllClients(member)) {
-    syncVisitsAndClients();
+  const syncVisitsAndClients = shareTurn(inTurn, async () => {
+    const { member, practice } = session.state.get();
+    if (member) {
+      const shelf = cache.shelfOf(member);
+      await syncGroups({ http, shelf, practice }).catch(giveUp);
+    }
+  });
+
+  /** A visit can take its series along, and can win or lose a practitioner a client. */
+  async function followVisit(id, member) {
+    const visit = await refetch({ url: `/appointments/${id}` });
+    if (visit?.seriesId || !seesAllClients(member)) {
+      syncVisitsAndClients();
+    }
   }
-}
 
   function followAccess({ member }, previous) {
     if (accessKeyOf(member) !== accessKeyOf(previous.member)) {
@@ -88,15 +88,15 @@ async function followVisit(id, member) {
     /** Keeps up with one change that the socket announced. */
     followChange({ kind, id }) {
       const { member } = session.state.get();
-if (kind === 'member' && id === member.id) {
+      if (kind === 'member' && id === member.id) {
         run();
       } else if (LISTS[kind]) {
         refetch(LISTS[kind]);
       } else if (kind === 'client') {
-  refetch({ url: `/clients/${id}` });
-} else if (kind === 'appointment') {
-  followVisit(id, member);
-}
+        refetch({ url: `/clients/${id}` });
+      } else if (kind === 'appointment') {
+        followVisit(id, member);
+      }
     },
 
     start() {
