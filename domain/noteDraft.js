@@ -142,3 +142,11 @@ export function mergeNote(draft, note) {
     outsideChanges: draft.outsideChanges + (hasNews ? 1 : 0),
   };
 }
+
+/** Takes in `note`, the server's answer to a save of `body`. */
+export function acceptSave(draft, body, note) {
+  const saved = { ...draft, note: { ...note, body }, sending: null };
+  // A repeated create is answered with the note as it has since been edited.
+  const wasEditedSince = !isOnServer(draft) && note.version > 1;
+  return wasEditedSince ? mergeNote(saved, note) : saved;
+}

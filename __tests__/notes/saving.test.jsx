@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { storedText } from '../../dev/testing/notes';
+import { saveNote, soapBody, storedText } from '../../dev/testing/notes';
 import { openApp, press, type } from '../support';
 import {
   createAuthor,
@@ -61,7 +61,8 @@ test('a save whose reply is lost does not conflict with later typing', async () 
   expect(await storedText(author, note)).toBe('A B C');
 });
 
-test('a new note whose first reply is lost is made once', async () => {
+/** Leaves the phone offline, not knowing that the server has its new note. */
+async function loseReplyToNewNote() {
   const { author, client } = await createAuthor();
   const app = await openApp(author, {
     route: 'Note',
@@ -71,6 +72,11 @@ test('a new note whose first reply is lost is made once', async () => {
   await press(/^SOAP note/);
   await screen.findByText(/^Offline/);
   await app.goOffline();
+  return { app, author };
+}
+
+test('a new note whose first reply is lost is made once', async () => {
+  const { app, author } = await loseReplyToNewNote();
 
   await type('Subjective', 'A B');
   await app.goOnline();
@@ -79,6 +85,18 @@ test('a new note whose first reply is lost is made once', async () => {
   expect((await author.get('/notes')).body.items).toMatchObject([
     { preview: 'A B' },
   ]);
+});
+
+test('a new note whose first reply is lost keeps what the web wrote in it since', async () => {
+  const { app, author } = await loseReplyToNewNote();
+  const [note] = (await author.get('/notes')).body.items;
+  await saveNote(author, note, soapBody('', 'Walk'));
+
+  await type('Subjective', 'A B');
+  await app.goOnline();
+
+  await findSavedOnServer();
+  expect(await storedText(author, note)).toBe('A B\nWalk');
 });
 
 test('signs the words that were not yet saved', async () => {

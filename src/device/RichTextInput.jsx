@@ -2,6 +2,8 @@ import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { EnrichedTextInput } from 'react-native-enriched-html';
 
 const NO_MENTIONS = [];
+// The default also turns "- " into a bullet, and "- Lachman" is a negative finding.
+const SHORTCUTS = [{ trigger: '1. ', style: 'ordered_list' }];
 
 const TOGGLES = {
   bold: 'toggleBold',
@@ -50,6 +52,7 @@ export default function RichTextInput({
       htmlStyle={htmlStyle}
       linkRegex={null}
       mentionIndicators={NO_MENTIONS}
+      textShortcuts={SHORTCUTS}
       scrollEnabled={false}
       onChangeHtml={({ nativeEvent }) => onChangeHtml(nativeEvent.value)}
       onChangeState={({ nativeEvent }) =>

@@ -1,4 +1,5 @@
 import {
+  acceptSave,
   bodyOf,
   hasConflict,
   isOnServer,
@@ -62,8 +63,8 @@ export default function createDraftRequests({ http, shelf }) {
     const body = draft.sending ?? bodyOf(draft);
     await shelf.put({ ...draft, sending: body, refusal: null });
     try {
-      const note = { ...(await save(draft, body)), body };
-      shelf.update(id, now => ({ ...now, note, sending: null }));
+      const note = await save(draft, body);
+      shelf.update(id, now => acceptSave(now, body, note));
     } catch (failure) {
       await recover(draft, failure);
     }
