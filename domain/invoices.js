@@ -1,5 +1,4 @@
-import { addDays } from './dates.js';
-import { exceeds, subtract } from './invoiceTotals.js';
+import { exceeds, subtract, totalsOf } from './invoiceTotals.js';
 import { formatPercent } from './money.js';
 
 export const INVOICE_STATUSES = ['draft', 'sent', 'partial', 'paid', 'void'];
@@ -34,13 +33,8 @@ export function isUnpaid({ status }) {
   return status === 'sent' || status === 'partial';
 }
 
-/** An unpaid invoice issued before this date is overdue. */
-export function overdueCutoff(today) {
-  return addDays(today, -DAYS_TO_PAY);
-}
-
-export function isOverdue(invoice, today) {
-  return isUnpaid(invoice) && invoice.issuedOn < overdueCutoff(today);
+export function isPastDue(invoice, today) {
+  return isUnpaid(invoice) && invoice.dueDate < today;
 }
 
 export function canTakePayment(invoice) {
@@ -67,4 +61,15 @@ export function titleOf({ number }, document = 'invoice') {
 /** As in 'HST 13%'. */
 export function labelOfTax({ name, percent }) {
   return `${name} ${formatPercent(percent)}`;
+}
+
+/**
+ * The `[label, amount]` rows between an invoice's subtotal and its total. Lines
+ * that the web platform wrote may not name their tax, which then has one row.
+ */
+export function taxRowsOf(invoice) {
+  const { taxes, tax } = totalsOf(invoice.lines);
+  return tax === invoice.tax
+    ? taxes.map(each => [labelOfTax(each), each.amount])
+    : [['Tax', invoice.tax]];
 }

@@ -12,15 +12,14 @@ import {
   text,
   version,
 } from './common.js';
-import { amount } from './money.js';
+import { amount, decimalText } from './money.js';
 
 export const MAX_LINES = 100;
 const QUANTITY_RULE = 'Enter 0.01 to 999.99';
 
 /** As typed: `2`, `1.75`, `1,75` or `.5`. */
-const quantity = z
-  .string(QUANTITY_RULE)
-  .trim()
+const quantity = decimalText(QUANTITY_RULE)
+  .refine(typed => !/[.,]\d{3}/.test(typed), 'Use at most two decimals')
   .regex(/^(?=.*[1-9])\d{0,3}([.,]\d{0,2})?$/, QUANTITY_RULE)
   .transform(typed => Big(typed.replace(',', '.')).toFixed());
 

@@ -21,3 +21,12 @@ for (const typed of ['', '0', '0.00', '-1', '1,250', '1000', 'two']) {
     assert.equal(quantity.safeParse(typed).success, false);
   });
 }
+
+test('says that a quantity has too many decimals', () => {
+  const [first] = quantity.safeParse('0.333').error.issues;
+  assert.equal(first.message, 'Use at most two decimals');
+});
+
+test('says that a quantity has to be sent as a string', () => {
+  assert.throws(() => quantity.parse(2), /as a string/);
+});

@@ -12,10 +12,15 @@ const FORMS = [
   /^(?<whole>\d{1,3}(\s\d{3})+)([.,](?<cents>\d{0,2}))?$/,
 ];
 
+/** A JSON number is refused, since it has already been through a float. */
+export function decimalText(rule) {
+  const error = ({ input }) =>
+    typeof input === 'number' ? `Send it as a string, like "${input}"` : rule;
+  return z.string({ error }).trim();
+}
+
 /** An amount as people type it (`50`, `50,5`, `$1,250.00`), as a decimal string like '1250.00'. */
-export const amount = z
-  .string(AMOUNT_RULE)
-  .trim()
+export const amount = decimalText(AMOUNT_RULE)
   .max(20, AMOUNT_RULE)
   .transform((typed, context) => {
     const refuse = message => {

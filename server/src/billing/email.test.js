@@ -127,6 +127,16 @@ test('shows on the invoice an email that the mail server refused', async () => {
   assert.equal((await clinic.reload(invoice)).emails[0].state, 'failed');
 });
 
+test('fails at once an email whose address was removed while it waited', async () => {
+  const { owner, client, addInvoice, take, reload } = await createBillingClinic(api.url);
+  const invoice = await take(await addInvoice(), 'send');
+  await bodyOf(owner.patch(`/clients/${client.id}`, { version: client.version, email: null }));
+
+  await api.runJobs();
+
+  assert.equal((await reload(invoice)).emails[0].state, 'failed');
+});
+
 test('gives the sender of a failed email a task', async () => {
   const clinic = await createBillingClinic(api.url, BOUNCING);
   const invoice = await clinic.take(await clinic.addInvoice(), 'send');

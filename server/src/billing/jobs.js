@@ -9,9 +9,12 @@ import { writeEmail } from './writeEmail.js';
 
 /** Gives the email's final state, or throws to be tried again later. */
 async function deliver(mailer, paperwork, kind, job) {
-  // While it waited, the invoice may have been paid or voided.
+  // While it waited, the invoice may have been paid or voided, or the address removed.
   if (!canEmail(paperwork.invoice, kind)) {
     return 'withdrawn';
+  }
+  if (!paperwork.client.email) {
+    return 'failed';
   }
   try {
     await mailer.send(await writeEmail(paperwork, kind));

@@ -12,8 +12,9 @@ const line = z.object({
   qty: z.string(),
   unitPrice: z.string(),
   taxRateId: z.string().nullable(),
-  taxName: z.string().nullable(),
-  taxPercent: z.string().nullable(),
+  // A line that the web platform wrote may lack these two.
+  taxName: z.string().nullable().default(null),
+  taxPercent: z.string().nullable().default(null),
 });
 
 const payment = z.object({

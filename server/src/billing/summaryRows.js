@@ -1,12 +1,10 @@
-import { hasPayments, labelOfTax } from '@chicory/domain/invoices';
-import { totalsOf } from '@chicory/domain/invoiceTotals';
+import { hasPayments, taxRowsOf } from '@chicory/domain/invoices';
 
 /** The `[label, amount]` rows that lead from an invoice's lines to its balance. */
 export function summaryRowsOf(invoice) {
-  const { taxes } = totalsOf(invoice.lines);
   return [
     ['Subtotal', invoice.subtotal],
-    ...taxes.map(tax => [labelOfTax(tax), tax.amount]),
+    ...taxRowsOf(invoice),
     ['Total', invoice.total],
     ...(hasPayments(invoice) ? [['Paid', invoice.paid]] : []),
   ];

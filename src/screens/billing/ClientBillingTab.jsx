@@ -1,3 +1,4 @@
+import { DAYS_TO_PAY } from '@chicory/domain/invoices';
 import { useNavigation } from '@react-navigation/native';
 import {
   Button,
@@ -22,7 +23,7 @@ const renderBalance = ({ balance, unpaidInvoices, overdueInvoices }) => (
     balance={balance}
     facts={[
       ['Unpaid invoices', unpaidInvoices],
-      ['Overdue', overdueInvoices],
+      [`Over ${DAYS_TO_PAY} days`, overdueInvoices],
     ]}
   />
 );

@@ -20,8 +20,8 @@ const FILTERS = [
   },
   {
     value: 'overdue',
-    label: 'Overdue',
-    emptyTitle: 'Nothing is overdue',
+    label: `Over ${DAYS_TO_PAY} days`,
+    emptyTitle: 'No old balances',
     emptyMessage: `Invoices appear here once they are unpaid for more than ${DAYS_TO_PAY} days.`,
   },
   {

@@ -1,5 +1,4 @@
-import { labelOfTax } from '@chicory/domain/invoices';
-import { totalsOf } from '@chicory/domain/invoiceTotals';
+import { taxRowsOf } from '@chicory/domain/invoices';
 import { Divider, InsetPanel, Row, Text } from '../../components/common';
 import useMoney from './useMoney';
 
@@ -13,20 +12,15 @@ function Figure({ label, amount, variant }) {
   );
 }
 
-export default function Totals({ lines }) {
-  const { subtotal, taxes, total } = totalsOf(lines);
+export default function Totals({ invoice }) {
   return (
     <InsetPanel>
-      <Figure label="Subtotal" amount={subtotal} />
-      {taxes.map(tax => (
-        <Figure
-          key={labelOfTax(tax)}
-          label={labelOfTax(tax)}
-          amount={tax.amount}
-        />
+      <Figure label="Subtotal" amount={invoice.subtotal} />
+      {taxRowsOf(invoice).map(([label, amount]) => (
+        <Figure key={label} label={label} amount={amount} />
       ))}
       <Divider />
-      <Figure variant="cardTitle" label="Invoice total" amount={total} />
+      <Figure variant="cardTitle" label="Invoice total" amount={invoice.total} />
     </InsetPanel>
   );
 }

@@ -1,6 +1,6 @@
-import { isOverdue } from '@chicory/domain/invoices';
+import { isPastDue } from '@chicory/domain/invoices';
 import useToday from '../../hooks/useToday';
 
 export default function useShownStatus(invoice) {
-  return isOverdue(invoice, useToday()) ? 'overdue' : invoice.status;
+  return isPastDue(invoice, useToday()) ? 'overdue' : invoice.status;
 }

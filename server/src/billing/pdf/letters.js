@@ -1,6 +1,9 @@
 import createBidi from 'bidi-js';
 import { fontFor } from './fonts.js';
 
+// These choose a form of the letter before them, as in some Japanese names.
+const SHAPE_HINTS = /\p{Variation_Selector}/gu;
+
 const bidi = createBidi();
 const segmenter = new Intl.Segmenter();
 
@@ -16,7 +19,8 @@ function codesOf(letter) {
 
 /** A letter that no font has is written as its Unicode number, never left out. */
 export function toDrawable(text) {
-  return lettersOf(text.normalize().replace(/\s+/g, ' '))
+  const plain = text.normalize().replace(SHAPE_HINTS, '').replace(/\s+/g, ' ');
+  return lettersOf(plain)
     .map(letter => (fontFor(letter) ? letter : codesOf(letter)))
     .join('');
 }

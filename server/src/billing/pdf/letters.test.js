@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { createPages } from './createPages.js';
-import { runsOf } from './letters.js';
+import { runsOf, toDrawable } from './letters.js';
 
 const leftToRight = line => runsOf(line).map(run => run.text);
 
@@ -12,6 +12,14 @@ test('places the first word of a Hebrew name on the right', () => {
 
 test('keeps a number in order inside Arabic text', () => {
   assert.deepEqual(leftToRight('شارع 120'), ['120', ' ', 'شارع']);
+});
+
+test('has a font for the joined letters of a Hindi name', () => {
+  assert.equal(toDrawable('प्रिया शर्मा'), 'प्रिया शर्मा');
+});
+
+test('draws a variant of a letter in its usual form', () => {
+  assert.equal(toDrawable('葛\u{E0100}城'), '葛城');
 });
 
 test('draws any text at all', async () => {

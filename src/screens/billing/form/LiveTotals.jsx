@@ -12,7 +12,8 @@ function usePricedLines(taxRates) {
 }
 
 export function LiveTotals({ taxRates }) {
-  return <Totals lines={usePricedLines(taxRates)} />;
+  const lines = usePricedLines(taxRates);
+  return <Totals invoice={{ lines, ...totalsOf(lines) }} />;
 }
 
 /** The one figure that stays in sight above the keyboard. */

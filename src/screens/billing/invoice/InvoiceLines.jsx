@@ -4,16 +4,18 @@ import { Card, Column, StackingRow, Text } from '../../../components/common';
 import Totals from '../Totals';
 import useMoney from '../useMoney';
 
-export default function InvoiceLines({ lines }) {
+const taxNameOf = line => line.taxName ?? (line.taxRateId ? 'Taxed' : 'No tax');
+
+export default function InvoiceLines({ invoice }) {
   const money = useMoney();
   return (
     <Card>
-      {lines.map((line, index) => (
+      {invoice.lines.map((line, index) => (
         <StackingRow key={index} spread accessible style={styles.line}>
           <Column gap="none" shrink>
             <Text variant="strong">{line.desc}</Text>
             <Text variant="supporting">
-              {line.qty} × {money(line.unitPrice)} · {line.taxName ?? 'No tax'}
+              {line.qty} × {money(line.unitPrice)} · {taxNameOf(line)}
             </Text>
           </Column>
           <Text variant="strong" style={styles.amount}>
@@ -21,7 +23,7 @@ export default function InvoiceLines({ lines }) {
           </Text>
         </StackingRow>
       ))}
-      <Totals lines={lines} />
+      <Totals invoice={invoice} />
     </Card>
   );
 }

@@ -43,7 +43,7 @@ export default function InvoiceScreen({ navigation, route }) {
     >
       <UndeliveredNotice invoice={invoice} onBegin={begin} />
       <InvoiceSummary invoice={invoice} />
-      <InvoiceLines lines={invoice.lines} />
+      <InvoiceLines invoice={invoice} />
       <PaymentList payments={invoice.payments} />
       <OtherActions invoice={invoice} actions={others} onBegin={begin} />
       <InvoiceDetails invoice={invoice} />
