@@ -84,6 +84,14 @@ test('keeps an overlong paste whole, and says how much to remove', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
+test('counts an emoji as one character, as the server does', async () => {
+  await openThread(await createPractice());
+
+  await send('🙂'.repeat(5000));
+
+  expect(await findSentMark()).toBeOnTheScreen();
+});
+
 test('does not send while offline', async () => {
   const app = await openThread(await createPractice());
   await type('Message', 'Ice it tonight');
@@ -171,6 +179,25 @@ test('puts a message with a refused photo back in the composer', async () => {
   await press('Edit');
 
   expect(await screen.findByDisplayValue('Your desk')).toBeOnTheScreen();
+});
+
+test('offers no Edit for a message whose client has moved to a colleague', async () => {
+  const practice = await createPractice();
+  const { client } = practice;
+  const admin = await practice.addMember('admin');
+  const app = await openThread(practice);
+  await screen.findByText('Start the conversation');
+  await admin.patch(`/clients/${client.id}`, {
+    version: client.version,
+    primaryPractitionerId: admin.id,
+  });
+  await send('Ice it tonight');
+  await screen.findByText(/^Not sent/);
+
+  await app.stepAway(1);
+
+  await waitFor(() => expect(screen.queryByLabelText('Message')).toBeNull());
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
 
 test('points from the list to a first message that failed', async () => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createClientWithApp } from '../../dev/testing/notifications';
 import { apiUrl, createClinic, openApp, press } from '../support';
+import { startCall } from '../video/support';
 
 const visitScreen = () => screen.findByRole('button', { name: 'Reschedule' });
 
@@ -49,6 +50,18 @@ test('switches to the practice that the notification is from', async () => {
   const notification = await receiveBooking(app, elsewhere);
   await act(async () => app.device.notifications.tap(notification));
   expect(await visitScreen()).toBeOnTheScreen();
+});
+
+test('does not hang up a call for a notification from another practice', async () => {
+  const { app, member } = await startCall();
+  const elsewhere = await createClientWithApp(apiUrl, { email: member.email });
+  await act(() => app.services.session.reloadProfile());
+  const notification = await receiveBooking(app, elsewhere);
+
+  await act(async () => app.device.notifications.tap(notification));
+
+  await screen.findByText(/^That is for another practice/);
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
 });
 
 test('clears the tray at sign-out', async () => {

@@ -10,5 +10,5 @@ export const chunkQuery = z.object({
   key: id,
   mime: z.string().max(100),
   size: byteCount.min(1, 'This file is empty'),
-  offset: byteCount,
+  offset: byteCount.default(0),
 });

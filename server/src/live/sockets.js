@@ -10,14 +10,18 @@ const MAX_EVENT_BYTES = 100_000;
 export const memberRoom = memberId => `member:${memberId}`;
 export const signInRoom = signInId => `signIn:${signInId}`;
 
-export function disconnectMember(io, memberId) {
+function disconnectRoom(io, room) {
   for (const namespace of ['/', '/calls']) {
-    io.of(namespace).in(memberRoom(memberId)).disconnectSockets(true);
+    io.of(namespace).in(room).disconnectSockets(true);
   }
 }
 
+export function disconnectMember(io, memberId) {
+  disconnectRoom(io, memberRoom(memberId));
+}
+
 export function disconnectSignIn(io, signInId) {
-  io.in(signInRoom(signInId)).disconnectSockets(true);
+  disconnectRoom(io, signInRoom(signInId));
 }
 
 /**

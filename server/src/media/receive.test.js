@@ -97,3 +97,10 @@ test('never changes a finished file', async () => {
   });
   assert.deepEqual(await storedBytes(file), file.bytes);
 });
+
+test('takes a chunk with no offset as the first', async () => {
+  const { key, mime, bytes } = pdfFile();
+  const query = new URLSearchParams({ key, mime, size: bytes.length });
+  const { body } = await practitioner.post(`/media?${query}`, bytes);
+  assert.equal(body.complete, true);
+});

@@ -151,6 +151,13 @@ test('takes a deactivated host out of the call', async () => {
   assert.ok(await host.until(({ socket }) => socket.disconnected));
 });
 
+test('takes a host out of the call when their sign-in ends', async () => {
+  const { member, host } = await createLiveSession(api.url);
+  const { refreshToken } = member.tokens;
+  await bodyOf(member.post('/auth/logout', { refreshToken }));
+  assert.ok(await host.until(({ socket }) => socket.disconnected));
+});
+
 test('tells both sides when the visit ends', async () => {
   const { member, room, host, guest } = await createLiveSession(api.url);
   await member.post(`/video-rooms/${room.id}/end`);

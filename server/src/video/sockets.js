@@ -6,7 +6,7 @@ import {
   roomChannel,
   viewOf,
 } from './roster.js';
-import { memberRoom } from '../live/sockets.js';
+import { memberRoom, signInRoom } from '../live/sockets.js';
 import {
   admitGuest,
   changeSeats,
@@ -109,7 +109,7 @@ async function attend(socket, dependencies) {
   socket.on('signal', message => relay(message).catch(logFailure));
   socket.conn.on('heartbeat', () => staySeated().catch(logFailure));
   if (pass.isHost) {
-    socket.join(memberRoom(pass.personId));
+    socket.join([memberRoom(pass.personId), signInRoom(pass.signInId)]);
     socket.on('admit', guestId => admit(guestId).catch(drop));
   }
 

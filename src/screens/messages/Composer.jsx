@@ -14,7 +14,7 @@ export default function Composer({ clientId }) {
   const draft = useMessageDraft(clientId);
   const { refusal } = useUpload(draft.attachments);
   // No maxLength on the box: it would cut a long paste without a word.
-  const excess = draft.body.trim().length - MAX_BODY_LENGTH;
+  const excess = [...draft.body.trim()].length - MAX_BODY_LENGTH;
 
   return (
     <View style={styles.composer}>

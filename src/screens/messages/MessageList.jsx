@@ -41,7 +41,7 @@ function Earlier({ query }) {
   return !query.data || query.hasNextPage ? <SkeletonBubbles /> : null;
 }
 
-export default function MessageList({ query, messages, unsent }) {
+export default function MessageList({ query, messages, unsent, isOutOfReach }) {
   const list = useRef(null);
   const rows = [...unsent, ...messages];
 
@@ -76,7 +76,7 @@ export default function MessageList({ query, messages, unsent }) {
       keyExtractor={row => row.id ?? row.key}
       renderItem={({ item, index }) =>
         index < unsent.length ? (
-          <UnsentMessage message={item} />
+          <UnsentMessage message={item} canEdit={!isOutOfReach} />
         ) : (
           <SentMessage message={item} earlier={rows[index + 1]} />
         )

@@ -12,7 +12,6 @@ function Thread({ clientId, navigation }) {
   const thread = useThread(clientId);
   useMarkRead(clientId, thread.messages);
 
-  const isOutOfReach = thread.query.error?.kind === 'notFound';
   const openClient = {
     label: 'Open client',
     icon: 'account-outline',
@@ -26,15 +25,15 @@ function Thread({ clientId, navigation }) {
       action={client && openClient}
       background={colors.threadPage}
       scroll={false}
-      footer={!isOutOfReach && <Composer clientId={clientId} />}
+      footer={!thread.isOutOfReach && <Composer clientId={clientId} />}
       bareFooter
     >
-      <MessageList {...thread} messages={isOutOfReach ? [] : thread.messages} />
+      <MessageList {...thread} />
     </Screen>
   );
 }
 
-// A notification can swap the client in place. The key starts the thread afresh,
+// Navigating can swap the client in place. The key starts the thread afresh,
 // so one client's messages never show under another's name.
 export default function ThreadScreen({ route, navigation }) {
   const { clientId } = route.params;

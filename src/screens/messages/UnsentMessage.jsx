@@ -47,7 +47,7 @@ function statusOf({ failure }, upload, isOnline) {
   return pending(upload.isStored ? 'Sending…' : `Sending… ${percent}%`);
 }
 
-export default function UnsentMessage({ message }) {
+export default function UnsentMessage({ message, canEdit }) {
   const { key, body, attachments, failure } = message;
   const { outbox } = useServices();
   const isOnline = useOnline();
@@ -81,7 +81,7 @@ export default function UnsentMessage({ message }) {
             variant="quiet"
             onPress={() => setKeyToDelete(key)}
           />
-          {failure?.willRetry === false ? (
+          {canEdit && failure?.willRetry === false ? (
             <Button
               label="Edit"
               icon="pencil-outline"

@@ -5,9 +5,9 @@ import useServices from '../../hooks/useServices';
 import useServiceState from '../../hooks/useServiceState';
 import { useMarkThreadReadMutation } from '../../store/messagesApi';
 
-/** Marks a thread read, but only while someone can be looking at it. */
+/** Marks a thread read and silences it, but only while someone can be looking at it. */
 export default function useMarkRead(clientId, messages) {
-  const { device, lock } = useServices();
+  const { device, lock, push } = useServices();
   const [markRead] = useMarkThreadReadMutation();
   const isFocused = useIsFocused();
   const isOnline = useOnline();
@@ -15,14 +15,19 @@ export default function useMarkRead(clientId, messages) {
   const { subscribe, current } = device.appState;
   const isActive = useSyncExternalStore(subscribe, current) === 'active';
 
-  const canMark = isFocused && isActive && isOnline && !isLocked;
+  const isInView = isFocused && isActive && isOnline && !isLocked;
   const position = messages.find(
     message => message.senderType === 'client',
   )?.position;
 
   useEffect(() => {
-    if (canMark && position) {
+    if (isInView && position) {
       markRead({ clientId, position });
     }
-  }, [canMark, clientId, markRead, position]);
+  }, [isInView, clientId, markRead, position]);
+
+  useEffect(
+    () => (isInView ? push.silenceThread(clientId) : undefined),
+    [isInView, clientId, push],
+  );
 }

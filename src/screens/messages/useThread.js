@@ -47,5 +47,11 @@ export default function useThread(clientId) {
     }
   }, [outbox, arrivedKey]);
 
-  return { query, messages, unsent: unsent.filter(one => !hasArrived(one)) };
+  const isOutOfReach = query.error?.kind === 'notFound';
+  return {
+    query,
+    isOutOfReach,
+    messages: isOutOfReach ? [] : messages,
+    unsent: unsent.filter(one => !hasArrived(one)),
+  };
 }

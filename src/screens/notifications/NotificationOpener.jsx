@@ -17,7 +17,7 @@ const RECORD_TYPES = {
 
 /** Once unlocked, opens a tapped notification's record, in its own practice. */
 export default function NotificationOpener() {
-  const { lock, push, session } = useServices();
+  const { calls, lock, push, session } = useServices();
   const { practice, memberships } = useSession();
   const locked = useServiceState(lock, state => state.locked);
   const tapped = useServiceState(push, state => state.tapped);
@@ -34,6 +34,10 @@ export default function NotificationOpener() {
           ...routeToRecord(RECORD_TYPES[tapped.event], tapped.refId),
         ),
       );
+    } else if (calls.state.get().roomId) {
+      // Switching practice would hang up on the client.
+      push.markOpened();
+      toast.info('That is for another practice. Switch after your video visit.');
     } else if (
       memberships.some(other => other.practice.id === tapped.practiceId)
     ) {
@@ -42,7 +46,7 @@ export default function NotificationOpener() {
       push.markOpened();
       toast.info('That notification is for a practice you are not part of.');
     }
-  }, [tapped, locked, practice.id, memberships, push, session]);
+  }, [tapped, locked, practice.id, memberships, calls, push, session]);
 
   return null;
 }

@@ -11,6 +11,7 @@ export default function createPush(services) {
   const pushService = device.pushService.create(services);
   const state = createState({ tapped: null });
   let hasAsked = false;
+  let threadInView = null;
   const reportBug = error => crashes.report('push_failed', error);
 
   async function installToken() {
@@ -35,13 +36,27 @@ export default function createPush(services) {
     }
   }
 
-  function show({ id, text, event, refId, practiceId }) {
-    return device.notifications.show({
-      id,
+  async function show({ id, text, event, refId, practiceId }) {
+    const isMessage = event === 'message';
+    if (isMessage && refId === threadInView) {
+      return;
+    }
+    await device.notifications.show({
+      // A thread has one notification, under its client's id.
+      id: isMessage ? refId : id,
       channel: 'updates',
       title: text,
       data: { event, refId, practiceId },
     });
+  }
+
+  /** Takes a thread's notification away, and shows none for it until stopped. */
+  function silenceThread(clientId) {
+    threadInView = clientId;
+    device.notifications.cancel(clientId).catch(reportBug);
+    return () => {
+      threadInView = null;
+    };
   }
 
   function remember(message) {
@@ -58,6 +73,7 @@ export default function createPush(services) {
 
   return {
     state,
+    silenceThread,
     markOpened: () => state.set({ tapped: null }),
 
     start() {
