@@ -3,7 +3,12 @@ import { createPractice, openThread } from '../messages/support';
 import { openApp } from '../support';
 
 function pushMessage({ device }, { id: practiceId, client }, id = 'first') {
-  device.pushService.emit({ id, event: 'message', refId: client.id, practiceId });
+  device.pushService.emit({
+    id,
+    event: 'message',
+    refId: client.id,
+    practiceId,
+  });
 }
 
 test('shows one notification for several messages from a client', async () => {

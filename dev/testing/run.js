@@ -47,7 +47,7 @@ function runNodeTests(files) {
 /** The server does not load inside Jest, so each worker is lent one from here. */
 async function runAppTests(files) {
   const { startTestApi } = await import('./testApi.js');
-  const workers = wanted.length === 0 ? JEST_WORKERS : 1;
+  const workers = Math.min(JEST_WORKERS, files.length);
   const apis = await Promise.all(
     Array.from({ length: workers }, () => startTestApi({ worker: true })),
   );

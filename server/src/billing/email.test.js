@@ -128,9 +128,16 @@ test('shows on the invoice an email that the mail server refused', async () => {
 });
 
 test('fails at once an email whose address was removed while it waited', async () => {
-  const { owner, client, addInvoice, take, reload } = await createBillingClinic(api.url);
+  const { owner, client, addInvoice, take, reload } = await createBillingClinic(
+    api.url,
+  );
   const invoice = await take(await addInvoice(), 'send');
-  await bodyOf(owner.patch(`/clients/${client.id}`, { version: client.version, email: null }));
+  await bodyOf(
+    owner.patch(`/clients/${client.id}`, {
+      version: client.version,
+      email: null,
+    }),
+  );
 
   await api.runJobs();
 

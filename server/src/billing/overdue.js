@@ -14,7 +14,8 @@ export const isOverdueInvoice = and(
   lt(invoices.issuedOn, sql.placeholder('cutoff')),
 );
 
-export const cutoffFor = actor => addDays(actor.time.dateOf(actor.now), -DAYS_TO_PAY);
+export const cutoffFor = actor =>
+  addDays(actor.time.dateOf(actor.now), -DAYS_TO_PAY);
 
 const selectCount = preparedInScope('count_overdue_invoices', (db, actor) =>
   db

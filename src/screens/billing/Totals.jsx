@@ -20,7 +20,11 @@ export default function Totals({ invoice }) {
         <Figure key={label} label={label} amount={amount} />
       ))}
       <Divider />
-      <Figure variant="cardTitle" label="Invoice total" amount={invoice.total} />
+      <Figure
+        variant="cardTitle"
+        label="Invoice total"
+        amount={invoice.total}
+      />
     </InsetPanel>
   );
 }

@@ -43,7 +43,7 @@ export default function AttentionCounts({ home }) {
         />
       )}
       <Count
-        label="Overdue invoices"
+        label="Unpaid over 30 days"
         count={home?.overdueInvoices}
         onPress={() => navigate('Invoices', { filter: 'overdue' })}
       />

@@ -37,7 +37,9 @@ export default function NotificationOpener() {
     } else if (calls.state.get().roomId) {
       // Switching practice would hang up on the client.
       push.markOpened();
-      toast.info('That is for another practice. Switch after your video visit.');
+      toast.info(
+        'That is for another practice. Switch after your video visit.',
+      );
     } else if (
       memberships.some(other => other.practice.id === tapped.practiceId)
     ) {
