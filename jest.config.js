@@ -39,6 +39,8 @@ function project(platform, folder) {
 }
 
 module.exports = {
+  // Each file loads the whole app, and a worker never gives that memory back.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     project('ios', '__tests__'),
     project('android', '__tests__/acceptance'),
