@@ -6,7 +6,7 @@ import createMessageDrafts from './createMessageDrafts';
 
 /** Holds a message from its first keystroke until the server has it. */
 export default function createOutbox(services) {
-  const { device, session, vault, connection, uploads } = services;
+  const { device, session, vault, connection, uploads, crashes } = services;
   const drafts = createKeptRows(vault, 'messageDrafts');
   const unsent = createKeptRows(vault, 'outbox');
   // A thread shows these until its own reload brings them.
@@ -57,8 +57,10 @@ export default function createOutbox(services) {
   function start() {
     const stops = [
       session.whileSignedIn(({ user }) => {
-        drafts.open(user.id);
-        unsent.open(user.id).then(delivery.resume);
+        Promise.all([
+          drafts.open(user.id),
+          unsent.open(user.id).then(delivery.resume),
+        ]).catch(error => crashes.reportIfBug('outbox_unreadable', error));
         return close;
       }),
       // Early, so that a send still under way writes nothing to a wiped vault.

@@ -17,7 +17,7 @@ import createOwedDiscards from './createOwedDiscards';
  * one has an `openFile` while the microphone is on.
  */
 export default function createRecording(services) {
-  const { session, vault, connection, uploads } = services;
+  const { session, vault, connection, uploads, crashes } = services;
   const state = createState({ holdsMicrophone: false, offeredId: null });
   const rows = createKeptRows(vault, 'recordings');
   // Taps, the phone's own events and a sign-out can all come at once.
@@ -148,7 +148,11 @@ export default function createRecording(services) {
       rows.state.subscribe(() =>
         state.set({ holdsMicrophone: Boolean(findOpen()) }),
       ),
-      session.whileSignedIn(signIn => inTurn(() => load(signIn))),
+      session.whileSignedIn(signIn =>
+        inTurn(() => load(signIn)).catch(error =>
+          crashes.reportIfBug('recording_unreadable', error),
+        ),
+      ),
       session.onSignOut(({ voluntary, userId }) =>
         voluntary ? wipe(userId) : inTurn(() => putAway('signedOut')),
       ),

@@ -8,7 +8,7 @@ const folderName = userId => `uploads-${userId}`;
 
 /** The one upload queue. A file stays on disk until its owner removes it. */
 export default function createUploads(services) {
-  const { device, http, session, vault, connection } = services;
+  const { device, http, session, vault, connection, crashes } = services;
   const { files } = device;
   const rows = createKeptRows(vault, 'uploads');
   const pathOf = key => `${files.documents}/${rows.get(key).file}`;
@@ -89,7 +89,10 @@ export default function createUploads(services) {
   function start() {
     const stops = [
       session.whileSignedIn(({ user }) => {
-        rows.open(user.id).then(sender.resume);
+        rows
+          .open(user.id)
+          .then(sender.resume)
+          .catch(error => crashes.reportIfBug('uploads_unreadable', error));
         return close;
       }),
       session.onSignOut(async ({ voluntary, userId }) => {
