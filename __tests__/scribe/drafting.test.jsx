@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { v4 as uuid } from 'uuid';
 import { press } from '../support';
+import runSql from '../support/runSql';
 import {
   audioOn,
   discard,
@@ -17,11 +18,17 @@ async function recordOnlyNoise() {
       audio.microphone.hears = 'noise';
     },
   });
-  const jobPath = `/scribe-jobs/${keptRecording(scene.app).key}`;
+  const jobId = keptRecording(scene.app).key;
   await press('Stop and draft');
   await screen.findByText('No draft was made');
-  return { ...scene, jobPath };
+  return { ...scene, jobId, jobPath: `/scribe-jobs/${jobId}` };
 }
+
+const retriesOf = jobId =>
+  runSql(
+    `select from audit_log where action = 'scribeJob.retry' and ref_id = $1`,
+    [jobId],
+  );
 
 async function haveJobRefused() {
   const scene = await startRecording();
@@ -57,10 +64,10 @@ test('a failed draft shows its reason', async () => {
   expect(screen.getByText('No speech was heard.')).toBeOnTheScreen();
 });
 
-test('Retry asks the server to draft again', async () => {
-  const { app, jobPath } = await recordOnlyNoise();
+test('Retry has the server draft again', async () => {
+  const { jobId } = await recordOnlyNoise();
   await press('Retry');
-  await waitForRequest(app, 'POST', `${jobPath}/retry`);
+  await waitFor(async () => expect(await retriesOf(jobId)).toHaveLength(1));
 });
 
 test('the visit leads back to a failed draft', async () => {

@@ -9,7 +9,7 @@ export default async function runSql(text, values) {
   );
   await client.connect();
   try {
-    await client.query(text, values);
+    return (await client.query(text, values)).rows;
   } finally {
     await client.end();
   }

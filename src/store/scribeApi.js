@@ -15,7 +15,11 @@ const scribeApi = api.injectEndpoints({
       providesTags: ['ScribeJob'],
     }),
     retryScribeJob: build.mutation({
-      query: id => ({ url: `/scribe-jobs/${id}/retry`, method: 'POST' }),
+      query: id => ({
+        url: `/scribe-jobs/${id}/retry`,
+        method: 'POST',
+        data: {},
+      }),
       invalidatesTags: ['ScribeJob', 'Task', 'Home'],
     }),
   }),

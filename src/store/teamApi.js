@@ -27,7 +27,7 @@ const teamApi = api.injectEndpoints({
       invalidatesTags,
     }),
     resendInvite: build.mutation({
-      query: id => ({ url: `/invites/${id}/resend`, method: 'POST' }),
+      query: id => ({ url: `/invites/${id}/resend`, method: 'POST', data: {} }),
       invalidatesTags,
     }),
     withdrawInvite: build.mutation({
