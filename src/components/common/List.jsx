@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../theme';
 import itemsOf from '../../utils/itemsOf';
 import Button from './Button';
 import ErrorState from './ErrorState';
+import RecyclingList from './RecyclingList';
 import SkeletonCards from './SkeletonCards';
 import useRefreshControl from './useRefreshControl';
 
@@ -74,7 +74,7 @@ export default function List({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       keyExtractor={keyOf}
       ListHeaderComponent={

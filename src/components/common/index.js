@@ -23,6 +23,7 @@ export { default as PermissionNotice } from './PermissionNotice';
 export { default as Pill } from './Pill';
 export { default as ProgressBar } from './ProgressBar';
 export { default as QueryView } from './QueryView';
+export { default as RecyclingList } from './RecyclingList';
 export { default as Row } from './Row';
 export { default as RowCard } from './RowCard';
 export { default as Screen } from './Screen';

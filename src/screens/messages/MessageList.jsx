@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import {
   Column,
   EmptyState,
   ErrorState,
+  RecyclingList,
   Skeleton,
 } from '../../components/common';
 import { colors, radii, space } from '../../theme';
@@ -69,7 +69,7 @@ export default function MessageList({ query, messages, unsent, isOutOfReach }) {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={list}
       inverted
       data={rows}
