@@ -80,8 +80,9 @@ export const test = previewTest.extend({
         console.error(message.text().slice(0, 600));
       }
     });
+    // This also runs in the PDF viewer's frame, which has no storage.
     await page.addInitScript(
-      scale => localStorage.setItem('textScale', scale),
+      scale => localStorage?.setItem('textScale', scale),
       TEXT_SCALE,
     );
     await provide({
