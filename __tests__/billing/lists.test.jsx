@@ -21,7 +21,7 @@ test('opens the overdue invoices in one tap from Home', async () => {
   await clinic.take(await clinic.addInvoice(), 'mark-sent');
   await openApp(clinic.owner);
 
-  await press('Unpaid over 30 days, 1');
+  await press('Unpaid 30+ days, 1');
 
   const cards = await findInvoices();
   expect(cards).toHaveLength(1);

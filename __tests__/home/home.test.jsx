@@ -27,7 +27,7 @@ test('shows a visit booked elsewhere without being asked', async () => {
 
 test('shows the front desk no count of unsigned notes', async () => {
   await openApp(await (await createClinic()).addMember('frontdesk'));
-  await screen.findByRole('button', { name: 'Unpaid over 30 days, 0' });
+  await screen.findByRole('button', { name: 'Unpaid 30+ days, 0' });
   expect(screen.queryByText('Unsigned notes')).toBeNull();
 });
 

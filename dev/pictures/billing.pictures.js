@@ -27,7 +27,7 @@ test('billing', async ({ app, demo, page }) => {
   await sendUndeliverableInvoice(demo);
 
   await app.signIn('owner');
-  await app.press(/^Unpaid over 30 days/);
+  await app.press(/^Unpaid 30/);
   await app.snap('billing-overdue');
   await app.press(/^Invoice 0001/);
   await app.snap('billing-invoice');

@@ -43,7 +43,7 @@ export default function AttentionCounts({ home }) {
         />
       )}
       <Count
-        label="Unpaid over 30 days"
+        label="Unpaid 30+ days"
         count={home?.overdueInvoices}
         onPress={() => navigate('Invoices', { filter: 'overdue' })}
       />
