@@ -129,10 +129,25 @@ export const plainTextOf = html => linesOf(html).map(textOfLine).join('\n');
 export const htmlOfText = text =>
   cleanHtml(escape(text).replaceAll('\n', '<br>'));
 
-/** The first text, followed by the lines of the second that it lacks. */
+/**
+ * The first text, and then the second from where the two part. A later line is
+ * kept even if both have it: "No swelling" may be about another knee.
+ */
 export function combineHtml(first, second) {
-  const lines = linesOf(first);
-  const known = new Set(lines.map(textOfLine));
-  const added = linesOf(second).filter(line => !known.has(textOfLine(line)));
+  const [lines, others] = [linesOf(first), linesOf(second)];
+  const texts = lines.map(textOfLine);
+  const parting = others.findIndex(
+    (line, index) => textOfLine(line) !== texts[index],
+  );
+  const added = parting === -1 ? [] : others.slice(parting);
   return cleanHtml(htmlOfLines([...lines, ...added]));
+}
+
+/** Takes out, for each of `texts`, the last line that says exactly that. */
+export function removeLines(html, texts) {
+  const lines = linesOf(html);
+  const removed = texts.map(text =>
+    lines.findLast(line => textOfLine(line) === text),
+  );
+  return cleanHtml(htmlOfLines(lines.filter(line => !removed.includes(line))));
 }

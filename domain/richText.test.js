@@ -71,10 +71,21 @@ test('keeps typed markup as text', () => {
   assert.equal(htmlOfText('<b>&\nNext'), '<p>&lt;b&gt;&amp;</p><p>Next</p>');
 });
 
-test('combines two texts without repeating the lines they share', () => {
+test('combines two texts without repeating the opening they share', () => {
   assert.equal(
     combineHtml('<p>A</p><p>B</p>', '<p>A</p><p>C</p>'),
     '<p>A</p><p>B</p><p>C</p>',
+  );
+});
+
+test('keeps a finding that both texts give about different things', () => {
+  const both = combineHtml(
+    htmlOfText('Left knee\nNo swelling'),
+    htmlOfText('Right knee\nNo swelling'),
+  );
+  assert.equal(
+    plainTextOf(both),
+    'Left knee\nNo swelling\nRight knee\nNo swelling',
   );
 });
 
