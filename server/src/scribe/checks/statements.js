@@ -1,5 +1,5 @@
 import { numbersIn } from './numbers.js';
-import { gistOf, sidesIn, stemsIn } from './words.js';
+import { gistOf, sidesSpokenIn, sidesWrittenIn, stemsIn } from './words.js';
 
 /** Leaves room to paraphrase, but not to cite a passage about something else. */
 const MIN_SHARE_OF_WORDS_CITED = 0.5;
@@ -32,7 +32,7 @@ function flagsFor(text, cited) {
       kind: 'number',
       message: `The number ${number} is not in the cited passages.`,
     })),
-    ...missingFrom(sidesIn(source), sidesIn(text)).map(side => ({
+    ...missingFrom(sidesSpokenIn(source), sidesWrittenIn(text)).map(side => ({
       kind: 'side',
       message: `The ${side} side is not named in the cited passages.`,
     })),

@@ -68,6 +68,24 @@ test('does not take "all right" or "right now" for a side', () => {
   assert.deepEqual(flagsOn('Right knee aches.', [1]), ['side']);
 });
 
+for (const text of [
+  'Knee aches on the right at night.',
+  'Knee aches, right.',
+]) {
+  test(`flags the wrong side in "${text}"`, () => {
+    assert.deepEqual(flagsOn(text, [1]), ['side']);
+  });
+}
+
+test('takes a spoken "on the right when" for a side', () => {
+  const passage = { number: 1, text: 'It aches on the right when I walk.' };
+  const [{ flags }] = checkStatements(
+    [statement('Aches on the right.', [1])],
+    [passage],
+  );
+  assert.deepEqual(flags, []);
+});
+
 test('keeps one copy of a repeated statement', () => {
   const kept = check(
     statement('Left knee aches.', [1]),

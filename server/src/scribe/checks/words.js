@@ -11,12 +11,16 @@ const COMMON = wordSet(`
 /** Long enough to tell words apart, short enough to match "swells" to "swelling". */
 const STEM_LETTERS = 4;
 
-/** "Right" is mostly filler in speech, and filler must not vouch for a right knee. */
-const NOT_A_SIDE = [
-  /\b(?:all|that['’]?s|that is|you['’]re|you are|sounds?|feels?|quite) right\b/g,
-  /\bright (?:now|away|here|there|after|before|back|when|around|about|over|in|on|at)\b/g,
-  /(?:^|[,.?!])\s*right\s*(?=[,.?!]|$)/g,
+const NEVER_A_SIDE = [
+  /\bright (?:now|away)\b/g,
   /\b(?:i|you|he|she|we|they) left\b/g,
+];
+
+/** "Right" is mostly filler in speech, and filler must not vouch for a right knee. */
+const SPOKEN_FILLER = [
+  /\b(?:all|that['’]?s|that is|you['’]re|you are|sounds?|feels?|quite) right\b/g,
+  /(?<!\b(?:the|my|your) )\bright (?:here|there|after|before|back|when|around|about|over|in|on|at)\b/g,
+  /(?:^|[,.?!])\s*right\s*(?=[,.?!]|$)/g,
 ];
 
 const wordsIn = text => text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
@@ -38,10 +42,15 @@ export function stemsIn(text) {
   return [...new Set(stems)];
 }
 
-export function sidesIn(text) {
-  const literal = NOT_A_SIDE.reduce(
+function sidesIn(text, idioms) {
+  const literal = idioms.reduce(
     (rest, idiom) => rest.replace(idiom, ' '),
     text.toLowerCase(),
   );
   return [...new Set(literal.match(/\b(?:left|right)\b/g))];
 }
+
+export const sidesWrittenIn = text => sidesIn(text, NEVER_A_SIDE);
+
+export const sidesSpokenIn = text =>
+  sidesIn(text, [...NEVER_A_SIDE, ...SPOKEN_FILLER]);
