@@ -39,6 +39,7 @@ const selectInvoice = preparedInScope('select_invoice', (db, actor) =>
       memberId: members.id,
       memberName: users.name,
       visitStart: appointments.start,
+      visitStatus: appointments.status,
       locationId: appointments.locationId,
     })
     .from(invoices)

@@ -61,6 +61,12 @@ function drawLetterhead(pages, { invoice, practice, address }, title) {
   );
 }
 
+// A visit can be missed after it is billed, and an insurer must not read that it was held.
+const VISITS_NOT_HELD = {
+  noshow: 'Missed visit',
+  cancelled: 'Cancelled visit',
+};
+
 function drawParties(pages, { invoice, client, practitioner }) {
   const { registrationNumber, title } = practitioner ?? {};
   const billedTo = [
@@ -76,7 +82,9 @@ function drawParties(pages, { invoice, client, practitioner }) {
   ];
   const dates = [
     ['Dates', 'label'],
-    [`Service ${formatDate(invoice.serviceDate)}`],
+    [
+      `${VISITS_NOT_HELD[invoice.visitStatus] ?? 'Service'} ${formatDate(invoice.serviceDate)}`,
+    ],
     [invoice.issuedOn && `Issued ${formatDate(invoice.issuedOn)}`],
     [canTakePayment(invoice) && `Due ${formatDate(invoice.dueDate)}`, 'strong'],
   ];

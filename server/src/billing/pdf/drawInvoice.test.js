@@ -75,6 +75,21 @@ test('gives the address of the location where the visit was', async () => {
   assert.match(page, /9 Yonge St/);
 });
 
+test('says on a receipt that a prepaid visit was missed', async () => {
+  const clinic = await createBillingClinic(api.url);
+  const { id, version } = await clinic.addVisit(clinic.owner, clinic.client);
+  const invoice = await clinic.addInvoice({ appointmentId: id });
+  await clinic.pay(invoice, '50');
+  await clinic.owner.post(`/appointments/${id}/status`, {
+    status: 'noshow',
+    version,
+  });
+
+  const [page] = await read(clinic, invoice, 'receipt');
+
+  assert.match(page, /Missed visit/);
+});
+
 test('leaves a reversed payment off a receipt', async () => {
   const clinic = await createBillingClinic(api.url);
   const invoice = await clinic.pay(await clinic.addInvoice(), '77');
