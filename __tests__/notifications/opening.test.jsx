@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createClientWithApp } from '../../dev/testing/notifications';
-import { apiUrl, createClinic, openApp, press } from '../support';
+import { apiUrl, createClinic, openApp, press, type } from '../support';
 import { startCall } from '../video/support';
 
 const visitScreen = () => screen.findByRole('button', { name: 'Reschedule' });
@@ -62,6 +62,19 @@ test('does not hang up a call for a notification from another practice', async (
 
   await screen.findByText(/^That is for another practice/);
   expect(screen.getByRole('timer')).toBeOnTheScreen();
+});
+
+test('does not lose a form to a notification from another practice', async () => {
+  const { owner } = await createClinic();
+  const elsewhere = await createClientWithApp(apiUrl, { email: owner.email });
+  const app = await openApp(owner, { route: 'ClientForm' });
+  await type('First name', 'Imogen');
+  const notification = await receiveBooking(app, elsewhere);
+
+  await act(async () => app.device.notifications.tap(notification));
+
+  await screen.findByText(/^That is for another practice/);
+  expect(screen.getByDisplayValue('Imogen')).toBeOnTheScreen();
 });
 
 test('clears the tray at sign-out', async () => {

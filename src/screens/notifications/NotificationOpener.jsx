@@ -6,6 +6,7 @@ import useServiceState from '../../hooks/useServiceState';
 import useSession from '../../hooks/useSession';
 import navigationRef from '../../navigation/navigationRef';
 import routeToRecord from '../../navigation/routeToRecord';
+import switchPractice from '../../navigation/switchPractice';
 
 const RECORD_TYPES = {
   booking_new: 'appointment',
@@ -34,19 +35,13 @@ export default function NotificationOpener() {
           ...routeToRecord(RECORD_TYPES[tapped.event], tapped.refId),
         ),
       );
-    } else if (calls.state.get().roomId) {
-      // Switching practice would hang up on the client.
-      push.markOpened();
-      toast.info(
-        'That is for another practice. Switch after your video visit.',
-      );
     } else if (
-      memberships.some(other => other.practice.id === tapped.practiceId)
+      !memberships.some(other => other.practice.id === tapped.practiceId)
     ) {
-      session.choosePractice(tapped.practiceId);
-    } else {
       push.markOpened();
       toast.info('That notification is for a practice you are not part of.');
+    } else if (!switchPractice({ calls, session }, tapped.practiceId)) {
+      push.markOpened();
     }
   }, [tapped, locked, practice.id, memberships, calls, push, session]);
 
