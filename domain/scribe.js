@@ -7,3 +7,6 @@ export const RECORDING_BITS_PER_SEC = 64_000;
 
 /** Each pause or interruption starts a new file. */
 export const MAX_RECORDING_FILES = 200;
+
+/** A microphone that gives no signal for this long has been muted or taken. */
+export const DEAD_MICROPHONE_SEC = 5;

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createScribeUser } from '../../dev/testing/scribe';
 import { apiUrl, openApp, press, type } from '../support';
+import runSql from '../support/runSql';
 import { consentAndStart, findButton, findDraft } from './support';
 
 const WRONG_NUMBER = /^Step-downs, 3 sets of 15/;
@@ -13,7 +14,7 @@ async function openAiDraft() {
     params: { jobId: job.id },
   });
   await findDraft();
-  return { app, client };
+  return { app, client, member, job };
 }
 
 async function playPassage() {
@@ -81,4 +82,41 @@ test('nothing can be played while a recording is open', async () => {
   await press(WRONG_NUMBER);
 
   expect(await findButton('Play 1:00 to 1:20')).toBeDisabled();
+});
+
+test('a passage leaves no copy on the phone once it has played', async () => {
+  const app = await playPassage();
+
+  await app.stepAway(0);
+
+  await waitFor(() =>
+    expect([...app.disk.keys()]).not.toContainEqual(
+      expect.stringMatching(/\.wav$/),
+    ),
+  );
+});
+
+test('a draft names the stretch that the microphone missed', async () => {
+  const { app, job } = await openAiDraft();
+  await runSql('update scribe_jobs set gaps = $1 where id = $2', [
+    JSON.stringify([{ startMs: 720_000, endMs: 870_000 }]),
+    job.id,
+  ]);
+
+  await app.restart();
+  await app.goTo('Note', { noteId: job.noteId });
+
+  expect(
+    await screen.findByText('No sound from 12:00 to 14:30'),
+  ).toBeOnTheScreen();
+});
+
+test('the recording can be deleted after its draft is made', async () => {
+  const { member, job } = await openAiDraft();
+
+  await press('Delete the recording');
+  await press('Delete recording');
+  await screen.findByText('Recording deleted');
+
+  expect((await member.get(`/scribe-jobs/${job.id}`)).status).toBe(404);
 });

@@ -39,7 +39,7 @@ export function createSampleTranscriber() {
       for (const passage of passages.filter(({ endMs }) => endMs > fromMs)) {
         await onPassage(passage);
       }
-      return { durationMs: TRANSCRIPT.length * PASSAGE_MS };
+      return { durationMs: TRANSCRIPT.length * PASSAGE_MS, gaps: [] };
     },
 
     /** A soft tone of two seconds. */

@@ -26,6 +26,7 @@ export const newScribeJob = z
 
 export const scribeJobQuery = pageQuery.extend({
   appointmentId: id.optional(),
+  noteId: id.optional(),
 });
 
 export const discardedAudio = z.object({ audioKeys });

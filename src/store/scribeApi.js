@@ -6,13 +6,17 @@ const scribeApi = api.injectEndpoints({
       query: id => ({ url: `/scribe-jobs/${id}` }),
       providesTags: ['ScribeJob'],
     }),
-    listUnfinishedScribeJobs: build.query({
+    listScribeJobs: build.query({
       query: params => ({ url: '/scribe-jobs', params }),
       providesTags: ['ScribeJob'],
     }),
     getEvidence: build.query({
       query: noteId => ({ url: `/notes/${noteId}/evidence` }),
       providesTags: ['ScribeJob'],
+    }),
+    deleteScribeJob: build.mutation({
+      query: id => ({ url: `/scribe-jobs/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['ScribeJob', 'Note', 'Task', 'Home'],
     }),
     retryScribeJob: build.mutation({
       query: id => ({
@@ -26,8 +30,9 @@ const scribeApi = api.injectEndpoints({
 });
 
 export const {
+  useDeleteScribeJobMutation,
   useGetEvidenceQuery,
   useGetScribeJobQuery,
-  useListUnfinishedScribeJobsQuery,
+  useListScribeJobsQuery,
   useRetryScribeJobMutation,
 } = scribeApi;

@@ -1,5 +1,5 @@
 import { cleanBody, findSection, isEmptyBody } from '@chicory/domain/noteBody';
-import { htmlOfText } from '@chicory/domain/richText';
+import { htmlOfText, removeLines } from '@chicory/domain/richText';
 import { and, desc, eq } from 'drizzle-orm';
 import { audit } from '../access/audit.js';
 import { refused } from '../http/errors.js';
@@ -81,23 +81,45 @@ function addBelow(body, drafted) {
   });
 }
 
-/**
- * Adds `[{title, statements}]` below whatever is typed. False, with nothing
- * written, if the note has been signed or discarded.
- */
-export async function applyAiDraft(tx, noteId, drafted) {
+export async function lockIfUnsigned(tx, noteId) {
   const [note] = await tx
     .select()
     .from(notes)
     .where(eq(notes.id, noteId))
     .for('update');
-  if (!note || note.status === 'signed') {
+  return note?.status === 'signed' ? undefined : note;
+}
+
+/**
+ * Adds `[{title, statements}]` below whatever is typed. False, with nothing
+ * written, if the note has been signed or discarded.
+ */
+export async function applyAiDraft(tx, noteId, drafted) {
+  const note = await lockIfUnsigned(tx, noteId);
+  if (!note) {
     return false;
   }
   const body = addBelow(cleanBody(note.body), drafted);
   await updateNote(tx, note, { body, status: 'aiDraft', aiGenerated: true });
   announceNote(tx, note);
   return true;
+}
+
+/** Takes `[{section, text}]` back out of an unsigned note. A reworded one stays. */
+export async function withdrawAiDraft(tx, note, statements) {
+  if (statements.length === 0) {
+    return;
+  }
+  const textsUnder = title =>
+    statements
+      .filter(({ section }) => section === title)
+      .map(({ text }) => text);
+  const body = note.body.map(({ title, html }) => ({
+    title,
+    html: removeLines(html, textsUnder(title)),
+  }));
+  await updateNote(tx, note, { body });
+  announceNote(tx, note);
 }
 
 /** Removes the blank note that a discarded recording would leave behind. */

@@ -5,7 +5,12 @@ import { claimId } from '../database/claimId.js';
 import { forbidden, refused } from '../http/errors.js';
 import { claimMedia, deleteMediaWhere } from '../media/claims.js';
 import { media } from '../media/tables.js';
-import { dropEmptyScribeNote, startScribeNote } from '../notes/aiDrafts.js';
+import {
+  dropEmptyScribeNote,
+  lockIfUnsigned,
+  startScribeNote,
+  withdrawAiDraft,
+} from '../notes/aiDrafts.js';
 import { lockVisit } from '../notes/drafts.js';
 import { closeTask } from '../tasks/automatic.js';
 import { announceJob, queueRun } from './changes.js';
@@ -85,14 +90,15 @@ export async function discardJob(tx, actor, id) {
   }
   // Keeps another recording from joining the note while it is dropped.
   await lockVisit(tx, job);
-  const recordingCount = await tx.$count(
-    scribeJobs,
-    eq(scribeJobs.noteId, job.noteId),
-  );
-  if (recordingCount === 1) {
-    await dropEmptyScribeNote(tx, actor, job.noteId);
+  const note = await lockIfUnsigned(tx, job.noteId);
+  const [deleted] = await deleteJobs(tx, actor, eq(scribeJobs.id, id));
+  if (!note || !deleted) {
+    return;
   }
-  await deleteJobs(tx, actor, eq(scribeJobs.id, id));
+  await withdrawAiDraft(tx, note, deleted.statements);
+  if ((await tx.$count(scribeJobs, eq(scribeJobs.noteId, note.id))) === 0) {
+    await dropEmptyScribeNote(tx, actor, note.id);
+  }
 }
 
 /** Deletes the actor's uploads that never became a job. */

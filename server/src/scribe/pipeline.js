@@ -53,28 +53,27 @@ async function listen(
     );
   }
 
+  const gaps = [];
   let totalMs = 0;
   for (const audioKey of run.audioKeys) {
     const fileStartMs = totalMs;
-    const { durationMs } = await transcriber.transcribe(
-      mediaStore.pathOf(audioKey),
-      {
-        signal,
-        fromMs: heardUntilMs - fileStartMs,
-        onPassage: ({ startMs, endMs, text }) =>
-          savePassage({
-            audioKey,
-            fileStartMs,
-            startMs: fileStartMs + startMs,
-            endMs: fileStartMs + endMs,
-            text,
-          }),
-      },
-    );
-    totalMs += durationMs;
+    const inRecording = stretch => ({
+      ...stretch,
+      startMs: fileStartMs + stretch.startMs,
+      endMs: fileStartMs + stretch.endMs,
+    });
+    const file = await transcriber.transcribe(mediaStore.pathOf(audioKey), {
+      signal,
+      fromMs: heardUntilMs - fileStartMs,
+      onPassage: passage =>
+        savePassage({ ...inRecording(passage), audioKey, fileStartMs }),
+    });
+    gaps.push(...file.gaps.map(inRecording));
+    totalMs += file.durationMs;
   }
   await updateRun(database.db, run, {
     durationSec: Math.round(totalMs / 1000),
+    gaps,
   });
 }
 

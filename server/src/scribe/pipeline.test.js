@@ -9,7 +9,7 @@ import {
   soapBody,
   storedText,
 } from '../../../dev/testing/notes.js';
-import { createScribeUser } from '../../../dev/testing/scribe.js';
+import { createScribeUser, uploadAudio } from '../../../dev/testing/scribe.js';
 import { startTestApi } from '../../../dev/testing/testApi.js';
 import { ScribeFailure } from './failure.js';
 
@@ -100,6 +100,35 @@ test('retries into a new note when the first was signed', async () => {
   await api.runJobs();
   const note = await user.readNote(await retry(user, job));
   assert.deepEqual([note.status, note.consentAt], ['aiDraft', job.consentAt]);
+});
+
+test('retries into a new note on the template that was chosen', async () => {
+  const user = await createScribeUser(api.url);
+  const template = (await bodyOf(user.member.get('/note-templates'))).items[1];
+  const job = await user.record({ templateId: template.id });
+  await bodyOf(signNote(user.member, await type(user, job, 'My own words.')));
+  await api.runJobs();
+  const note = await user.readNote(await retry(user, job));
+  assert.equal(note.templateId, template.id);
+});
+
+test('times each file’s gaps from the start of the whole recording', async t => {
+  const user = await createScribeUser(api.url);
+  t.mock.method(api.transcriber, 'transcribe', async () => ({
+    durationMs: 60_000,
+    gaps: [{ startMs: 10_000, endMs: 20_000 }],
+  }));
+  const audioKeys = [
+    await uploadAudio(user.member),
+    await uploadAudio(user.member),
+  ];
+
+  const { gaps } = await finishedJob(user, { audioKeys });
+
+  assert.deepEqual(gaps, [
+    { startMs: 10_000, endMs: 20_000 },
+    { startMs: 70_000, endMs: 80_000 },
+  ]);
 });
 
 test('refuses to sign a draft that was not reviewed', async () => {

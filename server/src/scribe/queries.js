@@ -12,6 +12,7 @@ function ownJobs(db, memberId, condition) {
       ...getTableColumns(scribeJobs),
       clientName,
       appointmentId: notes.appointmentId,
+      templateId: notes.templateId,
       noteStatus: notes.status,
     })
     .from(scribeJobs)
@@ -41,16 +42,19 @@ export async function requireJob(db, actor, id) {
   return job;
 }
 
-export async function listUnfinishedJobs(
+/** The actor's unfinished jobs, or with `noteId` all of theirs for that note. */
+export async function listJobs(
   db,
   actor,
-  { appointmentId, cursor, limit },
+  { appointmentId, noteId, cursor, limit },
 ) {
   const rows = await ownJobs(
     db,
     actor.id,
     and(
-      sql`${scribeJobs.state} <> 'ready'`,
+      noteId
+        ? eq(scribeJobs.noteId, noteId)
+        : sql`${scribeJobs.state} <> 'ready'`,
       appointmentId && eq(notes.appointmentId, appointmentId),
       afterCursor(cursor, [scribeJobs.createdAt, scribeJobs.id], 'desc'),
     ),

@@ -10,6 +10,7 @@ export const scribeJobReply = z.object({
   kind: z.enum(scribeKind.enumValues),
   audioKeys: z.array(z.string()),
   durationSec: z.number(),
+  gaps: z.array(z.object({ startMs: z.number(), endMs: z.number() })),
   state: z.enum(scribeState.enumValues),
   stage: z.enum(scribeStage.enumValues),
   progress: z.number(),

@@ -18,6 +18,7 @@ export async function deleteJobs(tx, actor, condition) {
     await audit(tx, actor, 'scribeJob.delete', job.id);
     announceJob(tx, job);
   }
+  return deleted;
 }
 
 export function discardRecordings(tx, actor, noteId) {

@@ -131,6 +131,25 @@ test('keeps typed text when its job is discarded', async () => {
   assert.equal(await storedText(member, note), 'My own words.');
 });
 
+test('takes only the drafted text out of the note of a discarded job', async () => {
+  const { member, record, readNote } = await createScribeUser(api.url);
+  const job = await record();
+  const note = await readNote(job);
+  await bodyOf(saveNote(member, note, soapBody('My own words.')));
+  await api.runJobs();
+
+  await discard(member, job);
+
+  const { body } = await readNote(job);
+  assert.equal(body.map(({ html }) => html).join(''), '<p>My own words.</p>');
+});
+
+test('leaves a signed note as it is when its job is discarded', async () => {
+  const { member, job, note, readNote } = await signedRecording();
+  await discard(member, job);
+  assert.deepEqual((await readNote(job)).body, note.body);
+});
+
 test("keeps a visit's other recording when one is discarded", async () => {
   const { practice, member, client, record } = await createScribeUser(api.url);
   const visit = await practice.addVisit(member, client);

@@ -7,7 +7,7 @@ import {
 import { noContent, pageOf } from '../http/replies.js';
 import { openEvidence, playPassage } from './evidence.js';
 import { createJob, discardAudio, discardJob, retryJob } from './operations.js';
-import { listUnfinishedJobs, requireJob } from './queries.js';
+import { listJobs, requireJob } from './queries.js';
 import { evidenceReply, scribeJobReply } from './replies.js';
 
 export default async function scribeRoutes(
@@ -23,7 +23,7 @@ export default async function scribeRoutes(
       },
       config: { access: 'chart' },
     },
-    ({ actor, query }) => listUnfinishedJobs(database.db, actor, query),
+    ({ actor, query }) => listJobs(database.db, actor, query),
   );
 
   app.post(

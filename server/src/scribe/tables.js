@@ -57,6 +57,8 @@ export const scribeJobs = pgTable(
     error: text(),
     /** [{section, text, flags, passageIds}] */
     statements: jsonb().notNull().default([]),
+    /** [{startMs, endMs}] in which the microphone gave no signal. */
+    gaps: jsonb().notNull().default([]),
     /** The one run that may write to this job, and when it was last alive. */
     runId: uuid(),
     heartbeatAt: instant().notNull(),

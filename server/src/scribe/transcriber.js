@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { z } from 'zod';
 import { decodeFrames } from './audio/decode.js';
+import { createGapFinder } from './audio/gaps.js';
 import { FRAME_MS, toWav } from './audio/pcm.js';
 import { markSpeech } from './audio/speech.js';
 import { cutIntoWindows } from './audio/windows.js';
@@ -43,13 +44,15 @@ export function createTranscriber({ url, model, apiKey }) {
   return {
     /**
      * Awaits `onPassage({startMs, endMs, text})` for each stretch of speech in the
-     * file from `fromMs` on, and resolves with the length of the file.
+     * file from `fromMs` on, and resolves with the file's length and its gaps.
      */
     async transcribe(path, { fromMs = 0, signal, onPassage }) {
+      const finder = createGapFinder();
       let durationMs = 0;
       async function* measuredFrames() {
         for await (const frame of decodeFrames(path)) {
           signal?.throwIfAborted();
+          finder.hear(frame, durationMs);
           durationMs += FRAME_MS;
           yield frame;
         }
@@ -62,7 +65,7 @@ export function createTranscriber({ url, model, apiKey }) {
           await onPassage({ startMs, endMs, text });
         }
       }
-      return { durationMs };
+      return { durationMs, gaps: finder.gaps };
     },
 
     /** The `{startMs, endMs}` range of the file, as a WAV file. */

@@ -40,7 +40,7 @@ async function transcribe(
 ) {
   const { url, requests } = await startModelServer(t, () => reply);
   const passages = [];
-  const { durationMs } = await createTranscriber({
+  const { durationMs, gaps } = await createTranscriber({
     url,
     model: 'whisper',
   }).transcribe(await save(bytes), {
@@ -48,7 +48,13 @@ async function transcribe(
     onPassage: passage => passages.push(passage),
   });
   const starts = passages.map(({ startMs }) => Math.round(startMs / 1000));
-  return { requests, passages, starts, seconds: Math.round(durationMs / 1000) };
+  return {
+    requests,
+    passages,
+    starts,
+    gaps,
+    seconds: Math.round(durationMs / 1000),
+  };
 }
 
 const hearing = text => ({ reply: { body: { text } } });
@@ -65,6 +71,29 @@ describe('the transcriber', { skip }, () => {
   test('measures the whole file, with the silence at its end', async t => {
     const { seconds } = await transcribe(t, aacOf(voice(2), silence(7)));
     assert.equal(seconds, 9);
+  });
+
+  test('finds the stretch in which the microphone gave no signal', async t => {
+    const { gaps } = await transcribe(t, aacOf(fan(2), silence(8), fan(2)));
+    assert.deepEqual(
+      gaps.map(gap =>
+        [gap.startMs, gap.endMs].map(ms => Math.round(ms / 1000)),
+      ),
+      [[2, 10]],
+    );
+  });
+
+  test('does not take a room in which nobody speaks for a gap', async t => {
+    assert.deepEqual((await transcribe(t, aacOf(fan(10)))).gaps, []);
+  });
+
+  test('hears the start of a file that ends in rubbish', async t => {
+    const brokenFrame = Buffer.from('fff15040017ffcffffffff', 'hex');
+    const file = Buffer.concat([
+      aacOf(voice(2)),
+      Buffer.alloc(50_000, brokenFrame),
+    ]);
+    assert.deepEqual((await transcribe(t, file)).starts, [0]);
   });
 
   test('sends only the two fields that every speech server takes', async t => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button, Notice, QueryView, Screen } from '../../components/common';
 import useSession from '../../hooks/useSession';
 import { useGetNoteQuery } from '../../store/notesApi';
+import DeleteRecordingButton from '../scribe/DeleteRecordingButton';
 import NoteContent from './NoteContent';
 import NoteHeading from './NoteHeading';
 import UnsignedText from './UnsignedText';
@@ -45,6 +46,7 @@ export default function NoteReader({ noteId }) {
               />
             )}
             <NoteContent note={note} />
+            {note.aiGenerated && <DeleteRecordingButton note={note} />}
           </>
         )}
       </QueryView>

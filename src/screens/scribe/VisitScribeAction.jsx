@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/common';
 import useIsOnHome from '../../hooks/useIsOnHome';
 import useSession from '../../hooks/useSession';
-import { useListUnfinishedScribeJobsQuery } from '../../store/scribeApi';
+import { useListScribeJobsQuery } from '../../store/scribeApi';
 import { useRecordings } from './useRecordings';
 
 const toJob = (label, jobId) => ({ label, route: ['ScribeJob', { jobId }] });
@@ -41,7 +41,7 @@ export default function VisitScribeAction({ appointment, variant }) {
   const recording = useRecordings().find(
     ({ appointmentId }) => appointmentId === appointment.id,
   );
-  const { currentData: jobs } = useListUnfinishedScribeJobsQuery(
+  const { currentData: jobs } = useListScribeJobsQuery(
     { appointmentId: appointment.id },
     { skip: !hasScribe || isOnHome },
   );

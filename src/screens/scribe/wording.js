@@ -1,3 +1,5 @@
+import formatDuration from '../../utils/formatDuration';
+
 export const KIND_WORDING = {
   session: {
     title: 'Scribe',
@@ -11,3 +13,6 @@ export const KIND_WORDING = {
     consent: 'They agree to a note drafted by AI from your summary.',
   },
 };
+
+export const describeGap = (fromSec, toSec) =>
+  `from ${formatDuration(fromSec)} to ${formatDuration(toSec)}`;

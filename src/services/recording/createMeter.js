@@ -1,9 +1,9 @@
+import { DEAD_MICROPHONE_SEC } from '@chicory/domain/scribe';
 import createState from '../../utils/createState';
 
 const QUIET_DECIBELS = -60;
 /** No room is this quiet. It is what a muted or taken microphone reports. */
 const DEAD_DECIBELS = -120;
-const DEAD_AFTER_SEC = 5;
 
 const AT_REST = { seconds: 0, level: 0, isDead: false, lastGap: null };
 
@@ -34,7 +34,7 @@ export default function createMeter() {
       state.set({
         seconds,
         level: Math.min(Math.max(1 - decibels / QUIET_DECIBELS, 0), 1),
-        isDead: seconds - lastSoundSec >= DEAD_AFTER_SEC,
+        isDead: seconds - lastSoundSec >= DEAD_MICROPHONE_SEC,
       });
     },
   };

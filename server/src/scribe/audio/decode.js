@@ -52,7 +52,8 @@ export async function* decodeFrames(path, range) {
     if (signal || exitCode === INTERRUPTED_EXIT_CODE) {
       throw new RunEnded();
     }
-    if (exitCode !== 0) {
+    // A power cut can leave rubbish at a file's end, which must not cost its start.
+    if (exitCode !== 0 && ffmpeg.stdout.bytesRead === 0) {
       throw new ScribeFailure('The recording could not be read.');
     }
   } finally {

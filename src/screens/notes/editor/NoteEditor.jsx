@@ -11,6 +11,8 @@ import {
   useGetNoteQuery,
   useGetNoteTemplatesQuery,
 } from '../../../store/notesApi';
+import DeleteRecordingButton from '../../scribe/DeleteRecordingButton';
+import RecordingGaps from '../../scribe/RecordingGaps';
 import SaveStatus from '../SaveStatus';
 import { useDraft, useDrafts } from '../useDrafts';
 import useDayOfNote from '../useDayOfNote';
@@ -19,6 +21,7 @@ import EarlierNotesSheet from './EarlierNotesSheet';
 import FormatBar from './FormatBar';
 import SectionEditor from './SectionEditor';
 import SignBar from './SignBar';
+import useBlurBeforeLeaving from './useBlurBeforeLeaving';
 import useOutsideChangeToast from './useOutsideChangeToast';
 import useReadThrough from './useReadThrough';
 import useSigning from './useSigning';
@@ -44,6 +47,7 @@ export default function NoteEditor({ noteId }) {
     refetchOnMountOrArgChange: true,
   });
   useOutsideChangeToast(outsideChanges, note.status);
+  useBlurBeforeLeaving(focused);
   useEffect(() => () => drafts.leaveEditor(noteId), [drafts, noteId]);
 
   return (
@@ -83,6 +87,7 @@ export default function NoteEditor({ noteId }) {
           message="The scribe can mishear. Check every section before you sign."
         />
       )}
+      {note.aiGenerated && <RecordingGaps noteId={noteId} />}
       {titles.map(title => (
         <SectionEditor
           key={title}
@@ -94,6 +99,9 @@ export default function NoteEditor({ noteId }) {
           setFocused={setFocused}
         />
       ))}
+      {note.aiGenerated && (
+        <DeleteRecordingButton note={note} disabled={isSigning} />
+      )}
       <DiscardDraftButton note={note} disabled={isSigning} />
       <EarlierNotesSheet
         note={note}

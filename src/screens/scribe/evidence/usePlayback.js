@@ -33,6 +33,7 @@ export default function usePlayback() {
       return;
     }
     let isWanted = true;
+    let path;
 
     function end(problem) {
       if (isWanted) {
@@ -46,7 +47,7 @@ export default function usePlayback() {
     async function start() {
       setLoading(true);
       const apiPath = `/scribe-passages/${passageId}/audio`;
-      const path = await downloads.fetch(apiPath, 'passage.wav');
+      path = await downloads.fetch(apiPath, 'passage.wav', { fresh: true });
       if (isWanted) {
         setLoading(false);
         return audio.play(files.uriOf(path), ({ failed }) =>
@@ -60,7 +61,11 @@ export default function usePlayback() {
     );
     return () => {
       isWanted = false;
-      starting.then(stop => stop?.());
+      starting.then(stop => {
+        stop?.();
+        // No copy may outlast a recording that is deleted.
+        return path && files.remove(path);
+      });
     };
   }, [passageId, audio, downloads, files]);
 

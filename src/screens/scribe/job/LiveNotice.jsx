@@ -1,7 +1,7 @@
 import { MAX_RECORDING_SEC } from '@chicory/domain/scribe';
 import { Notice } from '../../../components/common';
-import formatDuration from '../../../utils/formatDuration';
 import { useIsNearLimit, useMeter } from '../useRecordings';
+import { describeGap } from '../wording';
 
 /** What needs attention while the microphone is on. */
 export default function LiveNotice({ recording }) {
@@ -31,7 +31,7 @@ export default function LiveNotice({ recording }) {
     gap && (
       <Notice
         tone="amber"
-        title={`No sound from ${formatDuration(gap.fromSec)} to ${formatDuration(gap.toSec)}`}
+        title={`No sound ${describeGap(gap.fromSec, gap.toSec)}`}
         message="The microphone is back. Repeat anything that mattered."
       />
     )

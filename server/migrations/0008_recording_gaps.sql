@@ -1,0 +1,1 @@
+ALTER TABLE "scribe_jobs" ADD COLUMN "gaps" jsonb DEFAULT '[]'::jsonb NOT NULL;
