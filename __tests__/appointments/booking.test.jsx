@@ -120,6 +120,27 @@ test('books a series without the date that clashes', async () => {
   );
 });
 
+test('opens the visit that a try with a lost reply had booked', async () => {
+  const clinic = await clinicWithVisit('2027-01-07 09:15');
+  const app = await openForm(clinic.owner, clinic.client, '2027-01-07 14:00');
+  await screen.findByText('10:15');
+  app.faults.script({
+    method: 'POST',
+    path: '/appointments',
+    answer: 'lostReply',
+  });
+  await press('Book visit');
+  await screen.findByText(/^You are offline/);
+  await app.goOffline();
+  await app.goOnline();
+
+  await press('10:15');
+  await press('Book visit');
+  await press('Not now');
+
+  expect(await screen.findByText('14:00–14:50')).toBeOnTheScreen();
+});
+
 test('books a past visit again, on its next weekday, in two taps', async () => {
   const clinic = await clinicWithVisit('2026-12-14 15:00');
   await openVisit(clinic);

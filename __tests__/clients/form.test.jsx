@@ -61,19 +61,34 @@ test('keeps the birth date when only the phone is edited', async () => {
   });
 });
 
-test('keeps an edit made elsewhere to another field', async () => {
-  const { clinic, client, stored } = await openEditForm();
-  await type('Phone', '416 555 0100');
-  await clinic.owner.patch(`/clients/${client.id}`, {
-    version: client.version,
-    address: '9 Elm St',
+describe('a client changed elsewhere while the form is being edited', () => {
+  let stored;
+
+  beforeEach(async () => {
+    const scene = await openEditForm();
+    stored = scene.stored;
+    await type('Phone', '416 555 0100');
+    await scene.clinic.owner.patch(`/clients/${scene.client.id}`, {
+      version: scene.client.version,
+      address: '9 Elm St',
+      phone: '416 555 0111',
+    });
+    await screen.findByDisplayValue('9 Elm St');
+    await press('Save client');
+    await screen.findByText(/^Updated elsewhere/);
   });
-  await screen.findByDisplayValue('9 Elm St');
-  await press('Save client');
-  await screen.findByText('Client saved');
-  expect(await stored()).toMatchObject({
-    address: '9 Elm St',
-    phone: '416 555 0100',
+
+  test('is not overwritten by the first Save', async () => {
+    expect((await stored()).phone).toBe('416 555 0111');
+  });
+
+  test('keeps the other change to a field that was not edited here', async () => {
+    await press('Save client');
+    await screen.findByText('Client saved');
+    expect(await stored()).toMatchObject({
+      address: '9 Elm St',
+      phone: '416 555 0100',
+    });
   });
 });
 

@@ -25,6 +25,16 @@ test('dials the client’s number without its extension', async () => {
   expect(app.device.links.opened).toEqual(['tel:4165550142']);
 });
 
+test('dials the emergency contact', async () => {
+  const { clinic, client } = await clinicWithClient({
+    emergencyContact: 'Omar (friend), 416-555-0129',
+  });
+  const app = await openRecord(clinic.owner, client);
+  await press('Details');
+  await press(/^Emergency contact/);
+  expect(app.device.links.opened).toEqual(['tel:4165550129']);
+});
+
 test('starts an email to the client', async () => {
   const { clinic, client } = await clinicWithClient({
     email: 'maelle@example.com',

@@ -1,3 +1,4 @@
+import { dialLinkOf } from '@chicory/domain/dialLink';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
@@ -65,6 +66,10 @@ export default function ClientDetailsSheet({ client, visible, onClose }) {
             icon="account-heart-outline"
             label="Emergency contact"
             value={client.emergencyContact ?? NOT_GIVEN}
+            onPress={
+              dialLinkOf(client.emergencyContact) &&
+              (() => call(client.emergencyContact))
+            }
           />
           <DetailRow
             icon="stethoscope"

@@ -27,6 +27,7 @@ function EditClient({ navigation, clientId }) {
   const form = useAppForm({
     schema: clientChanges,
     values: client.data,
+    version: client.data?.version,
     async onSubmit(changes) {
       await updateClient({ ...changes, id: clientId }).unwrap();
       toast.success('Client saved');

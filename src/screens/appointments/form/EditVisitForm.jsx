@@ -19,6 +19,7 @@ export default function EditVisitForm({ title, sources }) {
   const form = useAppForm({
     schema: bookingForm(time),
     values: valuesOfVisit(time, sources.visit),
+    version,
     async onSubmit(fields) {
       const saved = await attempt(({ acceptClashes }) =>
         change({ ...fields, id, version, acceptClashes }),

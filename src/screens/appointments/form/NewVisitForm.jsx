@@ -2,7 +2,7 @@ import { bookingForm } from '@chicory/domain/schemas/appointments';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { FormScreen } from '../../../components/common';
+import { FormScreen, toast } from '../../../components/common';
 import useAppForm from '../../../hooks/useAppForm';
 import usePracticeTime from '../../../hooks/usePracticeTime';
 import useSession from '../../../hooks/useSession';
@@ -14,6 +14,15 @@ import ClientField from './ClientField';
 import RepeatFields, { NO_REPEAT } from './RepeatFields';
 import { bookableMembers, valuesOfNewVisit } from './values';
 import VisitFields from './VisitFields';
+
+/** The form's id is taken when an earlier try was booked and only its reply was lost. */
+function takeAsBooked(failure) {
+  if (failure.code !== 'id_taken') {
+    throw failure;
+  }
+  toast.info('Your first try was booked. Check its details.');
+  return true;
+}
 
 export default function NewVisitForm({ title, params, sources }) {
   const navigation = useNavigation();
@@ -32,15 +41,15 @@ export default function NewVisitForm({ title, params, sources }) {
     },
     async onSubmit({ everyWeeks, count, ...fields }) {
       const repeats = everyWeeks > 0;
-      const visit = await attempt(({ acceptClashes, skipDates }) =>
+      const isBooked = await attempt(({ acceptClashes, skipDates }) =>
         book({
           ...fields,
           id,
           acceptClashes,
           repeat: repeats ? { everyWeeks, count, skipDates } : undefined,
         }),
-      );
-      if (visit) {
+      ).catch(takeAsBooked);
+      if (isBooked) {
         navigation.replace('Appointment', {
           appointmentId: id,
           notice: {

@@ -36,6 +36,7 @@ export default function HoursSheet({ memberId, draft, stored, onClose }) {
   const form = useAppForm({
     schema: hoursFields,
     defaultValues: draft,
+    version: stored?.version,
     async onSubmit({ weekdays, ...span }) {
       const saving = stored
         ? updateHours({ id: stored.id, version: stored.version, ...span })

@@ -18,6 +18,7 @@ export default function useEntryForm({
   return useAppForm({
     schema,
     values,
+    version: entry?.version,
     async onSubmit(fields) {
       await save({
         id: entry?.id ?? newId,
