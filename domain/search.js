@@ -21,7 +21,10 @@ const HYPHENS = /[-\u2010-\u2015]/g;
 // Phones wrap a number copied from the contacts in direction marks.
 const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 const PHONE_PART = /^[\d+()./]+$/;
-const NORTH_AMERICAN_PREFIX = /^(\+1|1(?=[ (.])|1(?=\d{10}$))/;
+// A leading 1 or 0 is dialled, but not always stored. Four digits may be a number's end.
+const DIALLING_PREFIX = /^(\+1|1(?=[ (.])|[01](?=\d{4}))/;
+/** As many last digits as a number shares with itself without its country code. */
+const NATIONAL_DIGITS = 9;
 
 function fold(text) {
   return text
@@ -35,6 +38,12 @@ function fold(text) {
 
 function digitsOf(text) {
   return text.replace(/\D/g, '');
+}
+
+function phoneTermOf(typed) {
+  const number = typed.replace(DIALLING_PREFIX, '');
+  const digits = digitsOf(number);
+  return number.startsWith('+') ? digits.slice(-NATIONAL_DIGITS) : digits;
 }
 
 /** The name without case, accents or punctuation: what lists are sorted by. */
@@ -61,8 +70,7 @@ export function searchTerms(query) {
     .filter(part => !PHONE_PART.test(part))
     .map(word => word.replace(/\.$/, ''));
   const phone = parts.filter(part => PHONE_PART.test(part)).join(' ');
-  const digits = digitsOf(phone.replace(NORTH_AMERICAN_PREFIX, ''));
-  return [...words, digits].filter(Boolean);
+  return [...words, phoneTermOf(phone)].filter(Boolean);
 }
 
 export function matchesTerms(searchText, terms) {

@@ -1,7 +1,12 @@
 export const SEARCHED_CLIENTS = [
   { firstName: 'Maëlle', lastName: 'Côté', phone: '(416) 555-0142' },
   { firstName: 'Mael', lastName: 'Cotter', phone: '+1 647 555 0199' },
-  { firstName: 'Łukasz', lastName: 'O’Brien', email: 'l-ob@example.com' },
+  {
+    firstName: 'Łukasz',
+    lastName: 'O’Brien',
+    email: 'l-ob@example.com',
+    phone: '07700 900123',
+  },
   { firstName: 'Ana Lucía', lastName: 'Reyes-Whitford', phone: '905.555.0142' },
 ];
 
@@ -15,6 +20,8 @@ export const SEARCH_CASES = [
   ['4165550142', ['Côté']],
   ['+1 416-555-0142', ['Côté']],
   ['1-416-555-0142', ['Côté']],
+  ['14165550', ['Côté']],
+  ['+44 7700 900123', ['O’Brien']],
   ['416/555-0142', ['Côté']],
   ['\u202a+1 (416) 555\u20110142\u202c', ['Côté']],
   ['(647) 555-0199', ['Cotter']],
