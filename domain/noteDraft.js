@@ -78,6 +78,12 @@ export function isUnsent(draft) {
   );
 }
 
+/** Whether `note` has gained this phone's addendum, as after a reply that was lost. */
+export function isAddendumSigned(draft, note) {
+  const added = note.addenda?.slice(draft.note.addenda?.length) ?? [];
+  return added.some(({ body }) => body === draft.addendum?.trim());
+}
+
 export function writeSection(draft, title, html) {
   return changeSection(draft, title, section => ({ ...section, html }));
 }

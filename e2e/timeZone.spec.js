@@ -23,3 +23,28 @@ test('a phone in Lisbon shows a visit on the practice’s clock, and says so', a
   await expect(page.getByText('21:30–22:20').last()).toBeVisible();
   await expect(page.getByText('Times are Toronto time').last()).toBeVisible();
 });
+
+for (const timezoneId of ['America/Vancouver', 'Pacific/Auckland']) {
+  test.describe(`a phone in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('keeps a birth date when it saves the client', async ({
+      app,
+      demo,
+      page,
+    }) => {
+      const { owner } = await createClinic(demo.api.url);
+      await addClient(owner, { dob: '1990-01-01' });
+      await app.signIn(owner);
+      await app.openTab('Clients');
+      await app.press(/^Maëlle Côté/);
+
+      await app.press('Edit');
+      await app.type('Last name', 'Roy');
+      await app.press('Save client');
+
+      await expect(page.getByText('Maëlle Roy').last()).toBeVisible();
+      await expect(page.getByText(/^Jan 1, 1990/)).toBeVisible();
+    });
+  });
+}

@@ -142,7 +142,9 @@ test('sends failed messages in order once the connection is back', async () => {
   });
   await send('One');
   await send('Two');
-  await waitFor(() => expect(screen.getAllByText('Not sent')).toHaveLength(2));
+  await waitFor(() =>
+    expect(screen.getAllByText(/^Not sent yet/)).toHaveLength(2),
+  );
 
   await app.goOffline();
   await app.goOnline();
@@ -157,7 +159,7 @@ test('sends a failed message after a restart', async () => {
   const app = await openThread(practice);
   failNextSend(app, 500);
   await send('Ice it tonight');
-  await screen.findByText('Not sent');
+  await screen.findByText(/^Not sent yet/);
 
   await app.restart();
 

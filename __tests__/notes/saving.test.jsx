@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { saveNote, soapBody, storedText } from '../../dev/testing/notes';
-import { openApp, press, type } from '../support';
+import { create, openApp, press, type } from '../support';
 import {
   createAuthor,
   findSavedOnServer,
@@ -156,4 +156,56 @@ test('an addendum whose reply is lost is not offered for signing again', async (
   expect(
     await screen.findByRole('button', { name: 'Add addendum' }),
   ).toBeOnTheScreen();
+});
+
+test('an addendum whose reply is lost is not offered again after a restart', async () => {
+  const { app, author, note } = await openSignedNote();
+  await press('Add addendum');
+  await type('Addendum', 'The client phoned.');
+  await create(author, `/notes/${note.id}/addenda`, {
+    body: 'The client phoned.',
+  });
+
+  await app.restart();
+  await app.goTo('Note', { noteId: note.id });
+
+  expect(
+    await screen.findByRole('button', { name: 'Add addendum' }),
+  ).toBeOnTheScreen();
+});
+
+test('Home counts text that is only on this phone as unsigned', async () => {
+  const { app } = await openSignedNote();
+  await press('Add addendum');
+  await type('Addendum', 'The client phoned.');
+
+  await app.goTo('Home');
+
+  expect(
+    await screen.findByRole('button', { name: 'Unsigned notes, 1' }),
+  ).toBeOnTheScreen();
+});
+
+test('saves on returning to the app, although the phone never said that its network is back', async () => {
+  const { app } = await openDraft();
+  await app.goOffline();
+  await type('Subjective', 'Written in the basement');
+
+  app.faults.setReachable(true);
+  await app.stepAway(1);
+
+  expect(await findSavedOnServer()).toBeOnTheScreen();
+});
+
+test('Back waits for the word that iOS hands over as the cursor leaves', async () => {
+  const { app, note } = await openDraft();
+  const box = screen.getByLabelText('Subjective');
+  fireEvent(box, 'focus');
+
+  await app.goBack();
+  fireEvent.changeText(box, '膝');
+  fireEvent(box, 'blur');
+
+  await waitFor(() => expect(screen.queryByLabelText('Subjective')).toBeNull());
+  expect(app.services.drafts.get(note.id).sections[0].html).toBe('<p>膝</p>');
 });

@@ -1,5 +1,5 @@
+import createDevice from '../../dev/device';
 import startFaults from '../../dev/faults/startFaults';
-import createNetwork from '../../dev/device/network';
 import createConnection from '../../src/services/core/createConnection';
 import createHttp from '../../src/services/core/createHttp';
 import { afterThisTest } from '../support/cleanUp';
@@ -11,7 +11,7 @@ test('comes back online by itself once the server answers again', async () => {
   jest.useFakeTimers({ advanceTimers: true });
   afterThisTest(jest.useRealTimers);
   const http = createHttp(faults.url);
-  const device = { network: createNetwork() };
+  const device = createDevice(new Map());
   const connection = createConnection({ device, http });
   afterThisTest(connection.start());
   const reconnected = new Promise(connection.onReconnect);

@@ -80,6 +80,15 @@ test('drops a client who was handed to another practitioner', async () => {
   expect(await cachedNames(app)).toEqual(['Ana']);
 });
 
+test('keeps no done tasks, whose client names no sync would renew', async () => {
+  const { cache } = (await openApp(clinic.owner)).services;
+  const doneTasks = { url: '/tasks', params: { done: true } };
+
+  await cache.fetch(doneTasks);
+
+  expect(await cache.answer(doneTasks)).toBeUndefined();
+});
+
 test('takes others’ clients off the screen when the role narrows', async () => {
   await addClient(clinic.owner);
   const admin = await clinic.addMember('admin');

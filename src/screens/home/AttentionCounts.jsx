@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, Touchable, useLargeText } from '../../components/common';
 import useCan from '../../hooks/useCan';
 import { colors, radii, space } from '../../theme';
+import { useDraftNotes } from '../notes/useDrafts';
 
 function Count({ label, count = '–', onPress }) {
   const isLargeText = useLargeText();
@@ -26,13 +27,15 @@ export default function AttentionCounts({ home }) {
   const { navigate } = useNavigation();
   const canChart = useCan('chart');
   const canHoldVideo = useCan('holdVideo');
+  // The server does not know of text that is only on this phone.
+  const draftCount = useDraftNotes(() => true).length;
 
   return (
     <View style={styles.strip}>
       {canChart ? (
         <Count
           label="Unsigned notes"
-          count={home?.unsignedNotes}
+          count={home && Math.max(home.unsignedNotes, draftCount)}
           onPress={() => navigate('UnsignedNotes')}
         />
       ) : (

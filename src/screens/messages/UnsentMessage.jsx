@@ -38,7 +38,7 @@ function statusOf({ failure }, upload, isOnline) {
     return pending('Sends when you are back online');
   }
   if (failure) {
-    return failed('Not sent');
+    return failed('Not sent yet. It will be tried again.');
   }
   if (upload.isStalled) {
     return pending('Not sent yet. Trying again…');

@@ -35,12 +35,8 @@ export default function AddendumScreen({ navigation, route }) {
     },
   });
 
-  // Left on the phone, the text would invite a second signing, which is for good.
   const lostOnlyTheReply =
-    isError &&
-    note?.addenda.some(
-      ({ id, body }) => id === defaultValues.id && body === kept,
-    );
+    isError && !kept && note?.addenda.some(({ id }) => id === defaultValues.id);
   useEffect(() => {
     if (lostOnlyTheReply) {
       finish();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/common';
+import { Button, Column, Text } from '../../components/common';
 import useCan from '../../hooks/useCan';
 import useIsOnHome from '../../hooks/useIsOnHome';
 import { useListNotesInfiniteQuery } from '../../store/notesApi';
@@ -21,7 +21,7 @@ export default function VisitNoteAction({ appointment, variant }) {
   const charts = useCan('chart');
   const draftId = useVisitDraftId(appointment.id);
   const isOnHome = useIsOnHome();
-  const { data } = useListNotesInfiniteQuery(
+  const { data, isError } = useListNotesInfiniteQuery(
     { appointmentId: appointment.id },
     { skip: !charts || isOnHome },
   );
@@ -31,12 +31,21 @@ export default function VisitNoteAction({ appointment, variant }) {
   }
   const signed = itemsOf(data).find(note => note.status === 'signed');
   const { label, params } = nextStep(appointment, draftId, signed?.id);
+  const mayBeSigned =
+    isError && !data && !draftId && appointment.status === 'completed';
   return (
-    <Button
-      label={label}
-      icon="file-document-edit-outline"
-      variant={variant}
-      onPress={() => navigation.navigate('Note', params)}
-    />
+    <Column gap="xs">
+      {mayBeSigned && (
+        <Text variant="supporting" center>
+          It may have a signed note, which needs a connection to show.
+        </Text>
+      )}
+      <Button
+        label={label}
+        icon="file-document-edit-outline"
+        variant={variant}
+        onPress={() => navigation.navigate('Note', params)}
+      />
+    </Column>
   );
 }

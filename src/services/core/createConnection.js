@@ -26,6 +26,21 @@ export default function createConnection({ device, http }) {
     }
   });
 
+  function followNetwork(connected) {
+    if (connected !== hasNetwork || connected !== state.get().online) {
+      hasNetwork = connected;
+      setAnswering(true);
+    }
+  }
+
+  // iOS does not tell a suspended app that the network has come back.
+  function followAppState(appState) {
+    if (appState === 'active') {
+      hasNetwork = true;
+      probe();
+    }
+  }
+
   http.interceptors.response.use(undefined, failure => {
     if (failure.kind === 'offline' && !failure.request?.signal?.aborted) {
       setAnswering(false);
@@ -41,16 +56,12 @@ export default function createConnection({ device, http }) {
 
     start() {
       const timer = setInterval(probe, PROBE_EVERY_MS);
-      const unsubscribe = device.network.subscribe(connected => {
-        if (connected !== hasNetwork) {
-          hasNetwork = connected;
-          setAnswering(true);
-        }
-      });
-      return () => {
-        clearInterval(timer);
-        unsubscribe();
-      };
+      const stops = [
+        () => clearInterval(timer),
+        device.network.subscribe(followNetwork),
+        device.appState.subscribe(followAppState),
+      ];
+      return () => stops.forEach(stop => stop());
     },
   };
 }

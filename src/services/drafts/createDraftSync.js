@@ -1,4 +1,4 @@
-import { draftOf, isUnsent } from '@chicory/domain/noteDraft';
+import { draftOf, isAddendumSigned, isUnsent } from '@chicory/domain/noteDraft';
 import createQueue from '../../utils/createQueue';
 import createRetry from '../../utils/createRetry';
 import shareTurn from '../../utils/shareTurn';
@@ -62,7 +62,10 @@ export default function createDraftSync({
   function receive(note) {
     const draft = shelf.get(note.id);
     const isOwnDraft = note.authorId === memberId && note.status !== 'signed';
-    if (draft && note.version > draft.note.version) {
+    if (draft && isAddendumSigned(draft, note)) {
+      // Left on the phone, the text would invite a second signing, which is for good.
+      shelf.remove(note.id);
+    } else if (draft && note.version > draft.note.version) {
       shelf.merge(note);
       sendSoon();
     } else if (!draft && isOwnDraft && !finishedIds.has(note.id)) {

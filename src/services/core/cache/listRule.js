@@ -29,7 +29,8 @@ export default {
   answer: async lookup => (await lookup.shelf.read('lists'))?.[keyOf(lookup)],
 
   async remember(lookup, list) {
-    if (!list.nextCursor) {
+    // No sync renews the done tasks, so a client's name could outlast access to it.
+    if (!list.nextCursor && !lookup.params.done) {
       await lookup.shelf.update('lists', lists => ({
         ...lists,
         [keyOf(lookup)]: list,
