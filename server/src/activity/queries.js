@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
 import { amongSeenClients, preparedPage } from '../access/scope.js';
 import { users } from '../auth/tables.js';
 import { clientName, clients } from '../clients/tables.js';
@@ -20,20 +20,18 @@ function concernsMember(db, actor, limit) {
     .offset(limit)
     .limit(sql`1`);
   return and(
-    // Asked of the entry, this would have PostgreSQL walk the practice's feed.
-    eq(clients.practiceId, actor.practiceId),
+    // Without `is true`, PostgreSQL would walk the practice's whole feed.
+    sql`${eq(activity.practiceId, actor.practiceId)} is true`,
     or(isOwn, amongSeenClients(actor, activity.clientId)),
     sql`${activity.createdAt} >= coalesce(${pageFilledAt}, '-infinity')`,
   );
 }
 
-const selectActivity = preparedPage('select_activity', (db, actor, limit) =>
-  db
-    .select({ ...getTableColumns(activity), clientName, actorName: users.name })
+const selectActivity = preparedPage('select_activity', (db, actor, limit) => {
+  // The page is cut first, so that only its own clients are read.
+  const page = db
+    .select({ id: activity.id })
     .from(activity)
-    .innerJoin(clients, eq(clients.id, activity.clientId))
-    .leftJoin(members, eq(members.id, activity.actorId))
-    .leftJoin(users, eq(users.id, members.userId))
     .where(
       and(
         isPastCursor,
@@ -43,8 +41,16 @@ const selectActivity = preparedPage('select_activity', (db, actor, limit) =>
       ),
     )
     .orderBy(...newestFirst)
-    .limit(limit),
-);
+    .limit(limit);
+  return db
+    .select({ ...getTableColumns(activity), clientName, actorName: users.name })
+    .from(activity)
+    .innerJoin(clients, eq(clients.id, activity.clientId))
+    .leftJoin(members, eq(members.id, activity.actorId))
+    .leftJoin(users, eq(users.id, members.userId))
+    .where(inArray(activity.id, page))
+    .orderBy(...newestFirst);
+});
 
 export async function listActivity(db, actor, { cursor, limit }) {
   const [before, beforeId] = cursor ? readCursor(cursor, 2) : ['infinity', 0];

@@ -62,8 +62,15 @@ const browseClients = preparedPage('browse_clients', (db, actor, limit) =>
   byName(db, allSeenClients(actor), isListed).limit(limit),
 );
 
+// One or two letters match many names. `coalesce` has PostgreSQL expect that, so
+// it reads in order of name and stops when the page is full.
 const scanClients = preparedPage('scan_clients', (db, actor, limit) =>
-  byName(db, allSeenClients(actor), isListed, matchesAll).limit(limit),
+  byName(
+    db,
+    allSeenClients(actor),
+    isListed,
+    sql`coalesce(${matchesAll}, false)`,
+  ).limit(limit),
 );
 
 // The trigram index cannot serve `like all`, so it is given the longest term.

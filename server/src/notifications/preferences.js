@@ -1,21 +1,28 @@
 import { NOTIFICATION_EVENTS } from '@chicory/domain/notifications';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { audit } from '../access/audit.js';
+import { prepared } from '../database/prepared.js';
 import {
   DEFAULT_CHANNELS,
   notificationPreferences,
   textNumbers,
 } from './tables.js';
 
+const rowsOfMember = table => db =>
+  db
+    .select()
+    .from(table)
+    .where(eq(table.memberId, sql.placeholder('memberId')));
+
+const selectSaved = prepared(
+  'select_preferences',
+  rowsOfMember(notificationPreferences),
+);
+const selectNumber = prepared('select_text_number', rowsOfMember(textNumbers));
+
 export async function getPreferences(db, memberId) {
-  const saved = await db
-    .select()
-    .from(notificationPreferences)
-    .where(eq(notificationPreferences.memberId, memberId));
-  const [number] = await db
-    .select()
-    .from(textNumbers)
-    .where(eq(textNumbers.memberId, memberId));
+  const saved = await selectSaved(db, { memberId });
+  const [number] = await selectNumber(db, { memberId });
   return {
     phone: number?.phone ?? null,
     events: NOTIFICATION_EVENTS.map(

@@ -1,17 +1,11 @@
 import { can } from '@chicory/domain/permissions';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { clientTies } from '../access/tables.js';
+import { prepared } from '../database/prepared.js';
 import { members } from '../members/tables.js';
 
-/**
- * The practitioner of the visit, or else those of the client. What a client does
- * also reaches the front desk, and the admins if no such practitioner is active.
- */
-export async function listRecipients(
-  db,
-  { notification, clientId, memberId, actorId },
-) {
-  const team = await db
+const selectTeam = prepared('select_team_to_notify', db =>
+  db
     .select({
       id: members.id,
       userId: members.userId,
@@ -23,12 +17,29 @@ export async function listRecipients(
       clientTies,
       and(
         eq(clientTies.memberId, members.id),
-        eq(clientTies.clientId, clientId),
+        eq(clientTies.clientId, sql.placeholder('clientId')),
       ),
     )
     .where(
-      and(eq(members.practiceId, notification.practiceId), members.active),
-    );
+      and(
+        eq(members.practiceId, sql.placeholder('practiceId')),
+        members.active,
+      ),
+    ),
+);
+
+/**
+ * The practitioner of the visit, or else those of the client. What a client does
+ * also reaches the front desk, and the admins if no such practitioner is active.
+ */
+export async function listRecipients(
+  db,
+  { notification, clientId, memberId, actorId },
+) {
+  const team = await selectTeam(db, {
+    clientId,
+    practiceId: notification.practiceId,
+  });
 
   const concerned = team.filter(member =>
     memberId ? member.id === memberId : member.treatsClient,
