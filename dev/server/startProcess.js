@@ -7,6 +7,8 @@ import { PLATFORM_KEY, TOKEN_SECRET } from '../secrets.js';
 import { eventually } from '../testing/eventually.js';
 
 const MAIN = join(import.meta.dirname, '../../server/src/main.js');
+/** As in `npm run server`. */
+const HEAP_LIMIT = '--max-old-space-size=512';
 const INFO_LINE = '{"level":30,';
 
 /**
@@ -21,7 +23,7 @@ export async function startProcess(
   const port = settings.PORT ?? (await getPort({ host: '127.0.0.1' }));
   const url = `http://127.0.0.1:${port}`;
   const child = fork(entry, {
-    execArgv,
+    execArgv: [HEAP_LIMIT, ...execArgv],
     stdio: ['ignore', log, 'inherit', 'ipc'],
     env: {
       PATH: process.env.PATH,
