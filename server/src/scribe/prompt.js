@@ -43,14 +43,19 @@ const EXAMPLE_HISTORY = [
 ];
 const EXAMPLE_PLAN = [{ text: 'Thumb splint at night.', passages: [3] }];
 
-/** A weak model can hand the example back as if it were this client's visit. */
+/**
+ * A weak model can hand the example back as if it were this client's visit. One
+ * unsaid word gives away a copy of it, and two give away a rewording.
+ */
 export function echoesExample(text, passages) {
   const said = stemsIn(transcriptOf(passages));
-  return (
-    [...EXAMPLE_HISTORY, ...EXAMPLE_PLAN].some(
-      example => gistOf(example.text) === gistOf(text),
-    ) && !stemsIn(text).every(stem => said.includes(stem))
-  );
+  const unsaid = stemsIn(text).filter(stem => !said.includes(stem));
+  return [...EXAMPLE_HISTORY, ...EXAMPLE_PLAN].some(example => {
+    const borrowed = stemsIn(example.text).filter(stem =>
+      unsaid.includes(stem),
+    );
+    return borrowed.length >= (gistOf(example.text) === gistOf(text) ? 1 : 2);
+  });
 }
 
 function exampleFor(sections) {
