@@ -90,6 +90,9 @@ test('the evidence for a draft', async ({ app, page, demo }) => {
   await app.snap('scribe-source');
   await app.press('Read the whole transcript');
   await app.snap('scribe-transcript');
+  await app.press('Close');
+  await app.press('Delete the recording');
+  await app.snap('scribe-delete');
 });
 
 test('a recording that goes wrong', async ({ app, page, demo }) => {
