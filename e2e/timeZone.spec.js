@@ -44,7 +44,7 @@ for (const timezoneId of ['America/Vancouver', 'Pacific/Auckland']) {
       await app.press('Save client');
 
       await expect(page.getByText('Maëlle Roy').last()).toBeVisible();
-      await expect(page.getByText(/^Jan 1, 1990/)).toBeVisible();
+      await expect(page.getByText(/^Jan 1, 1990 · age/)).toBeVisible();
     });
   });
 }

@@ -75,6 +75,7 @@ export default [
   ['GET /scribe-passages/{passage}/audio',                        'recorder'],
   ['GET /scribe-jobs',                                            'anyClinician'],
   ['GET /scribe-jobs?appointmentId={visit}',                      'anyClinician'],
+  ['GET /scribe-jobs?noteId={aiDraft}',                           'anyClinician'],
   ['POST /scribe-jobs',                                           'scribeUser', RECORDING],
   ['POST /scribe-jobs/discarded-audio',                           'anyClinician', { audioKeys: ['{audio}'] }],
   ['GET /scribe-jobs/{recording}',                                'recorder'],
