@@ -55,7 +55,7 @@ const serverSettings = databaseSettings.extend({
   DRAFT_URL: baseAddress.optional(),
   DRAFT_MODEL: optional,
   DRAFT_KEY: optional,
-  DRAFT_CONTEXT_TOKENS: count.default(4096),
+  DRAFT_CONTEXT_TOKENS: count.default(2048),
   TURN_URL: optional,
   TURN_SECRET: optional,
 });

@@ -54,7 +54,7 @@ function parseDraft(content, draftSchema) {
   }
 }
 
-export function createDrafter({ url, model, apiKey, contextTokens = 4096 }) {
+export function createDrafter({ url, model, apiKey, contextTokens = 2048 }) {
   const server = createModelServer({ name: 'drafting server', url, apiKey });
   const replyTokens = Math.floor(contextTokens * REPLY_SHARE_OF_CONTEXT);
 
