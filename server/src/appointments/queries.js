@@ -46,18 +46,10 @@ export function restOfSeries(visit) {
   );
 }
 
-/** Visits as replies show them, within the actor's scope. */
-export function selectVisits(db, actor, ...conditions) {
+/** `fields` of the visits in the actor's scope, and of the records that they name. */
+export function selectFromVisits(db, actor, fields, ...conditions) {
   return db
-    .select({
-      ...getTableColumns(appointments),
-      clientName,
-      memberName: users.name,
-      serviceName: services.name,
-      locationName: locations.name,
-      isVirtual: locations.isVirtual,
-      videoRoomId: videoRooms.id,
-    })
+    .select(fields)
     .from(appointments)
     .innerJoin(clients, eq(clients.id, appointments.clientId))
     .innerJoin(members, eq(members.id, appointments.memberId))
@@ -66,6 +58,20 @@ export function selectVisits(db, actor, ...conditions) {
     .innerJoin(locations, eq(locations.id, appointments.locationId))
     .leftJoin(videoRooms, isOpenRoomOf(appointments.id))
     .where(and(visibleVisits(actor), ...conditions));
+}
+
+/** Visits as replies show them. */
+export function selectVisits(db, actor, ...conditions) {
+  const fields = {
+    ...getTableColumns(appointments),
+    clientName,
+    memberName: users.name,
+    serviceName: services.name,
+    locationName: locations.name,
+    isVirtual: locations.isVirtual,
+    videoRoomId: videoRooms.id,
+  };
+  return selectFromVisits(db, actor, fields, ...conditions);
 }
 
 const selectVisit = preparedInScope('select_visit', (db, actor) =>

@@ -1,14 +1,13 @@
 import { addDays, datesIn } from '@chicory/domain/dates';
-import { and, between, eq, sql } from 'drizzle-orm';
-import { amongSeenVisits, visibleVisits } from '../appointments/queries.js';
+import { and, between, sql } from 'drizzle-orm';
+import { amongSeenVisits, selectFromVisits } from '../appointments/queries.js';
 import { appointments } from '../appointments/tables.js';
 import { users } from '../auth/tables.js';
 import { locations, services } from '../catalog/tables.js';
 import { allSeenClients } from '../clients/queries.js';
 import { clientName, clients } from '../clients/tables.js';
 import { afterCursor, toPage } from '../database/paging.js';
-import { members } from '../members/tables.js';
-import { isOpenRoomOf, videoRooms } from '../video/tables.js';
+import { videoRooms } from '../video/tables.js';
 
 // Stamps are worked out from the rows on each call. So they cost a write
 // nothing, and follow plain SQL and changes of scope with no trigger.
@@ -24,36 +23,27 @@ export async function stampDays(db, actor, range) {
   const dates = datesIn(range);
   const starts = dates.map(actor.time.startOfDay);
   const end = actor.time.startOfDay(addDays(range.to, 1));
-  const days = await db
-    .select({
-      number: sql`width_bucket(${appointments.start}, ${sql.param(starts)}::timestamptz[])`,
-      stamp: stampOf([
-        appointments.id,
-        appointments.version,
-        clientName,
-        users.name,
-        services.name,
-        locations.name,
-        locations.isVirtual,
-        videoRooms.id,
-      ]),
-    })
-    .from(appointments)
-    .innerJoin(clients, eq(clients.id, appointments.clientId))
-    .innerJoin(members, eq(members.id, appointments.memberId))
-    .innerJoin(users, eq(users.id, members.userId))
-    .innerJoin(services, eq(services.id, appointments.serviceId))
-    .innerJoin(locations, eq(locations.id, appointments.locationId))
-    .leftJoin(videoRooms, isOpenRoomOf(appointments.id))
-    .where(
-      and(
-        visibleVisits(actor),
-        amongSeenVisits(actor),
-        sql`${appointments.start} >= ${starts[0]}`,
-        sql`${appointments.start} < ${end}`,
-      ),
-    )
-    .groupBy(byFirstColumn);
+  const fields = {
+    number: sql`width_bucket(${appointments.start}, ${sql.param(starts)}::timestamptz[])`,
+    stamp: stampOf([
+      appointments.id,
+      appointments.version,
+      clientName,
+      users.name,
+      services.name,
+      locations.name,
+      locations.isVirtual,
+      videoRooms.id,
+    ]),
+  };
+  const days = await selectFromVisits(
+    db,
+    actor,
+    fields,
+    amongSeenVisits(actor),
+    sql`${appointments.start} >= ${starts[0]}`,
+    sql`${appointments.start} < ${end}`,
+  ).groupBy(byFirstColumn);
   return Object.fromEntries(
     days.map(({ number, stamp }) => [dates[number - 1], stamp]),
   );
